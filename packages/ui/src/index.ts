@@ -1,0 +1,27 @@
+export { XStack, YStack } from "tamagui";
+
+export { Mark } from "./brand/mark";
+export { PitchBackground } from "./brand/pitch-background";
+export { Button, IconButton, type ButtonProps } from "./controls/button";
+export { CodeInput } from "./controls/code-input";
+export { FieldLabel, FieldMessage } from "./controls/field-message";
+export { SearchField } from "./controls/search-field";
+export { TextField, type TextFieldProps } from "./controls/text-field";
+export { Banner } from "./feedback/banner";
+export { EmptyState, ErrorState } from "./feedback/empty-state";
+export { Skeleton, SkeletonGroup, SkeletonRows } from "./feedback/skeleton";
+export { useToast } from "./feedback/toast";
+export { Header } from "./layout/header";
+export { Screen } from "./layout/screen";
+export { ScreenScroll, useContentPadding, useRefreshControl } from "./layout/screen-scroll";
+export { SectionHeading, SectionLabel, SplitRow } from "./layout/section";
+export { StickyFooter } from "./layout/sticky-footer";
+export { Icon, IconCircle, type IconComponent } from "./primitives/icon";
+export { Strong, Text, type TextProps } from "./primitives/text";
+export { Touchable } from "./primitives/touchable";
+export { Divider, ListGroup, ListGroupItem } from "./surfaces/list-group";
+export { fontAssets, fontFamilies } from "./theme/fonts";
+export { radius, space } from "./theme/metrics";
+export { palettes, type ColorName, type ColorScheme, type Tone } from "./theme/palettes";
+export { AppTheme, useColors } from "./theme/scopes";
+export { UiProvider } from "./theme/ui-provider";

@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { styled, XStack } from "tamagui";
+
+import { Text } from "../primitives/text";
+
+/** A row whose ends move onto separate lines when they do not fit side by side. */
+export const SplitRow = styled(XStack, {
+  flexWrap: "wrap",
+  alignItems: "center",
+  justifyContent: "space-between",
+  columnGap: "$3",
+  rowGap: "$1",
+});
+
+export function SectionLabel({ children }: PropsWithChildren) {
+  return (
+    <Text role="heading" variant="label" paddingTop="$1">
+      {children}
+    </Text>
+  );
+}
+
+interface SectionHeadingProps {
+  title: string;
+  caption?: string;
+  trailing?: ReactNode;
+}
+
+export function SectionHeading({ title, caption, trailing }: SectionHeadingProps) {
+  return (
+    <SplitRow>
+      <Text role="heading" variant="heading" flexShrink={1}>
+        {title}
+      </Text>
+      {caption ? (
+        <Text variant="caption" flexShrink={1}>
+          {caption}
+        </Text>
+      ) : null}
+      {trailing}
+    </SplitRow>
+  );
+}

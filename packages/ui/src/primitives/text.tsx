@@ -1,0 +1,78 @@
+import type { PropsWithChildren } from "react";
+import { Text as NativeText } from "react-native";
+import { styled, Text as TamaguiText, type GetProps } from "tamagui";
+
+import { fontFamilies } from "../theme/fonts";
+import { COMPACT_FONT_SCALE } from "../theme/metrics";
+import { useColors } from "../theme/scopes";
+
+const StyledText = styled(TamaguiText, {
+  color: "$text",
+  variants: {
+    variant: {
+      display: { fontSize: 44, lineHeight: 52, letterSpacing: -1.5 },
+      countdown: { fontSize: 36, lineHeight: 42, letterSpacing: -1 },
+      title: { fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+      headline: { fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
+      subtitle: { fontSize: 17, lineHeight: 22 },
+      heading: { fontSize: 16, lineHeight: 20, letterSpacing: -0.2 },
+      lead: { fontSize: 16, lineHeight: 25 },
+      strong: { fontSize: 14, lineHeight: 18 },
+      body: { fontSize: 14, lineHeight: 20 },
+      callout: { fontSize: 12.5, lineHeight: 17 },
+      caption: { fontSize: 12, lineHeight: 16, color: "$muted" },
+      label: {
+        fontSize: 11,
+        lineHeight: 14,
+        letterSpacing: 0.7,
+        textTransform: "uppercase",
+        color: "$muted",
+      },
+      micro: { fontSize: 10, lineHeight: 13 },
+    },
+  } as const,
+});
+
+type FontWeight = keyof typeof fontFamilies;
+export type TextProps = GetProps<typeof StyledText> & { weight?: FontWeight };
+type TextVariant = NonNullable<TextProps["variant"]>;
+
+const VARIANT_WEIGHTS: Record<TextVariant, FontWeight> = {
+  display: "extrabold",
+  countdown: "extrabold",
+  title: "extrabold",
+  headline: "bold",
+  subtitle: "bold",
+  heading: "bold",
+  lead: "medium",
+  strong: "bold",
+  body: "medium",
+  callout: "semibold",
+  caption: "medium",
+  label: "bold",
+  micro: "bold",
+};
+
+const LARGE_VARIANTS = new Set<TextVariant>(["display", "countdown", "title"]);
+
+export function Text({ variant = "body", weight = VARIANT_WEIGHTS[variant], ...props }: TextProps) {
+  return (
+    <StyledText
+      variant={variant}
+      fontFamily={`$${weight}`}
+      fontVariant={["tabular-nums"]}
+      maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? COMPACT_FONT_SCALE : undefined}
+      {...props}
+    />
+  );
+}
+
+/** A bold span that inherits its size from the enclosing `Text`. */
+export function Strong({ children }: PropsWithChildren) {
+  const colors = useColors();
+  return (
+    <NativeText style={{ fontFamily: fontFamilies.bold, color: colors.text }}>
+      {children}
+    </NativeText>
+  );
+}
