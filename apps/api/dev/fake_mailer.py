@@ -1,0 +1,21 @@
+from email.message import EmailMessage
+
+
+class FakeMailer:
+    """Stores messages in memory instead of sending them."""
+
+    def __init__(self) -> None:
+        self.messages: list[EmailMessage] = []
+
+    def send(self, message: EmailMessage) -> None:
+        self.messages.append(message)
+
+    def list_messages_to(self, address: str) -> list[EmailMessage]:
+        """Return the messages to `address`, newest first."""
+        recipient = address.strip().lower()
+        return [message for message in reversed(self.messages) if message["To"] == recipient]
+
+
+def get_plain_text(message: EmailMessage) -> str:
+    body = message.get_body(("plain",))
+    return "" if body is None else str(body.get_content())

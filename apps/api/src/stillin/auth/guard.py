@@ -1,0 +1,43 @@
+"""Requires a session on every route that is not marked `@public`."""
+
+from collections.abc import Callable
+from typing import TypeVar
+
+from flask import current_app, g, request
+
+from stillin.auth.sessions import Identity, authenticate_token
+from stillin.errors import ApiError
+from stillin.users.models import UserRecord
+from stillin.web.request_context import get_context
+
+View = TypeVar("View", bound=Callable[..., object])
+
+public_views: set[Callable[..., object]] = set()
+
+
+def public(view: View) -> View:
+    """Exempt `view` from authentication. Apply it directly below the route decorator."""
+    public_views.add(view)
+    return view
+
+
+def require_session() -> None:
+    if request.endpoint is None or request.method == "OPTIONS":
+        return
+    if current_app.view_functions[request.endpoint] in public_views:
+        return
+    authorization = request.authorization
+    token = authorization.token if authorization and authorization.type == "bearer" else None
+    identity = authenticate_token(get_context(), token) if token else None
+    if identity is None:
+        raise ApiError(401, "unauthenticated", "The request has no valid session token.")
+    g.identity = identity
+
+
+def get_identity() -> Identity:
+    identity: Identity = g.identity
+    return identity
+
+
+def get_user() -> UserRecord:
+    return get_identity().user

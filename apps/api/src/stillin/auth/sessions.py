@@ -1,0 +1,59 @@
+"""Session tokens: a JWT that names a session row, so that deleting the row ends the session."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+import jwt
+from sqlalchemy import bindparam, select, update
+
+from stillin.auth.models import SessionRecord
+from stillin.runtime import Context
+from stillin.users.models import UserRecord
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+# `last_used_at` is written at most this often, so that most reads write nothing.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+JWT_ALGORITHM = "HS256"
+
+SELECT_SESSION = (
+    select(SessionRecord.last_used_at, UserRecord)
+    .join(UserRecord, UserRecord.id == SessionRecord.user_id)
+    .where(SessionRecord.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Identity:
+    session_id: str
+    user: UserRecord
+
+
+def create_session_token(context: Context, user_id: str) -> str:
+    now = context.clock.now()
+    session = SessionRecord(user_id=user_id, created_at=now, last_used_at=now)
+    context.db.add(session)
+    context.db.flush()
+    secret_key = context.settings.secret_key.get_secret_value()
+    return jwt.encode({"sid": session.id}, secret_key, JWT_ALGORITHM)
+
+
+def authenticate_token(context: Context, token: str) -> Identity | None:
+    """Return who `token` belongs to, or None if it is invalid or its session has ended."""
+    secret_key = context.settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError:
+        return None
+    session_id = claims["sid"]
+    row = context.db.execute(SELECT_SESSION, {"session_id": session_id}).first()
+    if row is None:
+        return None
+    last_used_at, user = row
+    now = context.clock.now()
+    if now - last_used_at >= SESSION_IDLE_TIMEOUT:
+        return None
+    if now - last_used_at >= LAST_USED_RESOLUTION:
+        context.db.execute(
+            update(SessionRecord).where(SessionRecord.id == session_id).values(last_used_at=now)
+        )
+    return Identity(session_id, user)

@@ -1,0 +1,11 @@
+from email.message import EmailMessage
+from typing import Protocol
+
+
+class MailDeliveryError(Exception):
+    """The mail server was unreachable or refused the message."""
+
+
+class Mailer(Protocol):
+    def send(self, message: EmailMessage) -> None:
+        """Deliver `message`, or raise `MailDeliveryError`."""

@@ -1,0 +1,11 @@
+"""URL converters that admit only values which PostgreSQL can compare. Others give 404."""
+
+from werkzeug.routing import BaseConverter, IntegerConverter
+
+
+class IdConverter(BaseConverter):
+    regex = "[0-9a-f]{1,32}"
+
+
+class BoundedIntegerConverter(IntegerConverter):
+    regex = "[0-9]{1,9}"

@@ -1,0 +1,77 @@
+import os
+from datetime import UTC, datetime
+
+import pytest
+from sqlalchemy import text
+
+from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
+from dev.fake_clock import FakeClock
+from dev.fake_mailer import FakeMailer
+from dev.feed_builder import FeedBuilder
+from stillin.app import create_app
+from stillin.db.all_models import metadata
+from stillin.settings import Settings
+from stillin.web.request_context import get_runtime
+from test.support.api_user import ApiUser
+
+# A Monday. Gameweek 1 locks on the Saturday after it, at 11:30 UTC.
+START_TIME = datetime(2026, 8, 10, 9, 0, tzinfo=UTC)
+FIRST_KICKOFF = datetime(2026, 8, 15, 12, 30, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        secret_key="test-secret-key-of-at-least-32-characters",
+        database_url=database_url,
+        public_url="https://stillin.example",
+        feed_fixtures_url="unused",
+        feed_teams_url="unused",
+        smtp_host="127.0.0.1",
+        mail_from="Still In <games@stillin.example>",
+    )
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def feed():
+    """Six teams: three fixtures in each of ten gameweeks, on Saturday at 12:30, 15:00, 17:30."""
+    return FeedBuilder(FIRST_KICKOFF, team_count=6)
+
+
+@pytest.fixture
+def app(settings, clock, mailer, feed):
+    app = create_app(settings, clock, mailer, feed)
+    app.testing = True
+    engine = get_runtime(app).engine
+    with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(text(f"DELETE FROM {table.name}"))
+    yield app
+    engine.dispose()
+
+
+@pytest.fixture
+def runtime(app):
+    return get_runtime(app)
+
+
+@pytest.fixture
+def create_user(app):
+    """Return a function that creates a signed-in user with the given display name."""
+    return lambda display_name: ApiUser(app, display_name)
