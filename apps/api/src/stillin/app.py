@@ -26,9 +26,7 @@ def create_app(
 
 def create_routing_app() -> APIFlask:
     """Return an app with its routes and no dependencies, which is enough to generate OpenAPI."""
-    app = APIFlask(
-        "stillin", title="Still In", version="1", docs_path=None, spec_path=None, static_folder=None
-    )
+    app = APIFlask("stillin", title="Still In", version="1", docs_path=None, spec_path=None)
     app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, OPENAPI_VERSION="3.1.0")
     app.url_map.converters.update(id=IdConverter, int=BoundedIntegerConverter)
     register_blueprints(app)

@@ -44,7 +44,8 @@ def _handle_http_error(error: HTTPError) -> Response:
         for field, messages in messages_by_field.items()
     }
     code = CODE_BY_STATUS.get(error.status_code, "http_error")
-    message = error.message or code
-    return _create_error_response(
-        ApiError(error.status_code, code, message, fields=fields, headers=dict(error.headers))
+    response = _create_error_response(
+        ApiError(error.status_code, code, error.message or code, fields=fields)
     )
+    response.headers.update(error.headers)
+    return response
