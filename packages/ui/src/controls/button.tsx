@@ -98,7 +98,7 @@ export function IconButton({ icon, label, onPress, disabled, testID }: IconButto
       testID={testID}
       style={[styles.button, disabled && styles.disabled]}
     >
-      <Icon icon={icon} size={22} />
+      <Icon icon={icon} size={23} />
     </Touchable>
   );
 }

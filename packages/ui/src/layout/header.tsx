@@ -24,7 +24,7 @@ export function Header({
     <YStack>
       <XStack
         alignItems="center"
-        minHeight={isLarge ? 56 : 48}
+        minHeight={isLarge ? 52 : 48}
         paddingLeft={back ? 7 : "$4"}
         paddingRight={actions ? 5 : "$4"}
       >

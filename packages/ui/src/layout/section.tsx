@@ -14,7 +14,7 @@ export const SplitRow = styled(XStack, {
 
 export function SectionLabel({ children }: PropsWithChildren) {
   return (
-    <Text role="heading" variant="label" paddingTop="$1">
+    <Text role="heading" variant="label" paddingTop={2}>
       {children}
     </Text>
   );

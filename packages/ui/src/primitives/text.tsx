@@ -8,6 +8,8 @@ import { useColors } from "../theme/scopes";
 
 const StyledText = styled(TamaguiText, {
   color: "$text",
+  position: "relative",
+  textAlign: "left",
   variants: {
     variant: {
       display: { fontSize: 44, lineHeight: 52, letterSpacing: -1.5 },

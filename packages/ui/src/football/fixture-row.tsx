@@ -1,0 +1,104 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Text } from "../primitives/text";
+import { Touchable } from "../primitives/touchable";
+import { COMPACT_FONT_SCALE, space } from "../theme/metrics";
+import type { Tone } from "../theme/palettes";
+import { Shirt, type ShirtDesign } from "./shirt";
+
+/** Below this window width per unit of text scale, a one-word club name cannot fit beside its shirt. */
+const MIN_INLINE_WIDTH = 370;
+
+export interface FixtureSide {
+  name: string;
+  shirt: ShirtDesign | null;
+}
+
+interface FixtureRowProps {
+  home: FixtureSide;
+  away: FixtureSide;
+  centreText: string;
+  caption?: string;
+  captionTone?: Tone;
+  onPress?: () => void;
+  "aria-label"?: string;
+  testID?: string;
+}
+
+function Side({ name, shirt, layout }: FixtureSide & { layout: keyof typeof TEXT_ALIGNMENTS }) {
+  return (
+    <View style={[styles.side, styles[layout]]}>
+      <Shirt shirt={shirt} size={25} />
+      <Text
+        variant="callout"
+        fontSize={12}
+        flexShrink={1}
+        textAlign={TEXT_ALIGNMENTS[layout]}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const TEXT_ALIGNMENTS = { home: "right", away: "left", stacked: "center" } as const;
+
+export function FixtureRow({
+  home,
+  away,
+  centreText,
+  caption,
+  captionTone = "neutral",
+  onPress,
+  ...props
+}: FixtureRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const content = (
+    <>
+      <Side {...home} layout={isStacked ? "stacked" : "home"} />
+      <View style={styles.centre}>
+        <Text variant="strong" textAlign="center">
+          {centreText}
+        </Text>
+        {caption ? (
+          <Text
+            variant="micro"
+            color={`$${captionTone}`}
+            textAlign="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <Side {...away} layout={isStacked ? "stacked" : "away"} />
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" style={styles.row} {...props}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space[1],
+    minHeight: 46,
+    paddingHorizontal: space[2],
+    paddingVertical: 10,
+  },
+  side: { flex: 1, alignItems: "center" },
+  home: { flexDirection: "row-reverse", gap: 5 },
+  away: { flexDirection: "row", gap: 5 },
+  stacked: { gap: 2 },
+  centre: { minWidth: 66, maxWidth: "28%" },
+});

@@ -1,0 +1,127 @@
+import { createContext, use, useImperativeHandle, type Ref, type PropsWithChildren } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { YStack } from "tamagui";
+
+import { Button } from "../controls/button";
+import { Banner } from "../feedback/banner";
+import { Text } from "../primitives/text";
+import { space } from "../theme/metrics";
+import { ModalLayer, Scrim } from "./modal-layer";
+
+/** The sheet calls `cancel` for the back button while its dialog is open. */
+export interface DialogHandle {
+  cancel: () => void;
+}
+
+/** Set in a `Sheet`'s `dialog` slot, where a dialog shares the sheet's native modal. */
+export const DialogSlotContext = createContext<Ref<DialogHandle>>(null);
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  /** Names the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  variant?: "default" | "destructive";
+  loading?: boolean;
+  confirmDisabled?: boolean;
+  error?: string;
+  testID?: string;
+}
+
+function OpenDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  variant = "default",
+  loading = false,
+  confirmDisabled,
+  error,
+  testID,
+  children,
+}: PropsWithChildren<ConfirmDialogProps>) {
+  const insets = useSafeAreaInsets();
+  const slotRef = use(DialogSlotContext);
+
+  function requestCancel() {
+    if (!loading) {
+      onCancel();
+    }
+  }
+
+  useImperativeHandle(slotRef, () => ({ cancel: requestCancel }));
+
+  const dialog = (
+    <View
+      aria-modal
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { paddingTop: insets.top + space[4], paddingBottom: insets.bottom + space[4] },
+      ]}
+    >
+      <Scrim onPress={requestCancel} />
+      <YStack
+        role="alertdialog"
+        aria-label={title}
+        testID={testID}
+        flexShrink={1}
+        width="100%"
+        maxWidth={400}
+        borderRadius="$hero"
+        borderWidth={1}
+        borderColor="$border"
+        backgroundColor="$card"
+        overflow="hidden"
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <YStack gap="$2">
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            <Text color="$muted">{message}</Text>
+          </YStack>
+          {children}
+          {error ? <Banner tone="danger" message={error} /> : null}
+          <YStack gap="$2" paddingTop="$1">
+            <Button
+              label={confirmLabel}
+              variant={variant === "destructive" ? "destructive" : "primary"}
+              onPress={onConfirm}
+              loading={loading}
+              disabled={confirmDisabled}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} disabled={loading} />
+          </YStack>
+        </ScrollView>
+      </YStack>
+    </View>
+  );
+  return slotRef ? (
+    dialog
+  ) : (
+    <ModalLayer label={title} onRequestClose={requestCancel}>
+      {dialog}
+    </ModalLayer>
+  );
+}
+
+export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
+  return props.isOpen ? <OpenDialog {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: space[5] },
+  content: { gap: space[4], padding: space[5] },
+});
