@@ -4,6 +4,7 @@ from stillin.auth.guard import require_session
 from stillin.clock import Clock
 from stillin.feed.source import FixtureSource
 from stillin.mail.mailer import Mailer
+from stillin.rate_limits.client_address import register_proxy_fix
 from stillin.runtime import Runtime
 from stillin.settings import Settings
 from stillin.web.blueprints import register_blueprints
@@ -20,6 +21,7 @@ def create_app(
     app = create_routing_app()
     register_runtime(app, Runtime(settings, clock, mailer, fixture_source))
     register_error_handlers(app)
+    register_proxy_fix(app, settings.trusted_proxy_count)
     app.before_request(require_session)
     return app
 

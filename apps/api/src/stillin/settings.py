@@ -22,6 +22,9 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: float = Field(default=10, gt=0)
     mail_from: str
 
     is_ip_rate_limit_enabled: bool = True
+    # The number of reverse proxies in front of the server. With 0, X-Forwarded-For is ignored.
+    trusted_proxy_count: int = Field(default=0, ge=0)

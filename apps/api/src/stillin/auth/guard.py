@@ -30,8 +30,12 @@ def require_session() -> None:
     token = authorization.token if authorization and authorization.type == "bearer" else None
     identity = authenticate_token(get_context(), token) if token else None
     if identity is None:
-        raise ApiError(401, "unauthenticated", "The request has no valid session token.")
+        raise create_unauthenticated_error()
     g.identity = identity
+
+
+def create_unauthenticated_error() -> ApiError:
+    return ApiError(401, "unauthenticated", "The request has no valid session token.")
 
 
 def get_identity() -> Identity:

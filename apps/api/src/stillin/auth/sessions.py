@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from stillin.auth.models import SessionRecord
 from stillin.runtime import Context
@@ -57,3 +57,15 @@ def authenticate_token(context: Context, token: str) -> Identity | None:
             update(SessionRecord).where(SessionRecord.id == session_id).values(last_used_at=now)
         )
     return Identity(session_id, user)
+
+
+def end_session(context: Context, identity: Identity) -> None:
+    context.db.execute(delete(SessionRecord).where(SessionRecord.id == identity.session_id))
+    context.db.execute(
+        update(UserRecord).where(UserRecord.id == identity.user.id).values(push_token=None)
+    )
+
+
+def prune_sessions(context: Context) -> None:
+    cutoff = context.clock.now() - SESSION_IDLE_TIMEOUT
+    context.db.execute(delete(SessionRecord).where(SessionRecord.last_used_at <= cutoff))

@@ -6,6 +6,10 @@ class MailDeliveryError(Exception):
     """The mail server was unreachable or refused the message."""
 
 
+class MailRejectedError(MailDeliveryError):
+    """The mail server permanently refused this recipient. Other messages are unaffected."""
+
+
 class Mailer(Protocol):
     def send(self, message: EmailMessage) -> None:
         """Deliver `message`, or raise `MailDeliveryError`."""

@@ -16,3 +16,9 @@ class UserRecord(Base):
     created_at: Mapped[datetime]
     share_usage: Mapped[bool] = mapped_column(server_default="false")
     push_token: Mapped[str | None]
+    notify_lock_reminder: Mapped[bool] = mapped_column(server_default="true")
+    notify_results: Mapped[bool] = mapped_column(server_default="true")
+    notify_game_start: Mapped[bool] = mapped_column(server_default="true")
+    notify_by_email: Mapped[bool] = mapped_column(server_default="true")
+    # The IANA time zone that times in notifications are written in.
+    time_zone: Mapped[str] = mapped_column(server_default="Europe/London")

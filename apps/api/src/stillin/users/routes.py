@@ -1,3 +1,21 @@
 from apiflask import APIBlueprint
 
+from stillin.auth.guard import get_user
+from stillin.users.schemas import User, UserUpdate
+from stillin.users.service import update_user
+from stillin.web.request_context import get_context
+
 blueprint = APIBlueprint("users", __name__)
+
+
+@blueprint.get("/me")
+@blueprint.output(User)
+def get_me() -> User:
+    return User.model_validate(get_user())
+
+
+@blueprint.patch("/me")
+@blueprint.input(UserUpdate, arg_name="body")
+@blueprint.output(User)
+def update_me(body: UserUpdate) -> User:
+    return User.model_validate(update_user(get_context(), get_user().id, body))

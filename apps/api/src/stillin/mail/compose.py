@@ -1,0 +1,44 @@
+from collections.abc import Mapping
+from datetime import datetime
+from email.message import EmailMessage
+from email.policy import default
+from email.utils import format_datetime, make_msgid
+from urllib.parse import urlsplit
+
+from stillin.settings import Settings
+from stillin.templating import render_template
+
+# Seven-bit bodies pass through any relay.
+MESSAGE_POLICY = default.clone(cte_type="7bit")
+
+
+def compose_message(
+    settings: Settings,
+    now: datetime,
+    *,
+    recipient: str,
+    subject: str,
+    template: str,
+    values: Mapping[str, object],
+) -> EmailMessage:
+    """Build a message from `<template>.txt` and `<template>.html`.
+
+    `template` is a path relative to the package. The two files extend `mail/templates/layout.txt`
+    and `layout.html`, and receive `values` and `subject`.
+    """
+    message = EmailMessage(MESSAGE_POLICY)
+    message["From"] = settings.mail_from
+    message["To"] = recipient
+    message["Subject"] = _escape_header_text(subject)
+    message["Date"] = format_datetime(now)
+    message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
+    message["Auto-Submitted"] = "auto-generated"
+    template_values = {**values, "subject": subject}
+    message.set_content(render_template(f"{template}.txt", template_values))
+    message.add_alternative(render_template(f"{template}.html", template_values), subtype="html")
+    return message
+
+
+def _escape_header_text(text: str) -> str:
+    """Join lines, and break RFC 2047 encoded words, which could decode to a line end."""
+    return " ".join(text.split()).replace("=?", "=\N{WORD JOINER}?")
