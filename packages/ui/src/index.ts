@@ -26,6 +26,7 @@ export { Screen } from "./layout/screen";
 export { ScreenScroll, useContentPadding, useRefreshControl } from "./layout/screen-scroll";
 export { SectionHeading, SectionLabel, SplitRow } from "./layout/section";
 export { StickyFooter } from "./layout/sticky-footer";
+export { useIsCompact } from "./layout/use-is-compact";
 export { ConfirmDialog } from "./overlays/confirm-dialog";
 export { Sheet } from "./overlays/sheet";
 export { Icon, IconCircle, type IconComponent } from "./primitives/icon";

@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useIsCompact } from "../layout/use-is-compact";
 import { Text } from "../primitives/text";
 import { Touchable } from "../primitives/touchable";
 import { COMPACT_FONT_SCALE, space } from "../theme/metrics";
 import type { Tone } from "../theme/palettes";
 import { Shirt, type ShirtDesign } from "./shirt";
 
-/** Below this window width per unit of text scale, a one-word club name cannot fit beside its shirt. */
-const MIN_INLINE_WIDTH = 370;
+const TEXT_ALIGNMENTS = { home: "right", away: "left", stacked: "center" } as const;
 
 export interface FixtureSide {
   name: string;
@@ -42,8 +42,6 @@ function Side({ name, shirt, layout }: FixtureSide & { layout: keyof typeof TEXT
   );
 }
 
-const TEXT_ALIGNMENTS = { home: "right", away: "left", stacked: "center" } as const;
-
 export function FixtureRow({
   home,
   away,
@@ -53,8 +51,7 @@ export function FixtureRow({
   onPress,
   ...props
 }: FixtureRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsCompact();
   const content = (
     <>
       <Side {...home} layout={isStacked ? "stacked" : "home"} />
@@ -91,9 +88,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space[1],
+    gap: 3,
     minHeight: 46,
-    paddingHorizontal: space[2],
+    paddingHorizontal: space[1],
     paddingVertical: 10,
   },
   side: { flex: 1, alignItems: "center" },

@@ -29,7 +29,7 @@ export interface ListRowProps extends RowContentProps {
   testID?: string;
 }
 
-const MIN_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 80;
 const TITLE_CHARACTER_WIDTH = 9.5;
 
 /** Estimates the width at which no word of `title` breaks, at the default text scale. */
@@ -66,7 +66,7 @@ function RowContent({
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          {children}
+          {children ? <View style={styles.detail}>{children}</View> : null}
         </View>
         {value ? (
           <Text variant="strong" flexShrink={1}>
@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     gap: 10,
     maxWidth: "100%",
   },
+  detail: { paddingTop: space[1] },
   chevron: { marginLeft: -5, marginRight: -2 },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

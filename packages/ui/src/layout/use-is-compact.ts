@@ -1,0 +1,9 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_REGULAR_WIDTH = 356;
+
+/** True on a narrow phone or at a large text scale, where a dense row should stack or drop detail. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
