@@ -1,4 +1,11 @@
-import { createContext, use, useImperativeHandle, type Ref, type PropsWithChildren } from "react";
+import {
+  createContext,
+  use,
+  useCallback,
+  useImperativeHandle,
+  type Ref,
+  type PropsWithChildren,
+} from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
@@ -50,17 +57,16 @@ function OpenDialog({
   const insets = useSafeAreaInsets();
   const slotRef = use(DialogSlotContext);
 
-  function requestCancel() {
+  const requestCancel = useCallback(() => {
     if (!loading) {
       onCancel();
     }
-  }
+  }, [loading, onCancel]);
 
-  useImperativeHandle(slotRef, () => ({ cancel: requestCancel }));
+  useImperativeHandle(slotRef, () => ({ cancel: requestCancel }), [requestCancel]);
 
   const dialog = (
     <View
-      aria-modal
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
@@ -70,6 +76,7 @@ function OpenDialog({
       <Scrim onPress={requestCancel} />
       <YStack
         role="alertdialog"
+        zIndex={1}
         aria-label={title}
         testID={testID}
         flexShrink={1}

@@ -122,8 +122,8 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
 }
 
 export function Sheet(props: PropsWithChildren<SheetProps>) {
-  const dialogRef = useRef<DialogHandle>(null);
-  const handleBack = () => (dialogRef.current?.cancel ?? props.onClose)();
+  const [openDialog, setOpenDialog] = useState<DialogHandle | null>(null);
+  const handleBack = () => (openDialog?.cancel ?? props.onClose)();
   return (
     <ModalLayer
       label={props.title}
@@ -132,14 +132,17 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
       onRequestClose={handleBack}
     >
       <Scrim onPress={() => props.onClose()} />
-      <SheetPanel {...props} />
-      <DialogSlotContext value={dialogRef}>{props.dialog}</DialogSlotContext>
+      <View aria-hidden={openDialog !== null} style={styles.panel}>
+        <SheetPanel {...props} />
+      </View>
+      <DialogSlotContext value={setOpenDialog}>{props.dialog}</DialogSlotContext>
     </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  panel: { flex: 1, pointerEvents: "box-none" },
   fill: { flex: 1 },
   body: { gap: space[3], paddingHorizontal: space[4] },
 });

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
 import { YStack } from "tamagui";
 
 import type { ColorName, Tone } from "../theme/palettes";
@@ -15,9 +16,9 @@ interface IconProps {
 export function Icon({ icon: Glyph, size = 20, color = "text" }: IconProps) {
   const colors = useColors();
   return (
-    <YStack aria-hidden>
+    <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
-    </YStack>
+    </View>
   );
 }
 

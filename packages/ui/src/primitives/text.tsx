@@ -64,6 +64,7 @@ export function Text({ variant = "body", weight = VARIANT_WEIGHTS[variant], ...p
       fontFamily={`$${weight}`}
       fontVariant={["tabular-nums"]}
       maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? COMPACT_FONT_SCALE : undefined}
+      aria-level={props.role === "heading" ? 2 : undefined}
       {...props}
     />
   );
