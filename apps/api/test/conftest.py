@@ -10,9 +10,13 @@ from dev.fake_mailer import FakeMailer
 from dev.feed_builder import FeedBuilder
 from stillin.app import create_app
 from stillin.db.all_models import metadata
+from stillin.jobs.advance_games import advance_games
+from stillin.jobs.import_fixtures import import_fixtures
 from stillin.settings import Settings
 from stillin.web.request_context import get_runtime
 from test.support.api_user import ApiUser
+from test.support.game_driver import GameDriver
+from test.support.season_driver import SeasonDriver
 
 # A Monday. Gameweek 1 locks on the Saturday after it, at 11:30 UTC.
 START_TIME = datetime(2026, 8, 10, 9, 0, tzinfo=UTC)
@@ -75,3 +79,31 @@ def runtime(app):
 def create_user(app):
     """Return a function that creates a signed-in user with the given display name."""
     return lambda display_name: ApiUser(app, display_name)
+
+
+@pytest.fixture
+def run_job(runtime):
+    """Return a function that imports the feed and then advances every due game."""
+
+    def run():
+        import_fixtures(runtime)
+        advance_games(runtime)
+
+    return run
+
+
+@pytest.fixture
+def season(feed, clock, run_job):
+    """The imported `feed`, with methods that play it."""
+    run_job()
+    return SeasonDriver(feed, clock, run_job)
+
+
+@pytest.fixture
+def create_game(season, create_user):
+    """Return a function that creates an open game. The first of the names organises it."""
+
+    def create(*display_names, **game_input):
+        return GameDriver([create_user(name) for name in display_names], season, game_input)
+
+    return create

@@ -8,7 +8,7 @@ from stillin.rate_limits.client_address import register_proxy_fix
 from stillin.runtime import Runtime
 from stillin.settings import Settings
 from stillin.web.blueprints import register_blueprints
-from stillin.web.converters import BoundedIntegerConverter, IdConverter
+from stillin.web.converters import BoundedIntegerConverter, IdConverter, TextConverter
 from stillin.web.error_handlers import register_error_handlers
 from stillin.web.request_context import register_runtime
 
@@ -30,6 +30,6 @@ def create_routing_app() -> APIFlask:
     """Return an app with its routes and no dependencies, which is enough to generate OpenAPI."""
     app = APIFlask("stillin", title="Still In", version="1", docs_path=None, spec_path=None)
     app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, OPENAPI_VERSION="3.1.0")
-    app.url_map.converters.update(id=IdConverter, int=BoundedIntegerConverter)
+    app.url_map.converters.update(id=IdConverter, int=BoundedIntegerConverter, text=TextConverter)
     register_blueprints(app)
     return app

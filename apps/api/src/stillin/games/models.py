@@ -90,6 +90,11 @@ class MemberRecord(Base):
     uses_plan_fallback: Mapped[bool] = mapped_column(server_default="false")
     allows_organiser_picks: Mapped[bool] = mapped_column(server_default="false")
 
+    @property
+    def has_access(self) -> bool:
+        """A removed member sees only that they were removed, unless they organise the game."""
+        return self.status is not MemberStatus.REMOVED or self.role is Role.ORGANISER
+
 
 class RoundRecord(Base):
     """Stores `rules.state.Round`."""

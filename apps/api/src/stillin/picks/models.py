@@ -33,7 +33,7 @@ class PickRecord(Base):
     locked_at: Mapped[datetime | None]
     is_postponed: Mapped[bool]
     repick_closes_at: Mapped[datetime | None]
-    # None instead of an empty array, which spares nearly every row a JSON parse.
+    # NULL instead of an empty array, which spares nearly every row a JSON parse.
     replaced_picks: Mapped[tuple[ReplacedPick, ...] | None] = mapped_column(
         TypedJson(TypeAdapter(tuple[ReplacedPick, ...]))
     )

@@ -4,6 +4,7 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 
+from stillin.rules.calendar import Fixture
 from stillin.rules.enums import (
     Absence,
     AllOutRule,
@@ -60,7 +61,7 @@ class Pick:
     is_postponed: bool = False
     # Set only while a repick window is open.
     repick_closes_at: datetime | None = None
-    replaced_picks: tuple[ReplacedPick, ...] = ()
+    replaced_picks: tuple[ReplacedPick, ...] | None = None
     is_entered_by_organiser: bool = False
     is_overridden: bool = False
     # The organiser put the member back in after this pick eliminated them.
@@ -70,11 +71,21 @@ class Pick:
     def is_void(self) -> bool:
         return self.outcome is Outcome.VOID
 
-    def list_superseded(self) -> tuple[ReplacedPick, ...]:
+    @property
+    def is_hidden_repick(self) -> bool:
+        """A repick is hidden from other members until its window closes."""
+        return self.repick_closes_at is not None and not self.is_postponed
+
+    def list_superseded(self) -> tuple[ReplacedPick, ...] | None:
         """Return the `replaced_picks` of a pick that supersedes this one."""
         if self.team_id is None or self.source is None:
             return self.replaced_picks
-        return (*self.replaced_picks, ReplacedPick(self.team_id, self.fixture_id, self.source))
+        superseded = ReplacedPick(self.team_id, self.fixture_id, self.source)
+        return (*(self.replaced_picks or ()), superseded)
+
+
+def create_pick(fixture: Fixture, team_id: int, source: PickSource) -> Pick:
+    return Pick(fixture.gameweek, team_id, fixture.id, source, outcome=Outcome.PENDING)
 
 
 @dataclass(frozen=True, slots=True)
@@ -145,6 +156,8 @@ class Game:
     # When the rules must next run. None until an import or the organiser changes something.
     due_at: datetime | None
     end_reason: EndReason | None = None
+    # The organiser's reason for a cancellation or a shared win.
+    end_note: str | None = None
     members: tuple[Member, ...] = ()
     # Sorted by gameweek.
     rounds: tuple[Round, ...] = ()

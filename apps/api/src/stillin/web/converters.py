@@ -9,3 +9,10 @@ class IdConverter(BaseConverter):
 
 class BoundedIntegerConverter(IntegerConverter):
     regex = "[0-9]{1,9}"
+
+
+class TextConverter(BaseConverter):
+    """Pasted text, which can hold slashes and line ends. It is parsed, never stored."""
+
+    regex = r"[\s\S]+?"
+    part_isolating = False

@@ -1,0 +1,169 @@
+"""Builds `rules.state.Game` values from the database, with a fixed number of queries."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+
+from sqlalchemy import Text, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from stillin.games.models import GameRecord, MemberRecord, RoundRecord
+from stillin.picks.models import PickRecord
+from stillin.picks.store import SELECT_MEMBER_PICKS
+from stillin.plans.models import PlanRecord
+from stillin.rules.calendar import Calendar
+from stillin.rules.enums import GameState
+from stillin.rules.state import Game, Member, Pick, Plan, Round, Rules
+
+GAME_IDS = any_(bindparam("game_ids", type_=ARRAY(Text)))
+FROM_GAMEWEEK = bindparam("from_gameweek", type_=PickRecord.gameweek.type)
+
+EARLIER_TEAM_IDS = func.array(
+    select(PickRecord.team_id)
+    .where(PickRecord.member_id == MemberRecord.id, PickRecord.gameweek < FROM_GAMEWEEK)
+    .where(PickRecord.verdict.is_not(None), PickRecord.team_id.is_not(None))
+    .order_by(PickRecord.gameweek)
+    .scalar_subquery()
+)
+SELECT_MEMBERS = (
+    select(
+        MemberRecord.game_id,
+        MemberRecord.id,
+        MemberRecord.status,
+        MemberRecord.lives_lost,
+        MemberRecord.eliminated_gameweek,
+        MemberRecord.is_out_by_organiser,
+        EARLIER_TEAM_IDS,
+    )
+    .where(MemberRecord.game_id == GAME_IDS, MemberRecord.is_playing)
+    .order_by(MemberRecord.joined_at, MemberRecord.id)
+)
+SELECT_PICKS = SELECT_MEMBER_PICKS.where(
+    PickRecord.game_id == GAME_IDS, PickRecord.gameweek >= FROM_GAMEWEEK
+)
+SELECT_PICKS_OF_MEMBER = SELECT_MEMBER_PICKS.where(PickRecord.member_id == bindparam("member_id"))
+SELECT_FALLBACK_PLANS = (
+    select(PlanRecord.member_id, PlanRecord.gameweek, PlanRecord.team_id, PlanRecord.fixture_id)
+    .join(MemberRecord)
+    .where(MemberRecord.game_id == GAME_IDS, MemberRecord.uses_plan_fallback)
+    .where(PlanRecord.gameweek >= FROM_GAMEWEEK)
+)
+SELECT_ROUNDS = (
+    select(
+        RoundRecord.game_id,
+        RoundRecord.gameweek,
+        RoundRecord.locked_at,
+        RoundRecord.settled_at,
+        RoundRecord.is_void,
+        RoundRecord.is_all_out,
+        RoundRecord.has_pending_correction,
+    )
+    .where(RoundRecord.game_id == GAME_IDS)
+    .order_by(RoundRecord.gameweek)
+)
+
+
+def load_whole_game(db: Session, record: GameRecord) -> Game:
+    """Load a game with every pick that it has had."""
+    return _load_games(db, [record], _load_rounds(db, [record]), from_gameweek=0)[0]
+
+
+def load_games_to_advance(
+    db: Session, records: Sequence[GameRecord], calendar: Calendar
+) -> list[Game]:
+    """Load games of one season without the picks of rounds that advancing cannot change."""
+    rounds = _load_rounds(db, records)
+    numbers = []
+    for record in records:
+        is_open = record.state is GameState.OPEN
+        numbers.append(record.earliest_gameweek if is_open else record.next_gameweek)
+        numbers.extend(
+            each.gameweek
+            for each in rounds[record.id]
+            if each.settled_at is None
+            or calendar.gameweeks[each.gameweek].corrected_revision > record.calendar_revision
+        )
+    return _load_games(db, records, rounds, from_gameweek=min(numbers))
+
+
+def load_game_for_member(db: Session, record: GameRecord, member_record: MemberRecord) -> Game:
+    """Load a game with one member and no rounds, which is all that picking needs."""
+    rows = db.execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id})
+    picks = [Pick(*values) for _, *values in rows]
+    member = Member(
+        member_record.id,
+        member_record.status,
+        member_record.lives_lost,
+        member_record.eliminated_gameweek,
+        member_record.is_out_by_organiser,
+        picks={pick.gameweek: pick for pick in picks},
+    )
+    return _create_game(record, [member], [])
+
+
+def get_rules(record: GameRecord) -> Rules:
+    return Rules(
+        record.draw_rule,
+        record.no_pick_rule,
+        record.postpone_rule,
+        record.all_out_rule,
+        record.extra_lives,
+    )
+
+
+def _load_rounds(db: Session, records: Sequence[GameRecord]) -> Mapping[str, list[Round]]:
+    rounds = defaultdict(list)
+    for row in db.execute(SELECT_ROUNDS, {"game_ids": [each.id for each in records]}):
+        rounds[row[0]].append(Round(*row[1:]))
+    return rounds
+
+
+def _load_games(
+    db: Session,
+    records: Sequence[GameRecord],
+    rounds: Mapping[str, list[Round]],
+    from_gameweek: int,
+) -> list[Game]:
+    parameters = {"game_ids": [record.id for record in records], "from_gameweek": from_gameweek}
+    picks: dict[str, dict[int, Pick]] = defaultdict(dict)
+    for member_id, *values in db.execute(SELECT_PICKS, parameters):
+        pick = Pick(*values)
+        picks[member_id][pick.gameweek] = pick
+    plans: dict[str, dict[int, Plan]] = defaultdict(dict)
+    for member_id, gameweek, team_id, fixture_id in db.execute(SELECT_FALLBACK_PLANS, parameters):
+        plans[member_id][gameweek] = Plan(team_id, fixture_id)
+    members = defaultdict(list)
+    for row in db.execute(SELECT_MEMBERS, parameters):
+        game_id, member_id, status, lives_lost, eliminated_gameweek, is_out, team_ids = row
+        members[game_id].append(
+            Member(
+                id=member_id,
+                status=status,
+                lives_lost=lives_lost,
+                eliminated_gameweek=eliminated_gameweek,
+                is_out_by_organiser=is_out,
+                earlier_team_ids=tuple(team_ids),
+                picks=picks[member_id],
+                fallback_plans=plans[member_id],
+            )
+        )
+    return [_create_game(record, members[record.id], rounds[record.id]) for record in records]
+
+
+def _create_game(record: GameRecord, members: list[Member], rounds: list[Round]) -> Game:
+    return Game(
+        id=record.id,
+        rules=get_rules(record),
+        state=record.state,
+        join_deadline=record.join_deadline,
+        earliest_gameweek=record.earliest_gameweek,
+        start_gameweek=record.start_gameweek,
+        next_gameweek=record.next_gameweek,
+        pick_gameweek=record.pick_gameweek,
+        calendar_revision=record.calendar_revision,
+        due_at=record.due_at,
+        end_reason=record.end_reason,
+        end_note=record.end_note,
+        members=tuple(members),
+        rounds=tuple(rounds),
+    )

@@ -1,0 +1,105 @@
+"""Reads what Home and This round show, for any number of games, in two queries."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from itertools import starmap
+
+from sqlalchemy import bindparam, select, true
+from sqlalchemy.orm import aliased
+
+from stillin.games.models import GameRecord, MemberRecord
+from stillin.games.progress import advance_locked_games, is_due, select_locked_games
+from stillin.games.queries import (
+    MEMBER_COUNTS,
+    ORGANISER,
+    PICKED_COUNT,
+    ROUND_TOTALS,
+    select_winners,
+)
+from stillin.members.names import MEMBER_NAME
+from stillin.picks.models import PickRecord
+from stillin.picks.store import SELECT_MEMBER_PICKS
+from stillin.rules.state import Pick
+from stillin.runtime import Context
+from stillin.seasons.models import SeasonRecord
+
+OwnMember = aliased(MemberRecord, name="own_member")
+
+
+@dataclass(frozen=True)
+class GameOverview:
+    """One row of `SELECT_OVERVIEWS`. An array is None where it would be empty."""
+
+    game: GameRecord
+    member: MemberRecord
+    season_revision: int
+    is_sample_season: bool
+    player_count: int
+    alive_count: int
+    organiser_id: str | None
+    organiser_name: str
+    is_organiser_playing: bool
+    played_count: int
+    latest_gameweek: int | None
+    latest_void_gameweek: int | None
+    unsettled_gameweeks: list[int] | None
+    pending_correction_gameweeks: list[int] | None
+    picked_count: int
+    winner_ids: list[str] | None
+    winner_names: list[str] | None
+
+
+SELECT_OVERVIEWS = (
+    select(
+        GameRecord,
+        OwnMember,
+        SeasonRecord.revision,
+        SeasonRecord.is_sample,
+        *MEMBER_COUNTS.c,
+        *ORGANISER.c,
+        *ROUND_TOTALS.c,
+        PICKED_COUNT,
+        select_winners(MemberRecord.id),
+        select_winners(MEMBER_NAME),
+    )
+    .select_from(GameRecord)
+    .join(OwnMember, OwnMember.game_id == GameRecord.id)
+    .join(SeasonRecord, SeasonRecord.id == GameRecord.season_id)
+    .join(MEMBER_COUNTS, true())
+    .join(ORGANISER, true())
+    .join(ROUND_TOTALS, true())
+    .where(OwnMember.user_id == bindparam("user_id"))
+    .order_by(GameRecord.created_at.desc(), GameRecord.id)
+    .execution_options(populate_existing=True)
+)
+SELECT_ONE_OVERVIEW = SELECT_OVERVIEWS.where(GameRecord.id == bindparam("game_id"))
+SELECT_OWN_PICKS = SELECT_MEMBER_PICKS.where(
+    PickRecord.member_id.in_(bindparam("member_ids", expanding=True))
+)
+
+
+def load_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:
+    """Load the user's games, or only `game_id`, after advancing any that are due."""
+    overviews = _query_overviews(context, user_id, game_id)
+    due_ids = [each.game.id for each in overviews if is_due(context, each.game)]
+    if not due_ids:
+        return overviews
+    records = context.db.scalars(select_locked_games().where(GameRecord.id.in_(due_ids))).all()
+    advance_locked_games(context, records)
+    return _query_overviews(context, user_id, game_id)
+
+
+def load_own_picks(context: Context, overviews: list[GameOverview]) -> dict[str, dict[int, Pick]]:
+    """Return the caller's picks by member id, then gameweek."""
+    picks: dict[str, dict[int, Pick]] = defaultdict(dict)
+    member_ids = [each.member.id for each in overviews]
+    for member_id, *values in context.db.execute(SELECT_OWN_PICKS, {"member_ids": member_ids}):
+        pick = Pick(*values)
+        picks[member_id][pick.gameweek] = pick
+    return picks
+
+
+def _query_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:
+    statement = SELECT_OVERVIEWS if game_id is None else SELECT_ONE_OVERVIEW
+    rows = context.db.execute(statement, {"user_id": user_id, "game_id": game_id})
+    return list(starmap(GameOverview, rows))

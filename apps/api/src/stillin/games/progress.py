@@ -1,0 +1,100 @@
+"""Runs the rules on stored games. Callers hold the row lock of each game that they pass in."""
+
+from collections.abc import Sequence
+from itertools import groupby
+
+import structlog
+from sqlalchemy import ColumnElement, Select, func, select, update
+
+from stillin.games.loading import load_games_to_advance, load_whole_game
+from stillin.games.models import GameRecord
+from stillin.games.saving import save_games
+from stillin.rules.calendar import Calendar
+from stillin.rules.enums import GameState
+from stillin.rules.progress import Change, advance_game, apply_change
+from stillin.rules.state import Game
+from stillin.runtime import Context
+from stillin.seasons.service import get_calendar
+
+logger = structlog.get_logger()
+
+BATCH_SIZE = 50
+
+
+def select_locked_games(*, skip_locked: bool = False) -> Select[GameRecord]:
+    """Select games FOR NO KEY UPDATE in id order, the lock order of every multi-game writer."""
+    return (
+        select(GameRecord)
+        .order_by(GameRecord.id)
+        .with_for_update(key_share=True, skip_locked=skip_locked, of=GameRecord)
+        .execution_options(populate_existing=True)
+    )
+
+
+def is_due(context: Context, record: GameRecord) -> bool:
+    return record.due_at is not None and record.due_at <= context.clock.now()
+
+
+def advance_locked_games(context: Context, records: Sequence[GameRecord]) -> None:
+    """Advance those of `records` that are due. The records themselves are stale afterwards."""
+    due = sorted((each for each in records if is_due(context, each)), key=_get_season_id)
+    for season_id, season_records in groupby(due, key=_get_season_id):
+        _advance_batch(context, list(season_records), get_calendar(context, season_id))
+
+
+def change_game(context: Context, record: GameRecord, change: Change) -> Game:
+    """Apply `change` to a locked game, run the rules again, and save the result."""
+    before, after = preview_change(context, record, change)
+    save_games(context, [(before, after)])
+    context.db.flush()
+    context.db.expire_all()
+    return after
+
+
+def preview_change(context: Context, record: GameRecord, change: Change) -> tuple[Game, Game]:
+    """Return the stored game and the game after `change`, without saving."""
+    context.db.flush()
+    calendar = get_calendar(context, record.season_id)
+    before = load_whole_game(context.db, record)
+    now = context.clock.now()
+    return before, apply_change(advance_game(before, calendar, now), calendar, now, change)
+
+
+def catch_up_season(context: Context, calendar: Calendar, include_finished: bool) -> None:
+    """Lock a season's games and advance them under `calendar`, before an import replaces it."""
+    condition = _match_season_games(calendar.season_id, include_finished)
+    records = context.db.scalars(select_locked_games().where(condition)).all()
+    due = [record for record in records if is_due(context, record)]
+    for index in range(0, len(due), BATCH_SIZE):
+        _advance_batch(context, due[index : index + BATCH_SIZE], calendar)
+
+
+def wake_games(context: Context, season_id: int, include_finished: bool) -> None:
+    """Make a season's games due, after an import has changed its calendar."""
+    context.db.execute(
+        update(GameRecord)
+        .where(_match_season_games(season_id, include_finished))
+        .values(due_at=func.least(GameRecord.due_at, context.clock.now()))
+        .execution_options(synchronize_session=False)
+    )
+
+
+def _advance_batch(context: Context, records: Sequence[GameRecord], calendar: Calendar) -> None:
+    now = context.clock.now()
+    changes = []
+    for game in load_games_to_advance(context.db, records, calendar):
+        try:
+            changes.append((game, advance_game(game, calendar, now)))
+        except Exception:
+            # The game stays due and unchanged, and must not hold up other games or the import.
+            logger.exception("game_advance_failed", game_id=game.id)
+    save_games(context, changes)
+
+
+def _match_season_games(season_id: int, include_finished: bool) -> ColumnElement[bool]:
+    states = [GameState.OPEN, GameState.ACTIVE, *([GameState.FINISHED] if include_finished else [])]
+    return (GameRecord.season_id == season_id) & GameRecord.state.in_(states)
+
+
+def _get_season_id(record: GameRecord) -> int:
+    return record.season_id

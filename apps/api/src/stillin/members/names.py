@@ -1,0 +1,14 @@
+from sqlalchemy import case, func
+
+from stillin.games.models import MemberRecord
+from stillin.users.models import UserRecord
+
+FORMER_PLAYER_NAME = "Former player"
+UNNAMED_PLAYER_NAME = "New player"
+
+# Needs `members` outer-joined to `users`.
+MEMBER_NAME = func.coalesce(
+    UserRecord.display_name,
+    MemberRecord.guest_name,
+    case((MemberRecord.user_id.is_(None), FORMER_PLAYER_NAME), else_=UNNAMED_PLAYER_NAME),
+)

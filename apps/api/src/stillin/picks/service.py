@@ -1,0 +1,51 @@
+from stillin.errors import ApiError
+from stillin.games.access import Access
+from stillin.games.loading import load_game_for_member
+from stillin.games.saving import save_games
+from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
+from stillin.picks.views import create_own_pick_view, list_option_views
+from stillin.plans.models import PlanRecord
+from stillin.rules.picking import get_pick_window, place_pick
+from stillin.rules.state import Game
+from stillin.runtime import Context
+
+
+def save_own_pick(
+    context: Context, access: Access, gameweek: int, choice: PickInput
+) -> OwnPickView:
+    """Save the caller's pick. `access` holds the game's lock, so the lock time cannot be raced."""
+    before = _load_own_game(context, access)
+    member, now = access.member, context.clock.now()
+    after = place_pick(
+        before,
+        access.calendar,
+        now,
+        member_id=member.id,
+        gameweek=gameweek,
+        team_id=choice.team_id,
+        fixture_id=choice.fixture_id,
+    )
+    save_games(context, [(before, after)])
+    pick = after.get_member(member.id).picks[gameweek]
+    return create_own_pick_view(
+        pick, member.id, member.lives_lost, after.rules, access.calendar, now
+    )
+
+
+def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOptionList:
+    game = _load_own_game(context, access)
+    calendar, now = access.calendar, context.clock.now()
+    window = get_pick_window(game, game.get_member(access.member.id), calendar, gameweek, now)
+    plan = context.db.get(PlanRecord, (access.member.id, gameweek))
+    return TeamOptionList(
+        items=list_option_views(window.options, calendar.gameweeks[gameweek], calendar, now),
+        closes_at=window.closes_at,
+        is_repick=window.is_repick,
+        planned_team_id=plan.team_id if plan else None,
+    )
+
+
+def _load_own_game(context: Context, access: Access) -> Game:
+    if not access.member.is_playing:
+        raise ApiError(403, "not_playing", "The member does not play in this game.")
+    return load_game_for_member(context.db, access.game, access.member)

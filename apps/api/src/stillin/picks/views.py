@@ -1,0 +1,61 @@
+from datetime import datetime
+
+from stillin.picks.schemas import OwnPickView, TeamOptionView
+from stillin.rules.calendar import Calendar, Gameweek
+from stillin.rules.eligibility import TeamOption
+from stillin.rules.settlement import get_provisional_result
+from stillin.rules.state import Pick, Rules
+from stillin.seasons.views import create_fixture_view
+
+
+def get_pick_view_values(
+    pick: Pick, member_id: str, lives_lost: int, gameweek: Gameweek, rules: Rules
+) -> dict[str, object]:
+    """Return the fields of `PickView`, for the schemas that extend it."""
+    outcome, verdict = get_provisional_result(pick, gameweek, lives_lost, rules)
+    return {
+        "id": f"{member_id}-{pick.gameweek}",
+        "member_id": member_id,
+        "gameweek": pick.gameweek,
+        "team_id": pick.team_id,
+        "fixture_id": pick.fixture_id,
+        "source": pick.source,
+        "absence": pick.absence,
+        "outcome": pick.outcome,
+        "verdict": pick.verdict,
+        "provisional_outcome": outcome,
+        "provisional_verdict": verdict,
+        "locked_at": pick.locked_at,
+        "repick_closes_at": pick.repick_closes_at,
+        "is_entered_by_organiser": pick.is_entered_by_organiser,
+        "is_overridden": pick.is_overridden,
+        "is_reinstated": pick.is_reinstated,
+    }
+
+
+def create_own_pick_view(
+    pick: Pick, member_id: str, lives_lost: int, rules: Rules, calendar: Calendar, now: datetime
+) -> OwnPickView:
+    gameweek = calendar.gameweeks[pick.gameweek]
+    values = get_pick_view_values(pick, member_id, lives_lost, gameweek, rules)
+    fixture = gameweek.fixtures_by_id[pick.fixture_id] if pick.fixture_id else None
+    values["fixture"] = create_fixture_view(fixture, calendar, now) if fixture else None
+    return OwnPickView.model_validate(values)
+
+
+def list_option_views(
+    options: list[TeamOption], gameweek: Gameweek, calendar: Calendar, now: datetime
+) -> list[TeamOptionView]:
+    views = {each.id: create_fixture_view(each, calendar, now) for each in gameweek.fixtures}
+    return [
+        TeamOptionView(
+            team_id=option.team_id,
+            ineligibility=option.ineligibility,
+            fixtures=[
+                views[fixture.id]
+                for fixture in option.fixtures
+                or gameweek.fixtures_by_team_id.get(option.team_id, [])
+            ],
+        )
+        for option in options
+    ]

@@ -1,0 +1,176 @@
+"""The organiser's changes to the state of play (rules 6.2 to 6.4, 6.6 and 6.7).
+
+Each is a `progress.Change` once its keyword arguments are bound, and needs every pick loaded.
+"""
+
+from dataclasses import replace
+from datetime import datetime
+
+from stillin.rules import ending
+from stillin.rules.calendar import Calendar, Gameweek
+from stillin.rules.corrections import is_affected, resettle_round, rewind_member
+from stillin.rules.eligibility import get_used_team_ids
+from stillin.rules.enums import EndReason, GameState, MemberStatus, Outcome, PickSource, Verdict
+from stillin.rules.errors import RuleViolationError
+from stillin.rules.participation import create_bye
+from stillin.rules.settlement import apply_verdict, judge_member
+from stillin.rules.state import Game, Member, Pick, Round
+
+
+def set_member_status(
+    game: Game, calendar: Calendar, now: datetime, *, member_id: str, status: MemberStatus
+) -> Game:
+    if game.state is GameState.OPEN and status is MemberStatus.ELIMINATED:
+        raise RuleViolationError("game_not_started", "No member of an open game can be eliminated.")
+
+    def change_status(revised: Game) -> Game:
+        member = revised.get_member(member_id)
+        if status is member.status:
+            return revised
+        if status is MemberStatus.ALIVE:
+            member = _reinstate_member(member, revised)
+        elif status is MemberStatus.ELIMINATED and member.eliminated_gameweek is None:
+            number = revised.rounds[-1].gameweek if revised.rounds else revised.start_gameweek
+            member = replace(member, eliminated_gameweek=number, is_out_by_organiser=True)
+        return _require_survivor(revised.with_member(replace(member, status=status)))
+
+    _require_not_cancelled(game)
+    return ending.revise_game(game, calendar, now, change_status, is_replay=False)
+
+
+def override_outcome(
+    game: Game,
+    calendar: Calendar,
+    now: datetime,
+    *,
+    member_id: str,
+    gameweek: int,
+    outcome: Outcome,
+    team_id: int | None = None,
+) -> Game:
+    """Set one member's outcome, where `void` gives a bye, and settle them again from there."""
+    _require_not_cancelled(game)
+    current = game.find_round(gameweek)
+    if current is None or not current.has_result:
+        raise RuleViolationError("round_not_settled", f"Gameweek {gameweek} has no settled round.")
+
+    def override(revised: Game) -> Game:
+        member = revised.get_member(member_id)
+        pick = member.picks.get(gameweek)
+        if pick is None or pick.verdict is None or member.status is MemberStatus.REMOVED:
+            message = f"Member {member_id} did not play gameweek {gameweek}."
+            raise RuleViolationError("member_not_in_round", message)
+        if outcome is Outcome.VOID:
+            pick = replace(create_bye(current, pick), verdict=pick.verdict)
+        else:
+            pick = replace(_name_team(member, pick, calendar, team_id), outcome=outcome)
+        member = member.with_pick(replace(pick, is_overridden=True, is_reinstated=False))
+        member = rewind_member(replace(member, is_out_by_organiser=False), gameweek)
+        for later in revised.rounds:
+            if member.is_alive and later.has_result and later.gameweek >= gameweek:
+                member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
+                member = apply_verdict(member, later)
+        revised = _require_survivor(revised.with_member(member))
+        return _update_pending_correction(revised, current, calendar.gameweeks[gameweek])
+
+    return ending.revise_game(game, calendar, now, override, is_replay=False)
+
+
+def apply_correction(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) -> Game:
+    _require_not_cancelled(game)
+    current = game.find_round(gameweek)
+    if current is None or not current.has_pending_correction:
+        raise RuleViolationError("no_correction", f"Gameweek {gameweek} has no pending correction.")
+    return resettle_round(game, calendar, now, gameweek)
+
+
+def find_voidable_round(game: Game, calendar: Calendar, now: datetime) -> Round | None:
+    latest = next((each for each in reversed(game.rounds) if not each.is_void), None)
+    if latest is None or game.state is GameState.CANCELLED:
+        return None
+    return None if calendar.has_lock_after(latest.gameweek, now) else latest
+
+
+def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) -> Game:
+    current = find_voidable_round(game, calendar, now)
+    if current is None or current.gameweek != gameweek:
+        message = f"Gameweek {gameweek} is not the latest locked round."
+        raise RuleViolationError("round_not_voidable", message)
+
+    def clear_verdict(member: Member) -> Member:
+        member = rewind_member(member, gameweek)
+        pick = member.picks.get(gameweek)
+        if pick is None or pick.verdict is None:
+            return member
+        # Only a member whose status the organiser set still has a verdict here.
+        lives_lost = member.lives_lost - (pick.verdict is Verdict.LIFE_LOST)
+        return replace(member.with_pick(replace(pick, verdict=None)), lives_lost=lives_lost)
+
+    def void(revised: Game) -> Game:
+        voided = Round(gameweek, current.locked_at, settled_at=now, is_void=True)
+        return revised.map_members(clear_verdict).with_round(voided)
+
+    return ending.revise_game(game, calendar, now, void, is_replay=True)
+
+
+def share_win(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:
+    if game.state is not GameState.ACTIVE:
+        raise RuleViolationError("game_not_active", f"The game is {game.state}.")
+    if game.list_unsettled_rounds():
+        raise RuleViolationError("round_unsettled", "A locked round is not settled yet.")
+    return ending.finish_game(game, EndReason.ORGANISER, reason)
+
+
+def cancel_game(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:
+    if not game.is_live:
+        raise RuleViolationError("game_over", f"The game is {game.state}.")
+    return ending.cancel_game(game, EndReason.ORGANISER, reason)
+
+
+def _reinstate_member(member: Member, game: Game) -> Member:
+    for current in game.rounds:
+        if not current.has_result:
+            continue
+        pick = member.picks.get(current.gameweek)
+        if pick is None or pick.is_void:
+            member = member.with_pick(replace(create_bye(current, pick), verdict=Verdict.THROUGH))
+        elif pick.verdict is Verdict.OUT:
+            member = member.with_pick(replace(pick, is_reinstated=True))
+    return replace(member, eliminated_gameweek=None, is_out_by_organiser=False)
+
+
+def _name_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | None) -> Pick:
+    if team_id is None or team_id == pick.team_id:
+        return pick
+    if team_id not in {team.id for team in calendar.teams}:
+        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    # Only earlier rounds count: a later pick of the team is cleared, or stands if it is locked.
+    earlier = {number: each for number, each in member.picks.items() if number < pick.gameweek}
+    if team_id in get_used_team_ids(replace(member, picks=earlier), calendar, pick.gameweek):
+        raise RuleViolationError("team_used", f"Team {team_id} is already used in this cycle.")
+    fixtures = calendar.gameweeks[pick.gameweek].fixtures_by_team_id.get(team_id)
+    return replace(
+        pick,
+        team_id=team_id,
+        fixture_id=fixtures[0].id if fixtures else None,
+        source=PickSource.USER,
+        absence=None,
+        replaced_picks=pick.list_superseded(),
+        is_entered_by_organiser=True,
+    )
+
+
+def _update_pending_correction(game: Game, current: Round, gameweek: Gameweek) -> Game:
+    is_pending = any(is_affected(member, gameweek) for member in game.members)
+    return game.with_round(replace(current, has_pending_correction=is_pending))
+
+
+def _require_survivor(game: Game) -> Game:
+    if game.state is GameState.ACTIVE and not game.list_member_ids(MemberStatus.ALIVE):
+        raise RuleViolationError("nobody_alive", "The change would leave no member alive.")
+    return game
+
+
+def _require_not_cancelled(game: Game) -> None:
+    if game.state is GameState.CANCELLED:
+        raise RuleViolationError("game_over", "The game is cancelled.")

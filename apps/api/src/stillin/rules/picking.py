@@ -1,0 +1,103 @@
+"""Making and changing a pick or a repick (rules 2.1, 2.3, 3.2 and 4.4)."""
+
+from dataclasses import dataclass, replace
+from datetime import datetime
+
+from stillin.rules.calendar import LOCK_LEAD_TIME, Calendar, Fixture
+from stillin.rules.eligibility import TeamOption, clear_illegal_picks, list_team_options
+from stillin.rules.enums import Ineligibility, PickSource
+from stillin.rules.errors import RuleViolationError
+from stillin.rules.notices import find_cleared_notice
+from stillin.rules.state import Game, Member, Pick, create_pick
+
+
+@dataclass(frozen=True, slots=True)
+class PickWindow:
+    closes_at: datetime
+    is_repick: bool
+    options: list[TeamOption]
+
+
+def get_pick_window(
+    game: Game, member: Member, calendar: Calendar, number: int, now: datetime
+) -> PickWindow:
+    """Return what `member` can pick for gameweek `number`, or raise why they cannot."""
+    if not game.is_live:
+        raise RuleViolationError("game_over", f"The game is {game.state}.")
+    if not member.is_alive:
+        raise RuleViolationError("member_not_alive", f"The member is {member.status}.")
+    gameweek = calendar.gameweeks.get(number)
+    if gameweek and number == game.pick_gameweek and now < gameweek.lock_at:
+        options = list_team_options(member, calendar, gameweek, now, now)
+        return PickWindow(gameweek.lock_at, False, options)
+    if gameweek is None or (number >= game.next_gameweek and now < gameweek.lock_at):
+        raise RuleViolationError("gameweek_not_open", f"Gameweek {number} takes no picks now.")
+    if number < game.start_gameweek:
+        raise RuleViolationError("gameweek_not_open", f"The game starts after gameweek {number}.")
+    pick = member.picks.get(number)
+    closes_at = get_repick_deadline(pick, calendar) if pick else None
+    if closes_at is None or now >= closes_at:
+        raise RuleViolationError("pick_locked", f"Picks for gameweek {number} are locked.")
+    options = list_team_options(member, calendar, gameweek, now, now + LOCK_LEAD_TIME)
+    return PickWindow(closes_at, True, options)
+
+
+def get_repick_deadline(pick: Pick, calendar: Calendar) -> datetime | None:
+    """Return when `pick` can no longer be replaced, or None if it has no repick window.
+
+    A repick's match can start before the window closes. It cannot be changed after that kickoff.
+    """
+    if pick.repick_closes_at is None or pick.is_postponed or pick.fixture_id is None:
+        return pick.repick_closes_at
+    fixture = calendar.gameweeks[pick.gameweek].fixtures_by_id[pick.fixture_id]
+    return min(pick.repick_closes_at, fixture.kickoff)
+
+
+def place_pick(
+    game: Game,
+    calendar: Calendar,
+    now: datetime,
+    *,
+    member_id: str,
+    gameweek: int,
+    team_id: int,
+    fixture_id: int | None = None,
+    is_entered_by_organiser: bool = False,
+) -> Game:
+    member = game.get_member(member_id)
+    window = get_pick_window(game, member, calendar, gameweek, now)
+    fixture = _choose_fixture(window.options, team_id, fixture_id)
+    pick = create_pick(fixture, team_id, PickSource.USER)
+    if window.is_repick:
+        current = member.picks[gameweek]
+        pick = replace(
+            pick,
+            source=PickSource.REPICK,
+            locked_at=current.locked_at,
+            repick_closes_at=current.repick_closes_at,
+            replaced_picks=current.list_superseded()
+            if current.is_postponed
+            else current.replaced_picks,
+        )
+    if is_entered_by_organiser:
+        pick = replace(pick, is_entered_by_organiser=True)
+    updated = clear_illegal_picks(member.with_pick(pick), calendar)
+    cleared_notice = find_cleared_notice(member, updated, calendar)
+    game = game.with_member(updated)
+    return game.with_notices(cleared_notice) if cleared_notice else game
+
+
+def _choose_fixture(options: list[TeamOption], team_id: int, fixture_id: int | None) -> Fixture:
+    option = next((option for option in options if option.team_id == team_id), None)
+    if option is None:
+        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    if option.ineligibility is Ineligibility.USED:
+        raise RuleViolationError("team_used", f"Team {team_id} is already used in this cycle.")
+    if option.ineligibility is not None:
+        message = f"Team {team_id} cannot be picked: {option.ineligibility}."
+        raise RuleViolationError("team_unavailable", message)
+    for fixture in option.fixtures:
+        if fixture_id in (None, fixture.id):
+            return fixture
+    message = f"Fixture {fixture_id} is not a pickable fixture of team {team_id}."
+    raise RuleViolationError("fixture_unavailable", message)
