@@ -7,6 +7,7 @@ import jwt
 from sqlalchemy import bindparam, delete, select, update
 
 from stillin.auth.models import SessionRecord
+from stillin.realtime.events import publish_session_end
 from stillin.runtime import Context
 from stillin.users.models import UserRecord
 
@@ -33,15 +34,15 @@ def create_session_token(context: Context, user_id: str) -> str:
     session = SessionRecord(user_id=user_id, created_at=now, last_used_at=now)
     context.db.add(session)
     context.db.flush()
-    secret_key = context.settings.secret_key.get_secret_value()
-    return jwt.encode({"sid": session.id}, secret_key, JWT_ALGORITHM)
+    return jwt.encode({"sid": session.id}, _get_signing_key(context), JWT_ALGORITHM)
 
 
 def authenticate_token(context: Context, token: str) -> Identity | None:
     """Return who `token` belongs to, or None if it is invalid or its session has ended."""
-    secret_key = context.settings.secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(
+            token, _get_signing_key(context), [JWT_ALGORITHM], options={"require": ["sid"]}
+        )
     except jwt.InvalidTokenError:
         return None
     session_id = claims["sid"]
@@ -64,8 +65,13 @@ def end_session(context: Context, identity: Identity) -> None:
     context.db.execute(
         update(UserRecord).where(UserRecord.id == identity.user.id).values(push_token=None)
     )
+    publish_session_end(context.db, identity.session_id)
 
 
 def prune_sessions(context: Context) -> None:
     cutoff = context.clock.now() - SESSION_IDLE_TIMEOUT
     context.db.execute(delete(SessionRecord).where(SessionRecord.last_used_at <= cutoff))
+
+
+def _get_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.from_secret(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)

@@ -8,8 +8,8 @@ from urllib.parse import urlsplit
 from stillin.settings import Settings
 from stillin.templating import render_template
 
-# Seven-bit bodies pass through any relay.
-MESSAGE_POLICY = default.clone(cte_type="7bit")
+# Seven-bit bodies pass through any relay. Refolding would turn a long URL into encoded words.
+MESSAGE_POLICY = default.clone(cte_type="7bit", refold_source="none")
 
 
 def compose_message(
@@ -20,11 +20,12 @@ def compose_message(
     subject: str,
     template: str,
     values: Mapping[str, object],
+    unsubscribe_url: str | None = None,
 ) -> EmailMessage:
     """Build a message from `<template>.txt` and `<template>.html`.
 
     `template` is a path relative to the package. The two files extend `mail/templates/layout.txt`
-    and `layout.html`, and receive `values` and `subject`.
+    and `layout.html`, and receive `values`, `subject` and `unsubscribe_url`.
     """
     message = EmailMessage(MESSAGE_POLICY)
     message["From"] = settings.mail_from
@@ -33,7 +34,10 @@ def compose_message(
     message["Date"] = format_datetime(now)
     message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
     message["Auto-Submitted"] = "auto-generated"
-    template_values = {**values, "subject": subject}
+    if unsubscribe_url is not None:
+        message.set_raw("List-Unsubscribe", f"<{unsubscribe_url}>")
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    template_values = {"subject": subject, "unsubscribe_url": unsubscribe_url, **values}
     message.set_content(render_template(f"{template}.txt", template_values))
     message.add_alternative(render_template(f"{template}.html", template_values), subtype="html")
     return message

@@ -7,7 +7,7 @@ class MailDeliveryError(Exception):
 
 
 class MailRejectedError(MailDeliveryError):
-    """The mail server permanently refused this recipient. Other messages are unaffected."""
+    """The mail server permanently refused this message or its recipient. Other messages are unaffected."""
 
 
 class Mailer(Protocol):

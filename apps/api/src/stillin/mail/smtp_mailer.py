@@ -22,8 +22,9 @@ class SmtpMailer:
                 connection.send_message(message)
         except smtplib.SMTPRecipientsRefused as error:
             reply_code = min(code for code, _text in error.recipients.values())
-            error_class = MailRejectedError if reply_code >= 500 else MailDeliveryError
-            raise error_class(f"SMTP server refused the recipient with {reply_code}") from None
+            raise _create_refusal_error("recipient", reply_code) from None
+        except smtplib.SMTPDataError as error:
+            raise _create_refusal_error("message", error.smtp_code) from None
         except smtplib.SMTPResponseException as error:
             raise MailDeliveryError(f"{type(error).__name__}: reply {error.smtp_code}") from None
         except OSError as error:
@@ -45,3 +46,8 @@ class SmtpMailer:
             connection.starttls(context=self._tls_context)
         if settings.smtp_username is not None and settings.smtp_password is not None:
             connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+
+
+def _create_refusal_error(refused_part: str, reply_code: int) -> MailDeliveryError:
+    error_class = MailRejectedError if reply_code >= 500 else MailDeliveryError
+    return error_class(f"SMTP server refused the {refused_part} with reply {reply_code}")

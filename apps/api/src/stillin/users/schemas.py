@@ -36,10 +36,10 @@ class User(ResponseSchema):
 class UserUpdate(RequestSchema):
     """An omitted field keeps its value."""
 
-    # A default factory makes a field optional but not nullable. Its value is never stored.
+    # A default factory makes a field optional without a default in OpenAPI. Its value is unused.
     display_name: DisplayName = Field(default_factory=str)
     share_usage: StrictBool = Field(default_factory=bool)
-    push_token: PushToken | None = None
+    push_token: PushToken | None = Field(default_factory=lambda: None)
     notify_lock_reminder: StrictBool = Field(default_factory=bool)
     notify_results: StrictBool = Field(default_factory=bool)
     notify_game_start: StrictBool = Field(default_factory=bool)
