@@ -1,17 +1,33 @@
 """Applies new matches to a stored season, and keeps its games in step with the change."""
 
 from collections.abc import Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
+from datetime import datetime
 
 from sqlalchemy import select
 
 from stillin.feed.parser import FeedTeam
 from stillin.feed.store import StoredSeason, save_gameweeks, save_matches, save_teams
 from stillin.games.models import GameRecord
+from stillin.games.progress import catch_up_season, wake_games
 from stillin.realtime.events import GameEvent, publish_game_events
+from stillin.rules.calendar import Calendar
 from stillin.rules.enums import GameState
-from stillin.rules.schedule import Matches, update_calendar
+from stillin.rules.schedule import (
+    Matches,
+    has_corrected_result,
+    is_relevant_to_games,
+    update_calendar,
+)
 from stillin.runtime import Context
+
+
+@dataclass(frozen=True)
+class _FrozenClock:
+    time: datetime
+
+    def now(self) -> datetime:
+        return self.time
 
 
 def update_season(
@@ -28,7 +44,12 @@ def update_season(
         return False
     # This transaction has not changed the season yet, so its calendar is safe to cache.
     old = context.calendars.get_calendar(db, record.id, record.revision)
-    new = replace(update_calendar(old, matches, context.clock.now()), is_superseded=is_superseded)
+    base = replace(old, is_superseded=is_superseded)
+    new = update_calendar(base, matches, context.clock.now())
+    # Team names set the order of automatic assignment.
+    if changed_teams or is_relevant_to_games(old, new):
+        now = _prepare_games(context, old, include_finished=has_corrected_result(new))
+        new = update_calendar(base, matches, now)
 
     save_teams(db, changed_teams)
     save_matches(db, season.matches, matches)
@@ -37,6 +58,20 @@ def update_season(
     db.flush()
     _publish_change(context, record.id)
     return True
+
+
+def _prepare_games(context: Context, old: Calendar, *, include_finished: bool) -> datetime:
+    """Lock the season's games and return the instant from which the next calendar applies.
+
+    The games advance under `old` to exactly that instant, and are due again from it.
+    """
+    # A pick can be accepted until its game is locked, so the instant is read after this call.
+    catch_up_season(context, old, include_finished)
+    now = context.clock.now()
+    frozen_context = replace(context, clock=_FrozenClock(now))
+    catch_up_season(frozen_context, old, include_finished)
+    wake_games(frozen_context, old.season_id, include_finished)
+    return now
 
 
 def _publish_change(context: Context, season_id: int) -> None:
