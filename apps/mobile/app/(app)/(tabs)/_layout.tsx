@@ -1,0 +1,1 @@
+export { BottomTabs as default } from "@/components/navigation/bottom-tabs";

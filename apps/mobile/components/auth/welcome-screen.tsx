@@ -1,0 +1,53 @@
+import { AppTheme, Mark, PitchBackground, Text, YStack } from "@stillin/ui";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { LightStatusBar } from "@/components/common/light-status-bar";
+
+import { EmailForm } from "./email-form";
+
+export function WelcomeScreen() {
+  const { t } = useTranslation(["auth", "common"]);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <PitchBackground>
+      <LightStatusBar />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <ScrollView bounces={false} contentContainerStyle={styles.brand}>
+          <YStack
+            alignItems="center"
+            paddingTop={insets.top + 24}
+            paddingBottom="$6"
+            paddingHorizontal="$4"
+          >
+            <Mark />
+            <Text role="heading" variant="display" marginTop={36}>
+              {t("common:appName")}
+            </Text>
+            <Text variant="lead" color="$muted" textAlign="center" marginTop="$4">
+              {t("welcome.tagline")}
+            </Text>
+          </YStack>
+        </ScrollView>
+        <AppTheme>
+          <YStack
+            padding="$5"
+            paddingBottom={Math.max(insets.bottom + 8, 24)}
+            backgroundColor="$background"
+            borderTopLeftRadius="$sheet"
+            borderTopRightRadius="$sheet"
+          >
+            <EmailForm />
+          </YStack>
+        </AppTheme>
+      </KeyboardAvoidingView>
+    </PitchBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  brand: { flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,34 @@
+import { useConnectionState, useServerTimeStore } from "@stillin/api-client";
+import { Banner } from "@stillin/ui";
+import type { UseQueryResult } from "@tanstack/react-query";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+
+import { formatRelativeDateTime } from "@/lib/time/format";
+
+interface StaleDataBannerProps {
+  query: Pick<UseQueryResult, "dataUpdatedAt" | "isError" | "refetch">;
+}
+
+/** Shows when `query` was last fetched, while there is no connection or its refetch has failed. */
+export function StaleDataBanner({ query }: StaleDataBannerProps) {
+  const { t } = useTranslation();
+  const connection = useConnectionState();
+  const offsetMs = useServerTimeStore((state) => state.offsetMs);
+  if (connection === "connected" && !query.isError) return null;
+  // Read last: React Query re-renders the owner of `query` for each property that has been read.
+  if (query.dataUpdatedAt === 0) return null;
+
+  const time = formatRelativeDateTime(query.dataUpdatedAt + offsetMs);
+  const reason = t(`connection.${connection === "connected" ? "refreshFailed" : connection}`);
+  const message = t("connection.lastUpdated", { reason, time });
+
+  if (connection !== "connected") return <Banner tone="warning" icon={WifiOff} message={message} />;
+  return (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{ label: t("actions.retry"), onPress: () => void query.refetch() }}
+    />
+  );
+}

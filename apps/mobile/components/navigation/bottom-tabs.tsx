@@ -1,0 +1,49 @@
+import { fontFamilies, useColors } from "@stillin/ui";
+import type { IconComponent } from "@stillin/ui";
+import { Tabs } from "expo-router/js-tabs";
+import Bell from "lucide-react-native/icons/bell";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Settings from "lucide-react-native/icons/settings";
+import Trophy from "lucide-react-native/icons/trophy";
+import { useTranslation } from "react-i18next";
+import type { ColorValue } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const TAB_BAR_HEIGHT = 58;
+
+function getTabOptions(title: string, TabIcon: IconComponent) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }: { color: ColorValue }) => <TabIcon color={color} size={23} />,
+  };
+}
+
+export function BottomTabs() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: {
+          fontFamily: fontFamilies.semibold,
+          fontWeight: "normal",
+          fontSize: 11,
+          lineHeight: 14,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
+      }}
+    >
+      <Tabs.Screen name="index" options={getTabOptions(t("tabs.games"), Trophy)} />
+      <Tabs.Screen name="fixtures" options={getTabOptions(t("tabs.fixtures"), CalendarDays)} />
+      <Tabs.Screen name="inbox" options={getTabOptions(t("tabs.inbox"), Bell)} />
+      <Tabs.Screen name="settings" options={getTabOptions(t("tabs.settings"), Settings)} />
+    </Tabs>
+  );
+}

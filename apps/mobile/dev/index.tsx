@@ -1,0 +1,20 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+
+import { Root } from "@/components/root/root";
+import type { Adapters } from "@/lib/adapters/types";
+
+import { apiBaseUrl } from "./api-base-url";
+
+// Loaded conditionally, because importing a native adapter throws in a browser.
+const adapters =
+  Platform.OS === "web"
+    ? require<{ browserAdapters: Adapters }>("./browser/adapters").browserAdapters
+    : require<{ nativeAdapters: Adapters }>("@/lib/adapters/native").nativeAdapters;
+
+function DevApp() {
+  return <Root adapters={adapters} apiBaseUrl={apiBaseUrl} />;
+}
+
+registerRootComponent(DevApp);

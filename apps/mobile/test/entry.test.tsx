@@ -1,0 +1,32 @@
+import { render, screen } from "@testing-library/react-native";
+import { getItemAsync, setItemAsync } from "expo-secure-store";
+import { AppRegistry } from "react-native";
+
+import { findHomeTab, signIn, stubSignIn } from "./auth/steps";
+import { waitUntilIdle } from "./support/actions";
+import { setLaunchHref } from "./support/device";
+
+jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn() }));
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
+}));
+
+it("mounts the production entry with the native adapters and signs in", async () => {
+  process.env.EXPO_PUBLIC_API_URL = "https://api.test";
+  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  jest.mocked(getItemAsync).mockResolvedValue(null);
+  setLaunchHref("/");
+  stubSignIn();
+
+  jest.requireActual("../index");
+  const App = registerComponent.mock.lastCall?.[1]();
+  if (!App) throw new Error("index.tsx registered no component.");
+  render(<App />);
+  await waitUntilIdle();
+  expect(screen.getByRole("heading", { name: "Still In" })).toBeOnTheScreen();
+  await signIn();
+
+  expect(await findHomeTab()).toBeOnTheScreen();
+  expect(setItemAsync).toHaveBeenCalledWith("session-token", "new-token");
+});

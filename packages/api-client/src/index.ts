@@ -1,0 +1,10 @@
+export { ApiError, hasErrorCode, isAccessDenied } from "./api-error";
+export { ApiProvider } from "./api-provider";
+export { api, configureApi, getApiConfig } from "./client";
+export { useConnectionState, useConnectionStore, useIsConnected } from "./connection";
+export type { ConnectionState } from "./connection";
+export { API_PREFIX } from "./operations";
+export type { Method, Path, RequestBody, ResponseBody, Schemas } from "./operations";
+export { clearCache, invalidateGame, queryClient } from "./query-client";
+export { queryKeys } from "./query-keys";
+export { getServerNow, useServerTimeStore } from "./server-time";
