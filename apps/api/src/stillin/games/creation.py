@@ -18,7 +18,9 @@ MAX_LIVE_GAMES_PER_ORGANISER = 50
 DUPLICATE_WINDOW = timedelta(minutes=10)
 
 
-def create_game_record(context: Context, user_id: str, game_input: GameInput) -> GameRecord:
+def create_game_record(
+    context: Context, user_id: str, game_input: GameInput, *, is_deduplicated: bool = True
+) -> GameRecord:
     db = context.db
     # The share lock keeps an import from changing the calendar without waking the new game.
     season = db.scalar(
@@ -36,7 +38,7 @@ def create_game_record(context: Context, user_id: str, game_input: GameInput) ->
     live_games = _lock_organised_games(context, user_id)
     for game, is_playing in live_games:
         is_identical = all(getattr(game, name) == value for name, value in values.items())
-        is_recent = now - game.created_at < DUPLICATE_WINDOW
+        is_recent = is_deduplicated and now - game.created_at < DUPLICATE_WINDOW
         if is_identical and is_recent and is_playing == game_input.is_organiser_playing:
             return game
     if len(live_games) >= MAX_LIVE_GAMES_PER_ORGANISER:

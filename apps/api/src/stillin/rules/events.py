@@ -46,6 +46,7 @@ class AuditAction(StrEnum):
     NOTE_EDITED = "noteEdited"
     GUEST_ADDED = "guestAdded"
     GUEST_INVITED = "guestInvited"
+    GUEST_INVITE_REVOKED = "guestInviteRevoked"
     GUEST_CLAIMED = "guestClaimed"
     PICK_ENTERED = "pickEntered"
     REMINDER_SENT = "reminderSent"

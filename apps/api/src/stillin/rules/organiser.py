@@ -1,18 +1,20 @@
 """The organiser's changes to the state of play (rules 6.2 to 6.4, 6.6 and 6.7).
 
 Each is a `progress.Change` once its keyword arguments are bound, and needs every pick loaded.
+A change that has already been made returns the game as it is.
 """
 
 from dataclasses import replace
 from datetime import datetime
 
 from stillin.rules import ending
-from stillin.rules.calendar import Calendar, Gameweek
+from stillin.rules.calendar import Calendar
 from stillin.rules.corrections import is_affected, resettle_round, rewind_member
 from stillin.rules.eligibility import get_used_team_ids
 from stillin.rules.enums import EndReason, GameState, MemberStatus, Outcome, PickSource, Verdict
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.participation import create_bye
+from stillin.rules.seats import count_players, require_free_seat
 from stillin.rules.settlement import apply_verdict, judge_member
 from stillin.rules.state import Game, Member, Pick, Round
 
@@ -20,21 +22,25 @@ from stillin.rules.state import Game, Member, Pick, Round
 def set_member_status(
     game: Game, calendar: Calendar, now: datetime, *, member_id: str, status: MemberStatus
 ) -> Game:
+    _require_not_cancelled(game)
+    previous = game.get_member(member_id).status
+    if status is previous or (status, previous) == (MemberStatus.ALIVE, MemberStatus.WINNER):
+        return game
     if game.state is GameState.OPEN and status is MemberStatus.ELIMINATED:
         raise RuleViolationError("game_not_started", "No member of an open game can be eliminated.")
+    if previous is MemberStatus.REMOVED:
+        require_free_seat(count_players(game))
 
     def change_status(revised: Game) -> Game:
         member = revised.get_member(member_id)
-        if status is member.status:
-            return revised
         if status is MemberStatus.ALIVE:
             member = _reinstate_member(member, revised)
         elif status is MemberStatus.ELIMINATED and member.eliminated_gameweek is None:
             number = revised.rounds[-1].gameweek if revised.rounds else revised.start_gameweek
             member = replace(member, eliminated_gameweek=number, is_out_by_organiser=True)
-        return _require_survivor(revised.with_member(replace(member, status=status)))
+        revised = _require_survivor(revised.with_member(replace(member, status=status)))
+        return _clear_resolved_corrections(revised, calendar)
 
-    _require_not_cancelled(game)
     return ending.revise_game(game, calendar, now, change_status, is_replay=False)
 
 
@@ -70,8 +76,7 @@ def override_outcome(
             if member.is_alive and later.has_result and later.gameweek >= gameweek:
                 member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
                 member = apply_verdict(member, later)
-        revised = _require_survivor(revised.with_member(member))
-        return _update_pending_correction(revised, current, calendar.gameweeks[gameweek])
+        return _clear_resolved_corrections(_require_survivor(revised.with_member(member)), calendar)
 
     return ending.revise_game(game, calendar, now, override, is_replay=False)
 
@@ -92,6 +97,8 @@ def find_voidable_round(game: Game, calendar: Calendar, now: datetime) -> Round 
 
 
 def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) -> Game:
+    if (requested := game.find_round(gameweek)) and requested.is_void:
+        return game
     current = find_voidable_round(game, calendar, now)
     if current is None or current.gameweek != gameweek:
         message = f"Gameweek {gameweek} is not the latest locked round."
@@ -103,6 +110,8 @@ def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) 
         if pick is None or pick.verdict is None:
             return member
         # Only a member whose status the organiser set still has a verdict here.
+        if pick.verdict is Verdict.OUT and not member.is_out_by_organiser:
+            member = replace(member, eliminated_gameweek=None)
         lives_lost = member.lives_lost - (pick.verdict is Verdict.LIFE_LOST)
         return replace(member.with_pick(replace(pick, verdict=None)), lives_lost=lives_lost)
 
@@ -114,6 +123,8 @@ def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) 
 
 
 def share_win(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:
+    if (game.state, game.end_reason) == (GameState.FINISHED, EndReason.ORGANISER):
+        return game
     if game.state is not GameState.ACTIVE:
         raise RuleViolationError("game_not_active", f"The game is {game.state}.")
     if game.list_unsettled_rounds():
@@ -122,6 +133,8 @@ def share_win(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> 
 
 
 def cancel_game(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:
+    if (game.state, game.end_reason) == (GameState.CANCELLED, EndReason.ORGANISER):
+        return game
     if not game.is_live:
         raise RuleViolationError("game_over", f"The game is {game.state}.")
     return ending.cancel_game(game, EndReason.ORGANISER, reason)
@@ -148,21 +161,28 @@ def _name_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | No
     earlier = {number: each for number, each in member.picks.items() if number < pick.gameweek}
     if team_id in get_used_team_ids(replace(member, picks=earlier), calendar, pick.gameweek):
         raise RuleViolationError("team_used", f"Team {team_id} is already used in this cycle.")
-    fixtures = calendar.gameweeks[pick.gameweek].fixtures_by_team_id.get(team_id)
+    listed = calendar.gameweeks[pick.gameweek].fixtures_by_team_id.get(team_id, [])
+    fixtures = [fixture for fixture in listed if not fixture.is_postponed] or listed
     return replace(
         pick,
         team_id=team_id,
         fixture_id=fixtures[0].id if fixtures else None,
         source=PickSource.USER,
         absence=None,
+        is_postponed=False,
         replaced_picks=pick.list_superseded(),
         is_entered_by_organiser=True,
     )
 
 
-def _update_pending_correction(game: Game, current: Round, gameweek: Gameweek) -> Game:
-    is_pending = any(is_affected(member, gameweek) for member in game.members)
-    return game.with_round(replace(current, has_pending_correction=is_pending))
+def _clear_resolved_corrections(game: Game, calendar: Calendar) -> Game:
+    for current in game.rounds:
+        gameweek = calendar.gameweeks[current.gameweek]
+        if current.has_pending_correction and not any(
+            is_affected(member, gameweek) for member in game.members
+        ):
+            game = game.with_round(replace(current, has_pending_correction=False))
+    return game
 
 
 def _require_survivor(game: Game) -> Game:

@@ -9,6 +9,7 @@ from stillin.insights import routes as insights
 from stillin.invites import routes as invites
 from stillin.members import routes as members
 from stillin.notifications import routes as notifications
+from stillin.organiser import pages as claim_pages
 from stillin.organiser import routes as organiser
 from stillin.pages import routes as pages
 from stillin.picks import routes as picks
@@ -36,7 +37,7 @@ API_MODULES = (
     usage,
     users,
 )
-UNPREFIXED_MODULES = (feed, health, pages)
+UNPREFIXED_MODULES = (claim_pages, feed, health, pages)
 
 
 def register_blueprints(app: Flask) -> None:

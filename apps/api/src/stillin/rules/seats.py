@@ -1,0 +1,24 @@
+"""Who the organiser can add to a game, and until when (rule 6.5)."""
+
+from stillin.rules.calendar import Calendar
+from stillin.rules.enums import MemberStatus
+from stillin.rules.errors import RuleViolationError
+from stillin.rules.state import MAX_PLAYER_COUNT, Game
+
+
+def count_players(game: Game) -> int:
+    return sum(member.status is not MemberStatus.REMOVED for member in game.members)
+
+
+def require_free_seat(player_count: int) -> None:
+    if player_count >= MAX_PLAYER_COUNT:
+        raise RuleViolationError("game_full", f"The game has {MAX_PLAYER_COUNT} players.")
+
+
+def require_guest_seat(game: Game, calendar: Calendar) -> None:
+    if not game.is_live:
+        raise RuleViolationError("game_over", f"The game is {game.state}.")
+    playable = calendar.list_playable_from(game.start_gameweek)
+    if playable and playable[0].number < game.next_gameweek:
+        raise RuleViolationError("first_round_locked", "The game's first round has locked.")
+    require_free_seat(count_players(game))
