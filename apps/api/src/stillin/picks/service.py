@@ -14,7 +14,7 @@ def save_own_pick(
     context: Context, access: Access, gameweek: int, choice: PickInput
 ) -> OwnPickView:
     """Save the caller's pick. `access` holds the game's lock, so the lock time cannot be raced."""
-    before = _load_own_game(context, access)
+    before = load_own_game(context, access)
     member, now = access.member, context.clock.now()
     after = place_pick(
         before,
@@ -33,7 +33,7 @@ def save_own_pick(
 
 
 def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOptionList:
-    game = _load_own_game(context, access)
+    game = load_own_game(context, access)
     calendar, now = access.calendar, context.clock.now()
     window = get_pick_window(game, game.get_member(access.member.id), calendar, gameweek, now)
     plan = context.db.get(PlanRecord, (access.member.id, gameweek))
@@ -45,7 +45,7 @@ def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOpt
     )
 
 
-def _load_own_game(context: Context, access: Access) -> Game:
+def load_own_game(context: Context, access: Access) -> Game:
     if not access.member.is_playing:
         raise ApiError(403, "not_playing", "The member does not play in this game.")
     return load_game_for_member(context.db, access.game, access.member)

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from functools import cached_property
 
 from stillin.rules.enums import FixtureStatus, Outcome
+from stillin.rules.results import convert_score_to_outcome
 
 LOCK_LEAD_TIME = timedelta(minutes=60)
 
@@ -60,10 +61,7 @@ class Fixture:
         score = self.get_score(team_id)
         if score is None:
             return Outcome.POSTPONED if self.is_postponed else Outcome.PENDING
-        goals_for, goals_against = score
-        if goals_for == goals_against:
-            return Outcome.DRAW
-        return Outcome.WIN if goals_for > goals_against else Outcome.LOSS
+        return convert_score_to_outcome(*score)
 
 
 @dataclass(frozen=True)

@@ -18,14 +18,18 @@ class PickWindow:
     options: list[TeamOption]
 
 
-def get_pick_window(
-    game: Game, member: Member, calendar: Calendar, number: int, now: datetime
-) -> PickWindow:
-    """Return what `member` can pick for gameweek `number`, or raise why they cannot."""
+def require_alive_member(game: Game, member: Member) -> None:
     if not game.is_live:
         raise RuleViolationError("game_over", f"The game is {game.state}.")
     if not member.is_alive:
         raise RuleViolationError("member_not_alive", f"The member is {member.status}.")
+
+
+def get_pick_window(
+    game: Game, member: Member, calendar: Calendar, number: int, now: datetime
+) -> PickWindow:
+    """Return what `member` can pick for gameweek `number`, or raise why they cannot."""
+    require_alive_member(game, member)
     gameweek = calendar.gameweeks.get(number)
     if gameweek and number == game.pick_gameweek and now < gameweek.lock_at:
         options = list_team_options(member, calendar, gameweek, now, now)

@@ -5,6 +5,7 @@ from stillin.auth import routes as auth
 from stillin.feed import commands as feed
 from stillin.games import routes as games
 from stillin.health import routes as health
+from stillin.history import commands as history
 from stillin.insights import routes as insights
 from stillin.invites import routes as invites
 from stillin.members import routes as members
@@ -37,7 +38,7 @@ API_MODULES = (
     usage,
     users,
 )
-UNPREFIXED_MODULES = (claim_pages, feed, health, pages)
+UNPREFIXED_MODULES = (claim_pages, feed, health, history, pages)
 
 
 def register_blueprints(app: Flask) -> None:

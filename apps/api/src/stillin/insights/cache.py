@@ -1,0 +1,73 @@
+"""Computes and loads each season's cached TeamStats and forecasts."""
+
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+
+from stillin.errors import ApiError
+from stillin.forecast.model import SeasonModel
+from stillin.history.results import load_results
+from stillin.insights.models import InsightsRecord
+from stillin.insights.team_stats import compute_table
+from stillin.rules.enums import FixtureStatus
+from stillin.runtime import Context
+from stillin.seasons.models import FixtureRecord, SeasonRecord
+
+LEAGUE_TIME_ZONE = ZoneInfo("Europe/London")
+
+
+def get_insights(context: Context, season_id: int) -> InsightsRecord:
+    record = context.db.get(InsightsRecord, season_id)
+    if record is None:
+        raise create_not_ready_error()
+    return record
+
+
+def create_not_ready_error() -> ApiError:
+    return ApiError(
+        409, "insights_not_ready", "The job has not yet computed the season's insights."
+    )
+
+
+def refresh_insights(context: Context, *, include_current: bool = False) -> None:
+    """Recompute the seasons that changed since their last computation.
+
+    `include_current` also recomputes the rows whose revision is current, for new history.
+    """
+    # Serialises refreshes, so that one with older results cannot overwrite a newer one.
+    context.db.execute(select(func.pg_advisory_xact_lock(func.hashtext("insights"))))
+    query = select(SeasonRecord).outerjoin(InsightsRecord)
+    if not include_current:
+        query = query.where(InsightsRecord.season_revision.is_distinct_from(SeasonRecord.revision))
+    for season in context.db.scalars(query).all():
+        _refresh_season(context, season)
+
+
+def _refresh_season(context: Context, season: SeasonRecord) -> None:
+    db, now = context.db, context.clock.now()
+    calendar = context.calendars.get_calendar(db, season.id, season.revision)
+    team_ids = [team.id for team in calendar.teams]
+    results = load_results(db, season)
+    model = SeasonModel(results, season.start_year, team_ids)
+    ratings = model.fit_ratings(now.astimezone(LEAGUE_TIME_ZONE).date())
+    unfinished_fixtures = db.execute(
+        select(FixtureRecord.id, FixtureRecord.home_team_id, FixtureRecord.away_team_id).where(
+            FixtureRecord.season_id == season.id, FixtureRecord.status != FixtureStatus.FINISHED
+        )
+    )
+    forecasts = {
+        fixture_id: ratings.predict_match(home_team_id, away_team_id)
+        for fixture_id, home_team_id, away_team_id in unfinished_fixtures
+    }
+    previous = db.get(InsightsRecord, season.id)
+    season_results = [each for each in results if each.season_start_year == season.start_year]
+    db.merge(
+        InsightsRecord(
+            season_id=season.id,
+            season_revision=season.revision,
+            fetched_at=now,
+            result_count=len(results),
+            team_stats=compute_table(team_ids, season_results),
+            forecasts=previous.forecasts | forecasts if previous else forecasts,
+        )
+    )
