@@ -6,11 +6,11 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session, aliased
 
 from stillin.feed.models import CorrectionRecord
-from stillin.feed.polling import WINDOW_AFTER_KICKOFF
 from stillin.feed.state import get_feed_status
 from stillin.feed.store import find_current_season, format_season
 from stillin.rules.enums import FixtureStatus
 from stillin.seasons.models import FixtureRecord, TeamRecord
+from stillin.seasons.views import RESULT_OVERDUE_AFTER
 
 
 def describe_feed(db: Session, now: datetime) -> list[str]:
@@ -29,7 +29,7 @@ def describe_feed(db: Session, now: datetime) -> list[str]:
     lines.append(f"Season: {format_season(season.start_year)}{sample_label}")
     conditions = {
         "Overdue": (FixtureRecord.status != FixtureStatus.FINISHED)
-        & (FixtureRecord.kickoff <= now - WINDOW_AFTER_KICKOFF),
+        & (FixtureRecord.kickoff < now - RESULT_OVERDUE_AFTER),
         "Awaiting a date": FixtureRecord.kickoff.is_(None),
         "Corrected": FixtureRecord.id.in_(select(CorrectionRecord.fixture_id)),
     }

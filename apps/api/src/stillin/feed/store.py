@@ -18,6 +18,7 @@ from stillin.seasons.models import (
     SeasonRecord,
     TeamRecord,
 )
+from stillin.seasons.service import SELECT_CURRENT_SEASON
 
 MATCH_COLUMNS = [getattr(FixtureRecord, field.name) for field in fields(Match)]
 
@@ -36,7 +37,7 @@ def format_season(start_year: int) -> str:
 
 
 def find_current_season(db: Session) -> SeasonRecord | None:
-    return db.scalar(select(SeasonRecord).where(~SeasonRecord.is_superseded))
+    return db.scalar(SELECT_CURRENT_SEASON)
 
 
 def lock_season(db: Session, record: SeasonRecord) -> StoredSeason:
