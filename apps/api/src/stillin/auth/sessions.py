@@ -2,12 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 
 from stillin.auth.models import SessionRecord
-from stillin.realtime.events import publish_session_end
+from stillin.realtime.events import publish_session_end, publish_user_disconnect
 from stillin.runtime import Context
 from stillin.users.models import UserRecord
 
@@ -34,14 +36,17 @@ def create_session_token(context: Context, user_id: str) -> str:
     session = SessionRecord(user_id=user_id, created_at=now, last_used_at=now)
     context.db.add(session)
     context.db.flush()
-    return jwt.encode({"sid": session.id}, _get_signing_key(context), JWT_ALGORITHM)
+    return jwt.encode({"sid": session.id}, _load_key(context.settings.secret_key), JWT_ALGORITHM)
 
 
 def authenticate_token(context: Context, token: str) -> Identity | None:
     """Return who `token` belongs to, or None if it is invalid or its session has ended."""
     try:
         claims = jwt.decode(
-            token, _get_signing_key(context), [JWT_ALGORITHM], options={"require": ["sid"]}
+            token,
+            _load_key(context.settings.secret_key),
+            [JWT_ALGORITHM],
+            options={"require": ["sid"]},
         )
     except jwt.InvalidTokenError:
         return None
@@ -68,10 +73,16 @@ def end_session(context: Context, identity: Identity) -> None:
     publish_session_end(context.db, identity.session_id)
 
 
+def end_user_sessions(context: Context, user_id: str) -> None:
+    context.db.execute(delete(SessionRecord).where(SessionRecord.user_id == user_id))
+    publish_user_disconnect(context.db, user_id)
+
+
 def prune_sessions(context: Context) -> None:
     cutoff = context.clock.now() - SESSION_IDLE_TIMEOUT
     context.db.execute(delete(SessionRecord).where(SessionRecord.last_used_at <= cutoff))
 
 
-def _get_signing_key(context: Context) -> jwt.Key:
-    return jwt.Key.from_secret(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), JWT_ALGORITHM)

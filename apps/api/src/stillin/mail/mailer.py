@@ -7,7 +7,7 @@ class MailDeliveryError(Exception):
 
 
 class MailRejectedError(MailDeliveryError):
-    """The mail server permanently refused this message or its recipient. Other messages are unaffected."""
+    """The mail server permanently refused this one message or its recipient."""
 
 
 class Mailer(Protocol):

@@ -7,7 +7,7 @@ from stillin.usage.service import RETENTION_DAYS, store_usage_events, summarise_
 from stillin.users.service import lock_user
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("usage", __name__)
+blueprint = APIBlueprint("usage", __name__, cli_group="usage")
 
 
 @blueprint.post("/usage/events")

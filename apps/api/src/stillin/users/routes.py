@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
 from stillin.auth.guard import get_user
+from stillin.users.deletion import delete_account
 from stillin.users.schemas import User, UserUpdate
 from stillin.users.service import update_user
 from stillin.web.request_context import get_context
@@ -19,3 +20,12 @@ def get_me() -> User:
 @blueprint.output(User)
 def update_me(body: UserUpdate) -> User:
     return User.model_validate(update_user(get_context(), get_user().id, body))
+
+
+@blueprint.delete("/me")
+@blueprint.output(User)
+def delete_me() -> User:
+    """Delete the account, and return it as it was."""
+    user = User.model_validate(get_user())
+    delete_account(get_context(), user.id)
+    return user
