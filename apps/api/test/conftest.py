@@ -31,6 +31,10 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url):
+    return create_settings(database_url)
+
+
+def create_settings(database_url):
     return Settings(
         secret_key="test-secret-key-of-at-least-32-characters",
         database_url=database_url,

@@ -11,6 +11,7 @@ from stillin.web.blueprints import register_blueprints
 from stillin.web.converters import BoundedIntegerConverter, IdConverter, TextConverter
 from stillin.web.error_handlers import register_error_handlers
 from stillin.web.request_context import register_runtime
+from stillin.web.request_log import register_request_log
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -19,6 +20,7 @@ def create_app(
     settings: Settings, clock: Clock, mailer: Mailer, fixture_source: FixtureSource
 ) -> APIFlask:
     app = create_routing_app()
+    register_request_log(app)
     register_runtime(app, Runtime(settings, clock, mailer, fixture_source))
     register_error_handlers(app)
     register_proxy_fix(app, settings.trusted_proxy_count)

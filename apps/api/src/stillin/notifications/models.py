@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stillin.db.base import Base, Id
@@ -15,7 +15,12 @@ class NotificationRecord(Base):
     """A notice to one user. Its title and body are rendered from `details` when it is read."""
 
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "id"),
+        Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
+        # Account deletion redacts names from the free text of a game's notifications.
+        Index("ix_notifications_free_text", "game_id", postgresql_where=text("details ? 'text'")),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -24,3 +29,19 @@ class NotificationRecord(Base):
     details: Mapped[Details] = mapped_column(TypedJson(DETAILS_ADAPTER))
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
+    # The time of the next delivery attempt. None once the mail is sent or dropped.
+    mail_due_at: Mapped[datetime | None]
+    mail_failure_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class LatestReminderRecord(Base):
+    """The last lock reminder that a member was sent."""
+
+    __tablename__ = "latest_reminders"
+
+    member_id: Mapped[Id] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE"), primary_key=True
+    )
+    gameweek: Mapped[int]
+    lead_hours: Mapped[int]
+    sent_at: Mapped[datetime]

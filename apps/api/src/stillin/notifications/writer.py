@@ -27,6 +27,7 @@ def write_notifications(context: Context, notifications: Sequence[NewNotificatio
             "type": notification.type,
             "details": DETAILS_ADAPTER.dump_python(notification.details, exclude_defaults=True),
             "created_at": now,
+            "mail_due_at": now,
         }
         for notification in notifications
     ]

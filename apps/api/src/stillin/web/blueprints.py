@@ -9,6 +9,7 @@ from stillin.history import commands as history
 from stillin.insights import routes as insights
 from stillin.invites import routes as invites
 from stillin.members import routes as members
+from stillin.notifications import pages as notification_pages
 from stillin.notifications import routes as notifications
 from stillin.organiser import pages as claim_pages
 from stillin.organiser import routes as organiser
@@ -38,7 +39,7 @@ API_MODULES = (
     usage,
     users,
 )
-UNPREFIXED_MODULES = (claim_pages, feed, health, history, pages)
+UNPREFIXED_MODULES = (claim_pages, feed, health, history, notification_pages, pages)
 
 
 def register_blueprints(app: Flask) -> None:

@@ -1,0 +1,44 @@
+"""Finds the members who still have to pick."""
+
+from datetime import datetime
+
+from sqlalchemy import Select, and_, exists, select
+
+from stillin.games.models import GameRecord, MemberRecord
+from stillin.picks.models import PickRecord
+from stillin.rules.enums import GameState, MemberStatus, Outcome
+from stillin.seasons.models import GameweekRecord
+
+
+def select_members_without_pick(
+    now: datetime,
+) -> Select[str, str | None, str, int, datetime]:
+    """Select (member id, user id, game id, gameweek, lock time) for an unlocked pick gameweek."""
+    has_pick = exists().where(
+        PickRecord.member_id == MemberRecord.id,
+        PickRecord.gameweek == GameRecord.pick_gameweek,
+        PickRecord.outcome.is_distinct_from(Outcome.VOID),
+    )
+    is_pick_gameweek = and_(
+        GameweekRecord.season_id == GameRecord.season_id,
+        GameweekRecord.number == GameRecord.pick_gameweek,
+    )
+    return (
+        select(
+            MemberRecord.id,
+            MemberRecord.user_id,
+            MemberRecord.game_id,
+            GameweekRecord.number,
+            GameweekRecord.lock_at,
+        )
+        .join(GameRecord, GameRecord.id == MemberRecord.game_id)
+        .join(GameweekRecord, is_pick_gameweek)
+        .where(
+            GameRecord.state.in_([GameState.OPEN, GameState.ACTIVE]),
+            GameweekRecord.lock_at > now,
+            MemberRecord.status == MemberStatus.ALIVE,
+            MemberRecord.is_playing,
+            MemberRecord.user_id.is_not(None),
+            ~has_pick,
+        )
+    )

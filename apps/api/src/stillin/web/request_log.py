@@ -1,0 +1,29 @@
+"""Logs one line per request. It names the route's pattern, as a path can hold a secret."""
+
+import time
+
+import structlog
+from flask import Flask, Response, g, request
+
+logger = structlog.get_logger()
+
+
+def register_request_log(app: Flask) -> None:
+    """Call this before registering other hooks, so that the duration includes them."""
+    app.before_request(_start_timer)
+    app.after_request(_log_request)
+
+
+def _start_timer() -> None:
+    g.request_start = time.perf_counter()
+
+
+def _log_request(response: Response) -> Response:
+    logger.info(
+        "request",
+        method=request.method,
+        route=request.url_rule.rule if request.url_rule else None,
+        status=response.status_code,
+        duration_ms=round((time.perf_counter() - g.request_start) * 1000, 1),
+    )
+    return response
