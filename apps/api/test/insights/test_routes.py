@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -123,6 +124,13 @@ def test_the_cache_is_recomputed_only_after_a_change(season, clock, get_json):
     season.play(1)
 
     assert get_json("/table")["fetchedAt"] > fetched_at
+
+
+def test_concurrent_workers_compute_a_new_season_without_conflict(season, runtime, user):
+    with ThreadPoolExecutor(max_workers=4) as executor:
+        list(executor.map(update_forecasts, [runtime] * 4))
+
+    assert len(user.get_json("/table")["items"]) == 6
 
 
 def test_insights_are_not_ready_before_any_import(user):

@@ -121,3 +121,9 @@ def test_each_spare_life_absorbs_one_failed_week(spare_life_count, expected):
 
 def test_survival_is_unknown_from_an_unplayable_week_on():
     assert accumulate_survival([0.5, None, 0.5], 0) == [0.5, None, None]
+
+
+def test_suggest_skips_a_fixture_that_has_no_forecast():
+    planner = create_planner(create_week(1, team_ids=[1, 2]))
+
+    assert suggest_plan(planner, {Candidate(2, 1): 0.1}, 1).weeks[0].planned == Plan(2, 1)
