@@ -1,7 +1,2 @@
-import { Stack } from "expo-router";
-
+export { RootStack as default } from "@/components/navigation/root-stack";
 export { CrashScreen as ErrorBoundary } from "@/components/root/crash-screen";
-
-export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false, animation: "fade" }} />;
-}

@@ -1,10 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { palettes } from "@stillin/ui";
 import { act, screen } from "@testing-library/react-native";
+import { useTheme } from "expo-router";
+import { Text } from "react-native";
 
 import { setThemePreference } from "@/lib/theme-preference";
 
-import { renderApp } from "../support/render-app";
+import { renderApp, renderComponent } from "../support/render-app";
+
+function NavigationBackground() {
+  return <Text testID="navigation" style={{ backgroundColor: useTheme().colors.card }} />;
+}
 
 it("applies a stored preference from the first frame", async () => {
   await AsyncStorage.setItem(
@@ -23,4 +29,11 @@ it("applies and stores a changed preference", async () => {
 
   expect(screen.getByText("Sign in or get started")).toHaveStyle({ color: palettes.light.text });
   expect(await AsyncStorage.getItem("theme")).toContain("light");
+});
+
+it("themes the navigators, which draw the tab bar", async () => {
+  await renderComponent(<NavigationBackground />);
+  act(() => setThemePreference("dark"));
+
+  expect(screen.getByTestId("navigation")).toHaveStyle({ backgroundColor: palettes.dark.card });
 });
