@@ -19,7 +19,7 @@ def test_apple_file_names_the_app_and_its_paths(runtime):
     assert response.json["applinks"]["details"] == [
         {
             "appIDs": ["ABCDE12345.app.stillin.mobile"],
-            "components": [{"/": "/join/*"}, {"/": "/games/*"}],
+            "components": [{"/": "/join/*"}, {"/": "/claim/*"}, {"/": "/games/*"}],
         }
     ]
 

@@ -108,6 +108,40 @@ def test_name_is_redacted_from_a_game_that_the_user_left(runtime, create_game):
     assert list_tables_containing(runtime, NAME) == []
 
 
+def test_name_is_redacted_from_a_rematch_that_the_user_did_not_join(runtime, create_game):
+    game = create_game("Priya", NAME, name=f"{NAME}’s Cup")
+    game.organiser.request_json("POST", f"{game.path}/cancel", {"reason": "Wrong rules"})
+    body = {"joinDeadline": game.deadline.isoformat()}
+    game.organiser.request_json("POST", f"{game.path}/rematch", body)
+
+    game.users[NAME].request_json("DELETE", "/me")
+
+    assert list_tables_containing(runtime, NAME) == []
+
+
+def test_game_name_that_would_grow_too_long_becomes_generic(create_game):
+    game = create_game("Priya", "Jo", name="Jo’s Saturday Afternoon Survivors’ Cup")
+
+    game.users["Jo"].request_json("DELETE", "/me")
+
+    assert game.get_view()["name"] == "Last Man Standing"
+
+
+def test_audit_log_tells_of_a_deleted_organiser_without_their_name(create_game, season):
+    game = create_game(NAME, "Dan")
+    game.organiser.request_json("POST", f"{game.path}/guests", {"displayName": "Grandad"})
+    season.advance_to(game.deadline)
+
+    game.organiser.request_json("DELETE", "/me")
+
+    entries = game.users["Dan"].get_json(f"{game.path}/audit")["items"]
+    assert [entry["detail"] for entry in entries] == [
+        "Dan took over as organiser.",
+        "A player deleted their account.",
+        "Former player added Grandad as a guest.",
+    ]
+
+
 def test_unrelated_game_keeps_the_same_name(runtime, create_game, create_user):
     game = create_game("Priya", "Maya", name="Maya’s Cup")
 

@@ -60,7 +60,7 @@ def get_apple_association() -> Response:
     app_id = get_runtime().settings.apple_app_id
     if app_id is None:
         abort(404)
-    components = [{"/": "/join/*"}, {"/": "/games/*"}]
+    components = [{"/": "/join/*"}, {"/": "/claim/*"}, {"/": "/games/*"}]
     return jsonify(applinks={"details": [{"appIDs": [app_id], "components": components}]})
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from functools import partial
 
 from sqlalchemy import delete, select, union
+from sqlalchemy.orm import aliased
 
 from stillin.auth.guard import create_unauthenticated_error
 from stillin.auth.sessions import end_user_sessions
@@ -47,10 +48,16 @@ def _lock_user_and_games(context: Context, user_id: str) -> tuple[UserRecord, Se
     Other writers lock a game before they refer to a user, so the reverse order would deadlock.
     If the user joins a game between the two steps, the locks are released and taken again.
     """
-    # Notifications also lead to the games that the user has left.
+    rematch = aliased(GameRecord)
+    # Notifications lead to the games that the user has left. A rematch inherits a game's name.
     select_game_ids = union(
         select(MemberRecord.game_id).where(MemberRecord.user_id == user_id),
         select(NotificationRecord.game_id).where(NotificationRecord.user_id == user_id),
+        select(rematch.id)
+        .join(GameRecord, GameRecord.rematch_game_id == rematch.id)
+        .join(MemberRecord, MemberRecord.game_id == GameRecord.id)
+        .where(MemberRecord.user_id == user_id)
+        .correlate(None),
     )
     db = context.db
     while True:

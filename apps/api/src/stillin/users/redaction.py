@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
 from stillin.audit.models import AuditEntryRecord
 from stillin.db.bulk import update_rows
 from stillin.games.models import GameRecord, MemberRecord
+from stillin.games.schemas import GameName
 from stillin.members.names import MEMBER_NAME
 from stillin.notifications.models import DETAILS_ADAPTER, NotificationRecord
 from stillin.rules.events import Details
@@ -16,6 +18,8 @@ from stillin.users.models import UserRecord
 from stillin.users.redactor import Redactor, list_name_words
 
 HAS_FREE_TEXT = text("details ? 'text'")
+GAME_NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(GameName)
+GENERIC_GAME_NAME = "Last Man Standing"
 
 
 def redact_games(
@@ -35,7 +39,7 @@ def redact_games(
     word_redactor = Redactor(terms + list_name_words(user.display_name or ""), other_names)
 
     for game in db.scalars(select(GameRecord).where(GameRecord.id.in_(game_ids))):
-        game.name = redactor.redact(game.name)
+        game.name = _redact_game_name(redactor, game.name)
         game.announcement = game.announcement and redactor.redact(game.announcement)
         game.end_note = game.end_note and redactor.redact(game.end_note)
     for member in db.scalars(select(MemberRecord).where(MemberRecord.game_id.in_(game_ids))):
@@ -48,6 +52,14 @@ def redact_games(
         selected = word_redactor if entry.target_member_id in member_ids else redactor
         entry.details = _redact_details(selected, entry.details)
     _redact_notifications(db, redactor, game_ids)
+
+
+def _redact_game_name(redactor: Redactor, name: str) -> str:
+    try:
+        return GAME_NAME_ADAPTER.validate_python(redactor.redact(name))
+    except ValidationError:
+        # The replacement made the name too long.
+        return GENERIC_GAME_NAME
 
 
 def _redact_notifications(db: Session, redactor: Redactor, game_ids: Sequence[str]) -> None:
