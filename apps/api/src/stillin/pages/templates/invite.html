@@ -29,10 +29,5 @@
 <h2>Pick one team a week.<br>Win, and you’re still in.</h2>
 <a class="button" href="app://join/{{ join_code }}">Open in the app</a>
 <p>No app yet? Install Still In on your phone, tap Join game and enter the code above.</p>
-{% if app_store_url %}
-<a class="button secondary" href="{{ app_store_url }}">Get it for iPhone</a>
-{% endif %}
-{% if play_store_url %}
-<a class="button secondary" href="{{ play_store_url }}">Get it for Android</a>
-{% endif %}
+{% include "pages/templates/store_links.html" %}
 {% endblock %}
