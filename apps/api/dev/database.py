@@ -30,9 +30,13 @@ def create_temporary_database(database_url: str) -> Iterator[str]:
         upgrade_database(temporary_url)
         yield temporary_url
     finally:
-        with _connect_to_server(database_url) as connection:
-            drop = sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
-            connection.execute(drop)
+        drop_database(temporary_url)
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(make_url(database_url).database or "")
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
 def _replace_database_name(database_url: str, name: str) -> str:
