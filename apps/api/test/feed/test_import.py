@@ -103,6 +103,14 @@ def test_known_club_has_its_bundled_name_and_the_feed_short_name(runtime, import
     ]
 
 
+def test_whitespace_in_a_team_name_is_normalised(feed, import_calendar):
+    documents = feed.fetch_documents()
+    teams_json = documents.teams_json.replace(b"Team A", rb" Team\u00a0\tA")
+    feed.fetch_documents = lambda: replace(documents, teams_json=teams_json)
+
+    assert import_calendar().teams[0].name == "Team A"
+
+
 def test_season_that_runs_into_july_is_the_same_season(feed, import_calendar):
     before = import_calendar()
     for fixture in feed.fixtures[9:]:

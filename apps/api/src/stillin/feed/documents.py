@@ -1,15 +1,16 @@
 """The schema of the feed's two JSON documents. Unknown fields are ignored."""
 
 import json
+import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated, TypeVar
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     Field,
     StrictBool,
-    StringConstraints,
     TypeAdapter,
     ValidationError,
 )
@@ -20,12 +21,20 @@ T = TypeVar("T")
 
 FeedId = Annotated[int, Field(strict=True, ge=0, lt=2**31)]
 GameweekNumber = Annotated[int, Field(strict=True, ge=1, le=99)]
-MAX_GOALS = 99
-Goals = Annotated[int, Field(strict=True, ge=0, le=MAX_GOALS)]
-Name = Annotated[str, StringConstraints(strip_whitespace=True, max_length=60, pattern=r"^\P{Cc}+$")]
+Goals = Annotated[int, Field(strict=True, ge=0, le=99)]
 Kickoff = Annotated[
     AwareDatetime, Field(ge=datetime(1992, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
 ]
+
+
+def _normalise_name(value: str) -> str:
+    name = " ".join(value.split())
+    if not name or any(unicodedata.category(character) == "Cc" for character in name):
+        raise ValueError("the name is empty or contains a control character")
+    return name
+
+
+Name = Annotated[str, Field(max_length=60), AfterValidator(_normalise_name)]
 
 
 class TeamEntry(BaseModel):
