@@ -1,0 +1,5 @@
+import { ScreenScroll } from "@stillin/ui";
+
+export default function ThisRoundRoute() {
+  return <ScreenScroll />;
+}

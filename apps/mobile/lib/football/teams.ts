@@ -1,0 +1,16 @@
+import { useTeams } from "@stillin/api-client/season";
+import type { Team } from "@stillin/api-client/season";
+import { useCallback } from "react";
+
+export type TeamLookup = (teamId: number) => Team;
+
+const PLACEHOLDER_NAME = "…";
+
+/** Returns a lookup that gives a neutral placeholder until the season's teams have loaded. */
+export function useTeamLookup(seasonId?: number): TeamLookup {
+  const teams = useTeams(seasonId).data;
+  return useCallback(
+    (id) => teams?.[id] ?? { id, name: PLACEHOLDER_NAME, shortName: PLACEHOLDER_NAME, shirt: null },
+    [teams],
+  );
+}

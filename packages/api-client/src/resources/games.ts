@@ -1,0 +1,40 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { api } from "../client";
+import type { Schemas } from "../operations";
+import { invalidateGame, queryClient } from "../query-client";
+import { queryKeys } from "../query-keys";
+
+export type Game = Schemas["GameView"];
+
+export const gameKeys = {
+  detail: (gameId: string) => [...queryKeys.game(gameId), "detail"] as const,
+};
+
+export function useGames() {
+  return useQuery({
+    queryKey: queryKeys.gameList,
+    queryFn: async () => (await api.get("/games")).items,
+  });
+}
+
+/** Starts from the game's entry in the cached list, so that it shows without a request. */
+export function useGame(gameId: string) {
+  return useQuery({
+    queryKey: gameKeys.detail(gameId),
+    queryFn: () => api.get("/games/{game_id}", { path: { game_id: gameId } }),
+    initialData: () =>
+      queryClient.getQueryData<Game[]>(queryKeys.gameList)?.find(({ id }) => id === gameId),
+    initialDataUpdatedAt: () => queryClient.getQueryState(queryKeys.gameList)?.dataUpdatedAt,
+    refetchOnMount: "always",
+  });
+}
+
+/** Caches a game that the server has confirmed, and refetches the queries that depend on it. */
+export function storeGame(game: Game): void {
+  queryClient.setQueryData(gameKeys.detail(game.id), game);
+  queryClient.setQueryData<Game[]>(queryKeys.gameList, (games) =>
+    games?.map((each) => (each.id === game.id ? game : each)),
+  );
+  void invalidateGame(game.id);
+}
