@@ -1,7 +1,1 @@
-import { Header, Screen } from "@stillin/ui";
-import { useTranslation } from "react-i18next";
-
-export default function GamesRoute() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<Header variant="large" title={t("tabs.games")} />} />;
-}
+export { HomeScreen as default } from "@/components/home/home-screen";

@@ -1,5 +1,1 @@
-import { ScreenScroll } from "@stillin/ui";
-
-export default function ThisRoundRoute() {
-  return <ScreenScroll />;
-}
+export { ThisRoundScreen as default } from "@/components/round/this-round-screen";

@@ -1,0 +1,107 @@
+import type { Game } from "@stillin/api-client/games";
+import {
+  AliveDots,
+  Card,
+  IconCircle,
+  SectionHeading,
+  Shirt,
+  SplitRow,
+  Text,
+  XStack,
+  YStack,
+} from "@stillin/ui";
+import { router } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
+import { useTranslation } from "react-i18next";
+
+import { describePickResult } from "@/lib/football/pick-text";
+import { useTeamLookup } from "@/lib/football/teams";
+import type { TeamLookup } from "@/lib/football/teams";
+import { canPlay, getPrimaryWindow } from "@/lib/game/pick-window";
+import { i18n } from "@/lib/i18n";
+import { formatWeekdayTime } from "@/lib/time/format";
+
+import { Countdown } from "../common/countdown";
+import { PlayerCount, StatusBadge } from "./game-facts";
+
+interface CardSummary {
+  title?: string;
+  teamId?: number | null;
+  needsPick?: boolean;
+}
+
+function getSummary(game: Game, getTeam: TeamLookup): CardSummary {
+  const { me, latestRound } = game;
+  if (!canPlay(game)) {
+    const gameweek = me.eliminatedGameweek;
+    return { title: gameweek ? i18n.t("game:header.out", { gameweek }) : undefined };
+  }
+  const pickWindow = getPrimaryWindow(game);
+  if (pickWindow?.needsPick && pickWindow.pick) {
+    return { title: i18n.t("home:repickNeeded"), needsPick: true };
+  }
+  const lockedPick = latestRound?.state === "locked" ? latestRound.myPick : null;
+  if (lockedPick) {
+    return {
+      title: describePickResult(lockedPick, lockedPick.fixture, getTeam),
+      teamId: lockedPick.teamId,
+    };
+  }
+  const teamId = pickWindow?.pick?.teamId;
+  if (teamId) return { title: getTeam(teamId).name, teamId };
+  return pickWindow ? { title: i18n.t("home:pickNeeded"), needsPick: true } : {};
+}
+
+function DeadlineLine({ game }: { game: Game }) {
+  const { t } = useTranslation("home");
+  const pickWindow = getPrimaryWindow(game);
+  const gameweek = pickWindow?.gameweek ?? game.nextRound?.gameweek;
+  const closesAt = pickWindow?.closesAt ?? game.nextRound?.lockAt;
+  if (closesAt) {
+    return (
+      <Countdown
+        target={closesAt}
+        isCompact
+        variant="caption"
+        formatText={(duration) => t("locksIn", { gameweek, duration })}
+      />
+    );
+  }
+  return (
+    <Text variant="caption">
+      {game.latestRound?.state === "locked"
+        ? t("locked", { gameweek: game.latestRound.gameweek })
+        : t("awaitingFixtures")}
+    </Text>
+  );
+}
+
+export function GameCard({ game }: { game: Game }) {
+  const { t } = useTranslation("game");
+  const getTeam = useTeamLookup(game.seasonId);
+  const { title, teamId, needsPick } = getSummary(game, getTeam);
+
+  return (
+    <Card onPress={() => router.push(`/games/${game.id}`)}>
+      <SectionHeading title={game.name} trailing={<StatusBadge game={game} />} />
+      <SplitRow>
+        <XStack alignItems="center" gap={10} flexShrink={1}>
+          {teamId ? <Shirt shirt={getTeam(teamId).shirt} /> : null}
+          {needsPick && <IconCircle icon={Clock} tone="warning" />}
+          <YStack flexShrink={1}>
+            {title && <Text variant="strong">{title}</Text>}
+            <DeadlineLine game={game} />
+          </YStack>
+        </XStack>
+        <PlayerCount game={game} variant="caption" />
+      </SplitRow>
+      {game.state === "open" ? (
+        <Text variant="caption">
+          {t("joiningCloses", { time: formatWeekdayTime(game.joinDeadline) })}
+        </Text>
+      ) : (
+        <AliveDots aliveCount={game.aliveCount} totalCount={game.playerCount} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import { useGames } from "@stillin/api-client/games";
+import type { Game } from "@stillin/api-client/games";
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  ShirtTrio,
+  Skeleton,
+  XStack,
+} from "@stillin/ui";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import Ticket from "lucide-react-native/icons/ticket";
+import { useTranslation } from "react-i18next";
+
+import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
+import { splitGames } from "@/lib/game/game-order";
+
+import { QueryState } from "../common/query-state";
+import { FinishedGames } from "./finished-games";
+import { GameCard } from "./game-card";
+import { HomeHero } from "./home-hero";
+
+function openCreateGame() {
+  router.push("/games/new");
+}
+
+function openJoinGame() {
+  router.push("/join");
+}
+
+function NoGames() {
+  const { t } = useTranslation("home");
+  return (
+    <EmptyState illustration={<ShirtTrio />} title={t("empty.title")} message={t("empty.message")}>
+      <Button label={t("create")} onPress={openCreateGame} />
+      <Button variant="secondary" label={t("join")} onPress={openJoinGame} />
+    </EmptyState>
+  );
+}
+
+function GameSections({ games }: { games: Game[] }) {
+  const { t } = useTranslation("home");
+  const now = useDeadlineTime(games);
+  const { hero, ongoing, finished } = splitGames(games.map((game) => applyDeadlines(game, now)));
+
+  return (
+    <>
+      <XStack gap={10}>
+        <Button
+          grow
+          size="small"
+          variant="secondary"
+          icon={Plus}
+          label={t("create")}
+          onPress={openCreateGame}
+        />
+        <Button
+          grow
+          size="small"
+          variant="secondary"
+          icon={Ticket}
+          label={t("join")}
+          onPress={openJoinGame}
+        />
+      </XStack>
+      {hero && <HomeHero game={hero} />}
+      {ongoing.map((game) => (
+        <GameCard key={game.id} game={game} />
+      ))}
+      {finished.length > 0 && <FinishedGames games={finished} />}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation("home");
+  const query = useGames();
+  const sampleBadge = query.data?.some((game) => game.isSampleSeason) && (
+    <XStack paddingRight={11}>
+      <Badge label={t("sampleFixtures")} />
+    </XStack>
+  );
+
+  return (
+    <Screen
+      hasTabBar
+      header={<Header variant="large" title={t("title")} actions={sampleBadge} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={44} radius={22} />
+            <Skeleton height={210} radius={22} />
+            <Skeleton height={124} radius={18} />
+            <Skeleton height={124} radius={18} />
+          </>
+        }
+      >
+        {(games) => (games.length === 0 ? <NoGames /> : <GameSections games={games} />)}
+      </QueryState>
+    </Screen>
+  );
+}

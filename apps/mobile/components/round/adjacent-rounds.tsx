@@ -1,0 +1,114 @@
+import type { Game } from "@stillin/api-client/games";
+import {
+  Card,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  Shirt,
+  SplitRow,
+  Text,
+  XStack,
+  YStack,
+} from "@stillin/ui";
+import { router } from "expo-router";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useTranslation } from "react-i18next";
+
+import { useTeamLookup } from "@/lib/football/teams";
+import { getResultKind } from "@/lib/game/hero-state";
+import type { LatestRound } from "@/lib/game/hero-state";
+import { canPlay } from "@/lib/game/pick-window";
+import { describeOwnPick } from "@/lib/game/status-text";
+
+import { Countdown } from "../common/countdown";
+import { OfflineHint, PickButton } from "../pick/pick-button";
+import type { PickPanelProps } from "./pick-panel";
+
+const MIN_PLAYER_COUNT = 2;
+
+/** The next gameweek's pick, while the hero shows a round that has not settled. */
+export function NextRoundCard({ game, pickWindow, onPick }: PickPanelProps) {
+  const { t } = useTranslation("game");
+  const getTeam = useTeamLookup(game.seasonId);
+  const { gameweek, closesAt, pick, needsPick } = pickWindow;
+  const team = pick?.teamId ? getTeam(pick.teamId) : null;
+  const pickedTitle = t(needsPick ? "next.postponed" : "next.picked", {
+    gameweek,
+    team: team?.name,
+  });
+
+  return (
+    <Card>
+      <SplitRow>
+        <XStack alignItems="center" gap={10} flexShrink={1}>
+          {team && <Shirt shirt={team.shirt} />}
+          <YStack flexShrink={1}>
+            <Text variant="strong">{team ? pickedTitle : t("next.open", { gameweek })}</Text>
+            <Countdown
+              target={closesAt}
+              isCompact
+              variant="caption"
+              formatText={(duration) => t("next.locksIn", { duration })}
+            />
+          </YStack>
+        </XStack>
+        <PickButton size="small" pickWindow={pickWindow} onPress={() => onPick(gameweek)} />
+      </SplitRow>
+      <OfflineHint />
+    </Card>
+  );
+}
+
+interface LatestRoundLinkProps {
+  game: Game;
+  round: LatestRound;
+  /** False if the hero already states the member's result. */
+  hasResult: boolean;
+}
+
+/** Links to the last locked round, while the screen is about the next one. */
+export function LatestRoundLink({ game, round, hasResult }: LatestRoundLinkProps) {
+  const { t } = useTranslation("game");
+  const getTeam = useTeamLookup(game.seasonId);
+  const { gameweek, myPick, state } = round;
+  const isPersonal = hasResult && canPlay(game);
+  const result = isPersonal ? getResultKind(round) : null;
+  const title = result
+    ? t("latest.result", { gameweek, result: t(`roundResult.${result}.title`) })
+    : t(state === "locked" ? "latest.unsettled" : "latest.settled", { gameweek });
+
+  return (
+    <ListGroup>
+      <ListRow
+        title={title}
+        subtitle={isPersonal && myPick ? describeOwnPick(myPick, getTeam) : t("latest.hint")}
+        leading={
+          <IconCircle icon={ListChecks} tone={result === "lifeLost" ? "warning" : "success"} />
+        }
+        hasChevron
+        onPress={() => router.push(`/games/${game.id}/rounds/${gameweek}`)}
+      />
+    </ListGroup>
+  );
+}
+
+export function InviteLink({ game }: { game: Game }) {
+  const { t } = useTranslation("game");
+  const missingCount = MIN_PLAYER_COUNT - game.playerCount;
+  return (
+    <ListGroup>
+      <ListRow
+        title={t("open.invite")}
+        subtitle={
+          missingCount > 0
+            ? t("open.needsPlayers", { count: missingCount })
+            : t("open.code", { code: game.joinCode })
+        }
+        leading={<IconCircle icon={UserPlus} tone={missingCount > 0 ? "warning" : "info"} />}
+        hasChevron
+        onPress={() => router.push(`/games/${game.id}/invite`)}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Game } from "@stillin/api-client/games";
+import { useFixtures } from "@stillin/api-client/season";
+import { Banner, SectionHeading } from "@stillin/ui";
+import { useTranslation } from "react-i18next";
+
+import { QueryState } from "../common/query-state";
+import { FixtureList } from "../football/fixture-list";
+
+export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number }) {
+  const { t } = useTranslation("game");
+  const query = useFixtures(gameweek, game.seasonId);
+  const { repick, nextRound, latestRound } = game;
+  const myPick = [repick, nextRound, latestRound].find(
+    (round) => round?.gameweek === gameweek,
+  )?.myPick;
+  const caption =
+    nextRound?.gameweek === gameweek
+      ? t("fixtures.pickedCount", { picked: nextRound.pickedCount, total: game.aliveCount })
+      : t("header.gameweek", { gameweek });
+
+  return (
+    <>
+      <SectionHeading title={t("fixtures.title")} caption={caption} />
+      <QueryState query={query} hasBanner={false}>
+        {(fixtures) =>
+          fixtures.length === 0 ? (
+            <Banner message={t("fixtures.empty")} />
+          ) : (
+            <FixtureList
+              fixtures={fixtures}
+              seasonId={game.seasonId}
+              pickedFixtureId={myPick?.outcome === "void" ? null : myPick?.fixtureId}
+            />
+          )
+        }
+      </QueryState>
+      {game.isSampleSeason && <Banner tone="neutral" message={t("fixtures.sample")} />}
+    </>
+  );
+}
