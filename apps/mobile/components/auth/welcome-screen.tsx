@@ -1,18 +1,22 @@
 import { AppTheme, Mark, PitchBackground, Text, YStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LightStatusBar } from "@/components/common/light-status-bar";
 
 import { EmailForm } from "./email-form";
 
+/** On a shorter screen the halfway line would cross the title, not the mark. */
+const PITCH_LINES_MIN_HEIGHT = 720;
+
 export function WelcomeScreen() {
   const { t } = useTranslation(["auth", "common"]);
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   return (
-    <PitchBackground>
+    <PitchBackground variant={height < PITCH_LINES_MIN_HEIGHT ? "plain" : "centreCircle"}>
       <LightStatusBar />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <ScrollView bounces={false} contentContainerStyle={styles.brand}>

@@ -9,12 +9,6 @@ import { IosDateTimePicker } from "@/lib/adapters/native/ios-date-time-picker";
 import { pressButton } from "../support/actions";
 import { renderComponent } from "../support/render-app";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: "DateTimePicker",
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 
 const props = {

@@ -2,6 +2,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock("@react-native-clipboard/clipboard", () => ({ setString: jest.fn() }));
 
 jest.mock(
