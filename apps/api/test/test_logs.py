@@ -8,6 +8,7 @@ from stillin.logs import redact_secrets
     [
         ("Exception on /join/K7M2QP [GET]", "K7M2QP"),
         ("Exception on /api/v1/invites/K7M2QP/accept [POST]", "K7M2QP"),
+        ("Exception on /api/v1/claims/0a1b2c3d/accept [POST]", "0a1b"),
         ("Error handling request /unsubscribe/0a1b-2c3d", "0a1b"),
         ("refused {'sam.o@example.com': (550, b'unknown')}", "sam.o"),
         ("could not reach postgresql://stillin:hunter2@db/stillin", "hunter2"),

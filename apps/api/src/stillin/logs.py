@@ -11,8 +11,9 @@ from structlog.typing import EventDict, Processor, WrappedLogger
 SECRET_PATTERN = re.compile(
     "|".join(
         [
-            # A join code or an unsubscribe token in a path.
-            r"(?:(?<=/join/)|(?<=/invites/)|(?<=/unsubscribe/))[^\s/<\"']+",
+            # A join code or a claim or unsubscribe token in a path.
+            r"(?:(?<=/join/)|(?<=/invites/)|(?<=/claim/)|(?<=/claims/)|(?<=/unsubscribe/))"
+            r"[^\s/<\"']+",
             # An e-mail address, or the credentials in a URL.
             r"(?<![^\s<>()\"'=])[^\s<>()\"'=@]+@[^\s<>()\"']+",
             # A JWT.

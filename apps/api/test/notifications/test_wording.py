@@ -63,7 +63,7 @@ def test_every_type_renders_any_details(details, names, is_recipient_named):
 def test_elimination_says_why():
     assert render_result(
         verdict=Verdict.OUT, outcome=Outcome.DRAW, goals_for=1, goals_against=1, alive_count=7
-    ) == ("You’re out in gameweek 4", "Arsenal drew 1–1 against Fulham. 7 players are still in.")
+    ) == ("You’re out in gameweek 4", "Arsenal drew 1–1 against Fulham. There are 7 players left.")
 
 
 def test_missed_pick_that_costs_a_life():

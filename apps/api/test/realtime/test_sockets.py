@@ -1,17 +1,13 @@
 import pytest
-from sqlalchemy import text, update
+from sqlalchemy import text
 
 from stillin.auth.sessions import create_session_token
 from stillin.db.base import generate_id
-from stillin.games.models import MemberRecord
 from stillin.realtime.events import (
     GameEvent,
     publish_game_events,
-    publish_member_removal,
     publish_notification_events,
-    publish_user_disconnect,
 )
-from stillin.rules.enums import MemberStatus
 from test.realtime.socket_client import DISCONNECT
 from test.support.processes import wait_until
 from test.support.season_driver import A, F
@@ -111,18 +107,17 @@ def test_invalid_subscription_is_refused(game, connect, data):
     assert connect(game, "Ann").call("games:subscribe", data) == {"error": "invalid_input"}
 
 
-def test_removal_disconnects_only_that_member(game, runtime, connect, open_socket, list_events):
+def test_removal_disconnects_only_that_member(game, connect, open_socket, publish):
     ann, bob = connect(game, "Ann", 1), connect(game, "Bob", 1)
     user = game.users["Bob"]
 
-    with runtime.begin() as context:
-        removal = update(MemberRecord).values(status=MemberStatus.REMOVED)
-        context.db.execute(removal.where(MemberRecord.user_id == user.id))
-        publish_member_removal(context.db, game.id, user.id)
+    member_path = f"{game.path}/members/{game.get_members()['Bob']['id']}"
+    game.organiser.request_json("PATCH", member_path, {"status": "removed", "reason": "Left"})
 
-    assert bob.receive() == DISCONNECT
+    wait_until(lambda: bob.receive() == DISCONNECT)
     assert open_socket({"token": user.token}).subscribe(game.id) == []
-    assert list_events(ann, game.users["Ann"]) == []
+    publish(publish_game_events, [(GameEvent.PICK_LOCKED, game.id)])
+    assert ("pick:locked", {"gameId": game.id}) in iter(ann.receive, DISCONNECT)
 
 
 def test_sign_out_disconnects_only_that_session(game, runtime, connect, open_socket, list_events):
@@ -138,12 +133,13 @@ def test_sign_out_disconnects_only_that_session(game, runtime, connect, open_soc
     assert list_events(other_client, user) == []
 
 
-def test_user_disconnect_reaches_every_process(game, connect, publish):
+def test_account_deletion_disconnects_in_every_process(game, connect):
     clients = [connect(game, "Ann", 0), connect(game, "Ann", 1)]
 
-    publish(publish_user_disconnect, game.users["Ann"].id)
+    game.users["Ann"].request_json("DELETE", "/me")
 
-    assert [client.receive() for client in clients] == [DISCONNECT, DISCONNECT]
+    for client in clients:
+        wait_until(lambda client=client: client.receive() == DISCONNECT)
 
 
 def test_idle_sockets_hold_no_database_connection(game, runtime, connect):

@@ -2,8 +2,9 @@
 
 import json
 import time
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from threading import Event
+from typing import TypeVar
 
 import psycopg
 import structlog
@@ -14,9 +15,16 @@ from stillin.realtime.events import CHANNEL, DISCONNECT_ROOMS_METHOD, Message, p
 from stillin.realtime.rooms import NAMESPACE
 from stillin.runtime import Runtime
 
+LISTEN_TIMEOUT_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 1
 
+T = TypeVar("T")
+
 logger = structlog.get_logger()
+
+
+class NotListeningError(Exception):
+    """LISTEN is not active, so a socket would miss events."""
 
 
 class PostgresManager(PubSubManager):
@@ -27,8 +35,20 @@ class PostgresManager(PubSubManager):
     def __init__(self, runtime: Runtime) -> None:
         super().__init__(channel=CHANNEL)
         self.runtime = runtime
-        # Set while LISTEN is active. A socket that connected at another time could miss events.
-        self.listening = Event()
+        self._listening = Event()
+        self._revocation_count = 0
+
+    def grant_rooms(self, authorise_and_join: Callable[[], T]) -> T:
+        """Call `authorise_and_join` until a call completes with no revocation arriving meanwhile.
+
+        A revocation misses a socket that is between its database check and its rooms.
+        """
+        while self._listening.wait(LISTEN_TIMEOUT_SECONDS):
+            revocation_count = self._revocation_count
+            result = authorise_and_join()
+            if revocation_count == self._revocation_count:
+                return result
+        raise NotListeningError
 
     def _publish(self, data: Message) -> None:
         with self.runtime.begin() as context:
@@ -40,10 +60,10 @@ class PostgresManager(PubSubManager):
                 yield from self._receive_messages()
             except psycopg.OperationalError as error:
                 logger.warning("realtime_connection_lost", error=str(error))
-            self.listening.clear()
+            self._listening.clear()
             # Events, including disconnects, are lost until LISTEN resumes. Reconnecting makes
             # each client authenticate and refetch.
-            yield from self._create_disconnect_messages([None])
+            yield from self._revoke_sockets([None])
             time.sleep(RECONNECT_DELAY_SECONDS)
 
     def _receive_messages(self) -> Iterator[Message]:
@@ -58,16 +78,17 @@ class PostgresManager(PubSubManager):
             keepalives_count=3,
         ) as connection:
             connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANNEL)))
-            self.listening.set()
+            self._listening.set()
             for notification in connection.notifies():
                 message = json.loads(notification.payload)
                 if message["method"] == DISCONNECT_ROOMS_METHOD:
-                    yield from self._create_disconnect_messages(message["rooms"])
+                    yield from self._revoke_sockets(message["rooms"])
                 else:
                     yield message
 
-    def _create_disconnect_messages(self, rooms: Sequence[str | None]) -> list[Message]:
-        """Address this process's sockets that are in all `rooms`. Room None holds every socket."""
+    def _revoke_sockets(self, rooms: Sequence[str | None]) -> list[Message]:
+        """Return a disconnect for each local socket in all `rooms`. Room None holds them all."""
+        self._revocation_count += 1
         sids_by_room = [
             {sid for sid, _ in self.get_participants(NAMESPACE, room)} for room in rooms
         ]

@@ -21,6 +21,7 @@ LABEL_BY_FIELD = {
     "postpone_rule": "the postponement rule",
     "all_out_rule": "the everyone-out rule",
     "extra_lives": "the extra lives",
+    "is_organiser_playing": "whether they play",
 }
 
 

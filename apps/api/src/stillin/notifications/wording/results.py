@@ -98,7 +98,7 @@ def describe_override(facts: NoticeFacts) -> NoticeText:
 
 
 def _describe_alive_count(alive_count: int | None) -> str:
-    return f"{alive_count} players are still in." if alive_count and alive_count > 1 else ""
+    return f"There are {alive_count} players left." if alive_count and alive_count > 1 else ""
 
 
 def _describe_lives(lives_left: int | None) -> str:
