@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { withMessage } from "./error-messages";
+import { createTextSchema } from "./text-schema";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -20,13 +21,5 @@ export const codeFormSchema = z.object({
 });
 
 export const displayNameFormSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .normalize("NFC")
-    .refine((name) => {
-      // The server counts code points; String.length counts an emoji as two.
-      const codePointCount = Array.from(name).length;
-      return codePointCount >= DISPLAY_NAME_MIN_LENGTH && codePointCount <= DISPLAY_NAME_MAX_LENGTH;
-    }, withMessage("auth:validation.displayName")),
+  displayName: createTextSchema(DISPLAY_NAME_MIN_LENGTH, DISPLAY_NAME_MAX_LENGTH, "auth:validation.displayName"),
 });

@@ -30,6 +30,8 @@ interface CodeInputProps extends Pick<
   value: string;
   onChangeText: (code: string) => void;
   onComplete?: (code: string) => void;
+  /** Runs on the raw text first, for example to extract the code from a pasted message. */
+  transformText?: (text: string) => string;
   variant?: CodeVariant;
   length?: number;
   error?: string;
@@ -42,6 +44,7 @@ export function CodeInput({
   value,
   onChangeText,
   onComplete,
+  transformText = (text) => text,
   variant = "digits",
   length = 6,
   error,
@@ -53,7 +56,7 @@ export function CodeInput({
   const inactiveBorderColor = error ? "$danger" : "$border";
 
   function handleChangeText(text: string) {
-    const code = text.toUpperCase().replace(invalidCharacters, "").slice(0, length);
+    const code = transformText(text).toUpperCase().replace(invalidCharacters, "").slice(0, length);
     onChangeText(code);
     if (code.length === length && code !== value) {
       onComplete?.(code);

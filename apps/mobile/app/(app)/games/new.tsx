@@ -1,0 +1,1 @@
+export { CreateGameScreen as default } from "@/components/create/create-game-screen";

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { JoinScreen } from "@/components/join/join-screen";
+
+export default function JoinRoute() {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <JoinScreen key={code} code={code} />;
+}

@@ -1,0 +1,1 @@
+export { JoinCodeScreen as default } from "@/components/join/join-code-screen";

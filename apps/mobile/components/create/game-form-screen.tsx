@@ -1,0 +1,56 @@
+import { getServerNow } from "@stillin/api-client";
+import type { Game } from "@stillin/api-client/games";
+import { useGameweeks } from "@stillin/api-client/season";
+import { EmptyState, Screen, Skeleton, SkeletonRows } from "@stillin/ui";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import { useTranslation } from "react-i18next";
+
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
+import { DEFAULT_VALUES, getFormValues } from "@/lib/games/game-form";
+import type { GameFormValues } from "@/lib/games/game-form";
+import { getDefaultSchedule, listUpcomingGameweeks } from "@/lib/games/schedule";
+
+import { GameForm } from "./game-form";
+import type { GameFormOptions } from "./game-form";
+
+interface GameFormScreenProps extends GameFormOptions {
+  /** The open game to edit. */
+  game?: Game;
+  /** Overrides the defaults of a new game. */
+  initialValues?: Partial<GameFormValues>;
+}
+
+/** Loads the season's gameweeks, which the form's defaults and validation depend on. */
+export function GameFormScreen({ game, initialValues, ...options }: GameFormScreenProps) {
+  const { t } = useTranslation("create");
+  const query = useGameweeks(game?.seasonId);
+  const now = getServerNow();
+  const upcoming = listUpcomingGameweeks(query.data?.items ?? [], now);
+  const schedule = getDefaultSchedule(upcoming, now);
+
+  if (schedule) {
+    const defaultValues = game
+      ? getFormValues(game)
+      : { ...DEFAULT_VALUES, ...schedule, ...initialValues };
+    return <GameForm {...options} defaultValues={defaultValues} upcoming={upcoming} />;
+  }
+  return (
+    <Screen header={<BackHeader title={options.title} />} onRefresh={query.refetch}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={50} radius={14} />
+            <SkeletonRows count={3} />
+            <Skeleton height={280} radius={18} />
+          </>
+        }
+      >
+        {() => (
+          <EmptyState icon={CalendarOff} title={t("noSeason.title")} message={t("noSeason.body")} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
