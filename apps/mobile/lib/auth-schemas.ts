@@ -21,5 +21,9 @@ export const codeFormSchema = z.object({
 });
 
 export const displayNameFormSchema = z.object({
-  displayName: createTextSchema(DISPLAY_NAME_MIN_LENGTH, DISPLAY_NAME_MAX_LENGTH, "auth:validation.displayName"),
+  displayName: createTextSchema(
+    DISPLAY_NAME_MIN_LENGTH,
+    DISPLAY_NAME_MAX_LENGTH,
+    "auth:validation.displayName",
+  ),
 });

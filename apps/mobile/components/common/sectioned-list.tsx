@@ -1,5 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { ListGroupItem, SectionLabel, useContentPadding, useRefreshControl, YStack } from "@stillin/ui";
+import {
+  ListGroupItem,
+  SectionLabel,
+  useContentPadding,
+  useRefreshControl,
+  YStack,
+} from "@stillin/ui";
 import type { ReactNode } from "react";
 
 export interface ListSection<Row> {

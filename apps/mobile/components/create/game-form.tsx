@@ -11,7 +11,11 @@ import { BackHeader } from "@/components/common/back-header";
 import { DiscardGuard } from "@/components/common/discard-guard";
 import { FormTextField } from "@/components/common/form-text-field";
 import { getErrorMessage, getFieldErrorMessage } from "@/lib/error-messages";
-import { createGameFormSchema, getChangedValues, listServerFieldErrors } from "@/lib/games/game-form";
+import {
+  createGameFormSchema,
+  getChangedValues,
+  listServerFieldErrors,
+} from "@/lib/games/game-form";
 import type { GameFormValues } from "@/lib/games/game-form";
 import type { Schedule } from "@/lib/games/schedule";
 import type { Namespace } from "@/lib/i18n";

@@ -12,7 +12,12 @@ interface GameweekSheetProps {
   onClose: () => void;
 }
 
-export function GameweekSheet({ gameweeks, selectedNumber, onSelect, ...props }: GameweekSheetProps) {
+export function GameweekSheet({
+  gameweeks,
+  selectedNumber,
+  onSelect,
+  ...props
+}: GameweekSheetProps) {
   const { t } = useTranslation(["create", "common"]);
   return (
     <Sheet

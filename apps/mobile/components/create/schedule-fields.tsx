@@ -3,8 +3,8 @@ import type { Gameweek } from "@stillin/api-client/season";
 import { Banner, FieldMessage, ListGroup, ListRow } from "@stillin/ui";
 import { useState } from "react";
 import type { PropsWithChildren } from "react";
-import { Keyboard } from "react-native";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { useAdapters } from "@/lib/adapters/context";
 import { findScheduleError, findStartGameweek, getDefaultDeadline } from "@/lib/games/schedule";
@@ -47,7 +47,9 @@ export function ScheduleFields({
     setOpenPicker(null);
     const next = { startGameweek: gameweek.number, joinDeadline };
     const isValid = findScheduleError(upcoming, next, now) === null;
-    onChange(isValid ? next : { ...next, joinDeadline: getDefaultDeadline(upcoming, gameweek, now) });
+    onChange(
+      isValid ? next : { ...next, joinDeadline: getDefaultDeadline(upcoming, gameweek, now) },
+    );
   }
 
   return (
@@ -56,7 +58,9 @@ export function ScheduleFields({
         <ListRow
           variant="setting"
           title={t("schedule.gameweek")}
-          value={[startGameweek, selected && formatDate(selected.lockAt)].filter(Boolean).join(" · ")}
+          value={[startGameweek, selected && formatDate(selected.lockAt)]
+            .filter(Boolean)
+            .join(" · ")}
           hasChevron
           onPress={() => showPicker("gameweek")}
         />

@@ -10,7 +10,9 @@ const MAX_PLAYER_COUNT = 100;
 export function JoinedPlayers({ game }: { game: Game }) {
   const { t } = useTranslation("invite");
   const members = useMembers(game.id).data ?? [];
-  const names = members.filter(({ status }) => status !== "removed").map((each) => each.displayName);
+  const names = members
+    .filter(({ status }) => status !== "removed")
+    .map((each) => each.displayName);
   const missingCount = MIN_PLAYER_COUNT - game.playerCount;
   const capacity = game.playerCount >= MAX_PLAYER_COUNT ? "full" : "enough";
   return (

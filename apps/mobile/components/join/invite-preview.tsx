@@ -1,5 +1,15 @@
 import type { Invite } from "@stillin/api-client/invites";
-import { Avatar, Badge, HeroCard, HeroHeader, HeroPanel, SectionLabel, Text, XStack, YStack } from "@stillin/ui";
+import {
+  Avatar,
+  Badge,
+  HeroCard,
+  HeroHeader,
+  HeroPanel,
+  SectionLabel,
+  Text,
+  XStack,
+  YStack,
+} from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { HowToPlay } from "@/components/rules/how-to-play";

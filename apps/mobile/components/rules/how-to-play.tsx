@@ -28,7 +28,9 @@ export function HowToPlay() {
           />
         ))}
       </ListGroup>
-      <Text variant="caption" lineHeight={18}>{t("footnote")}</Text>
+      <Text variant="caption" lineHeight={18}>
+        {t("footnote")}
+      </Text>
     </>
   );
 }

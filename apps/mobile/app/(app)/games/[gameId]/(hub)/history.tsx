@@ -1,5 +1,1 @@
-import { ScreenScroll } from "@stillin/ui";
-
-export default function HistoryRoute() {
-  return <ScreenScroll />;
-}
+export { HistoryTab as default } from "@/components/history/history-tab";

@@ -1,5 +1,1 @@
-import { ScreenScroll } from "@stillin/ui";
-
-export default function PlayersRoute() {
-  return <ScreenScroll />;
-}
+export { PlayersTab as default } from "@/components/players/players-tab";

@@ -1,0 +1,63 @@
+import type { Game } from "@stillin/api-client/games";
+import type { Member } from "@stillin/api-client/members";
+import { Avatar, Badge, ListRow, ShirtTag, useIsCompact, XStack } from "@stillin/ui";
+import { useTranslation } from "react-i18next";
+
+import type { TeamLookup } from "@/lib/football/teams";
+
+import { describeMember, getMemberBadge } from "./member-text";
+
+const TRAIL_LENGTH = 4;
+const BADGE_COLUMN_WIDTH = 74;
+
+interface MemberRowProps {
+  member: Member;
+  game: Game;
+  getTeam: TeamLookup;
+  onPress: () => void;
+}
+
+export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
+  const { t } = useTranslation("players");
+  const isCompact = useIsCompact();
+  const subtitle = describeMember(member, game);
+  const badge = getMemberBadge(member, game);
+  const teams = member.teamIds.slice(-TRAIL_LENGTH).map(getTeam);
+  const teamNames = teams.map(({ name }) => name).join(", ");
+  const trail = teams.length > 0 && (
+    <XStack gap={1}>
+      {teams.map((team, index) => (
+        <ShirtTag key={index} shirt={team.shirt} label={team.shortName} />
+      ))}
+    </XStack>
+  );
+
+  return (
+    <ListRow
+      title={member.displayName}
+      subtitle={subtitle}
+      aria-label={[
+        member.displayName,
+        subtitle,
+        badge?.label,
+        teamNames && t("trail", { teamNames }),
+      ]
+        .filter(Boolean)
+        .join(". ")}
+      leading={<Avatar name={member.displayName} />}
+      trailing={
+        <XStack gap={6} alignItems="center">
+          {!isCompact && trail}
+          {badge && (
+            <XStack minWidth={BADGE_COLUMN_WIDTH} justifyContent="flex-end">
+              <Badge {...badge} />
+            </XStack>
+          )}
+        </XStack>
+      }
+      onPress={onPress}
+    >
+      {isCompact && trail}
+    </ListRow>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Game } from "@stillin/api-client/games";
+import type { Member } from "@stillin/api-client/members";
+import type { RoundSummary } from "@stillin/api-client/rounds";
+
+export interface PlayersLeftPoint {
+  /** Null for the start of the game. */
+  gameweek: number | null;
+  count: number;
+}
+
+const STATUS_ORDER = ["winner", "alive", "eliminated", "removed"] as const;
+const CYCLE_LENGTH = 20;
+
+/** Groups by status. In a group: latest elimination first, then the viewer, the organiser and A to Z. */
+export function groupMembers(members: Member[], viewerId: Game["me"]["memberId"]) {
+  const sorted = [...members].sort(
+    (a, b) =>
+      (b.eliminatedGameweek ?? 0) - (a.eliminatedGameweek ?? 0) ||
+      Number(b.id === viewerId) - Number(a.id === viewerId) ||
+      Number(b.role === "organiser") - Number(a.role === "organiser") ||
+      a.displayName.localeCompare(b.displayName),
+  );
+  return STATUS_ORDER.map((status) => ({
+    status,
+    members: sorted.filter((member) => member.status === status),
+  }));
+}
+
+/** Splits a member's teams into cycles (rule 3.1). */
+export function splitIntoCycles(teamIds: number[]): number[][] {
+  return Array.from({ length: Math.ceil(teamIds.length / CYCLE_LENGTH) }, (_, index) =>
+    teamIds.slice(index * CYCLE_LENGTH, (index + 1) * CYCLE_LENGTH),
+  );
+}
+
+/**
+ * The number of players in at the start and after each settled round, oldest first. It is derived
+ * from the members' statuses, so it includes the organiser's changes and ends at the alive count.
+ */
+export function countPlayersLeft(members: Member[], rounds: RoundSummary[]): PlayersLeftPoint[] {
+  const players = members.filter(({ status }) => status !== "removed");
+  const eliminated = players.filter(({ status }) => status === "eliminated");
+  const gameweeks = rounds
+    .filter(({ state }) => state === "settled")
+    .map(({ gameweek }) => gameweek)
+    .sort((a, b) => a - b);
+  const points = gameweeks.map((gameweek, index) => {
+    const isLatest = index === gameweeks.length - 1;
+    const out = eliminated.filter(
+      ({ eliminatedGameweek }) => isLatest || (eliminatedGameweek ?? Infinity) <= gameweek,
+    );
+    return { gameweek, count: players.length - out.length };
+  });
+  return [{ gameweek: null, count: players.length }, ...points];
+}
