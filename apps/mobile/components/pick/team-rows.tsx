@@ -3,6 +3,7 @@ import { Badge, ListRow, RadioMark, Shirt, Text, useIsCompact, YStack } from "@s
 import { useTranslation } from "react-i18next";
 
 import { describeOpponent } from "@/lib/football/fixture-text";
+import { formatProbability } from "@/lib/football/forecast";
 import type { TeamLookup } from "@/lib/football/teams";
 import type { PickInsights } from "@/lib/pick/pick-insights";
 import type { TeamChoice } from "@/lib/pick/team-choices";
@@ -22,7 +23,7 @@ interface SelectableRowProps extends RowProps {
 }
 
 function formatPercent(probability: number | undefined): string | undefined {
-  return probability === undefined ? undefined : `${Math.round(probability * 100)}%`;
+  return probability === undefined ? undefined : formatProbability(probability);
 }
 
 export function AvailableTeamRow({

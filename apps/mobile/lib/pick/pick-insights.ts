@@ -1,5 +1,6 @@
 import { useLeagueTable, useUpcomingFixtures } from "@stillin/api-client/insights";
 
+import { getWinProbability } from "../football/forecast";
 import type { WinChanceLookup } from "./team-choices";
 
 export interface PickInsights {
@@ -18,10 +19,8 @@ export function usePickInsights(seasonId: number): PickInsights {
   return {
     hasWinChances: fixtures.length > 0,
     getWinChance: (teamId, fixture) => {
-      const forecast = fixtures.find(({ id }) => id === fixture?.id)?.forecast;
-      return fixture?.homeTeamId === teamId
-        ? forecast?.homeWinProbability
-        : forecast?.awayWinProbability;
+      const upcomingFixture = fixtures.find(({ id }) => id === fixture?.id);
+      return upcomingFixture && getWinProbability(upcomingFixture, teamId);
     },
     getForm: (teamId) => table?.items.find((each) => each.teamId === teamId)?.form,
   };
