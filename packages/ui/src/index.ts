@@ -39,7 +39,7 @@ export { HeroCard, HeroHeader, HeroPanel, HeroStatus } from "./surfaces/hero-car
 export { Divider, ListGroup, ListGroupItem } from "./surfaces/list-group";
 export { ListRow, type ListRowProps } from "./surfaces/list-row";
 export { fontAssets, fontFamilies } from "./theme/fonts";
-export { radius, space } from "./theme/metrics";
+export { COMPACT_FONT_SCALE, radius, space } from "./theme/metrics";
 export { palettes, type ColorName, type ColorScheme, type Tone } from "./theme/palettes";
 export { AppTheme, useColors } from "./theme/scopes";
 export { UiProvider } from "./theme/ui-provider";

@@ -1,7 +1,1 @@
-import { Header, Screen } from "@stillin/ui";
-import { useTranslation } from "react-i18next";
-
-export default function FixturesRoute() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<Header variant="large" title={t("tabs.fixtures")} />} />;
-}
+export { FixturesScreen as default } from "@/components/fixtures/fixtures-screen";

@@ -1,5 +1,1 @@
-import { ScreenScroll } from "@stillin/ui";
-
-export default function PlannerRoute() {
-  return <ScreenScroll />;
-}
+export { PlannerTab as default } from "@/components/planner/planner-tab";

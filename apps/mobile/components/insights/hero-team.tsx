@@ -1,0 +1,16 @@
+import type { Team } from "@stillin/api-client/season";
+import { Shirt, Text, YStack } from "@stillin/ui";
+import type { PropsWithChildren } from "react";
+
+/** One side of a hero card that shows two teams. */
+export function HeroTeam({ team, children }: PropsWithChildren<{ team: Team }>) {
+  return (
+    <YStack flex={1} alignItems="center" gap={6}>
+      <Shirt shirt={team.shirt} size={64} />
+      <Text variant="strong" textAlign="center">
+        {team.name}
+      </Text>
+      {children}
+    </YStack>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFixtureInsights } from "@stillin/api-client/insights";
+import type { FixtureInsights } from "@stillin/api-client/insights";
+import { Button, radius, Screen, Skeleton, SkeletonRows } from "@stillin/ui";
+import { router } from "expo-router";
+import Columns2 from "lucide-react-native/icons/columns-2";
+import { useTranslation } from "react-i18next";
+
+import { useTeamLookup } from "@/lib/football/teams";
+
+import { BackHeader } from "../common/back-header";
+import { QueryState } from "../common/query-state";
+import { HeadToHeadList } from "./head-to-head-list";
+import { MatchHero } from "./match-hero";
+import { ForecastBasis } from "./planning-aid";
+import { StatisticsComparison } from "./statistics-comparison";
+
+function InsightsContent({ insights }: { insights: FixtureInsights }) {
+  const { t } = useTranslation("insights");
+  const { fixture, forecast, home, away, seasonId } = insights;
+  const getTeam = useTeamLookup(seasonId);
+
+  return (
+    <>
+      <MatchHero fixture={fixture} forecast={forecast} getTeam={getTeam} />
+      <StatisticsComparison left={home} right={away} />
+      <HeadToHeadList headToHead={insights.headToHead} getTeam={getTeam} />
+      <Button
+        variant="secondary"
+        icon={Columns2}
+        label={t("compare.open")}
+        onPress={() =>
+          router.push(`/compare?left=${home.teamId}&right=${away.teamId}&seasonId=${seasonId}`)
+        }
+      />
+      {forecast && <ForecastBasis source={insights} />}
+    </>
+  );
+}
+
+export function InsightsSkeleton() {
+  return (
+    <>
+      <Skeleton height={210} radius={radius.hero} />
+      <SkeletonRows count={4} />
+    </>
+  );
+}
+
+export function InsightsScreen({ fixtureId }: { fixtureId: number }) {
+  const { t } = useTranslation("insights");
+  const query = useFixtureInsights(fixtureId);
+  return (
+    <Screen header={<BackHeader title={t("title")} />} onRefresh={query.refetch}>
+      <QueryState query={query} namespace="insights" skeleton={<InsightsSkeleton />}>
+        {(insights) => <InsightsContent insights={insights} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { UpcomingFixture } from "@stillin/api-client/insights";
+import type { MemberPlan, PlanClash, PlannerWeek, TeamChoice } from "@stillin/api-client/plans";
+import type { Team } from "@stillin/api-client/season";
+
+import { filterTeamFixtures, getWinProbability } from "../football/forecast";
+
+export interface PlanOption {
+  teamId: number;
+  /** Null if the team has no fixture in the gameweek. */
+  fixture: UpcomingFixture | null;
+  winProbability: number;
+  clashes: PlanClash[];
+}
+
+/**
+ * Previews the cycle clashes that the server will report once `teamId` is planned for `week`.
+ * It is only a warning: the server accepts a plan whatever its clashes.
+ */
+export function previewCycleClashes(
+  plan: MemberPlan,
+  week: PlannerWeek,
+  teamId: number,
+): PlanClash[] {
+  const lockedPicks = week.cycleIndex === plan.cycleIndex ? plan.usedTeams : [];
+  const usedClashes = lockedPicks
+    .filter((pick) => pick.teamId === teamId)
+    .map(({ gameweek }): PlanClash => ({ kind: "used", otherGameweek: gameweek }));
+  const futureClashes = plan.items
+    .filter((other) => other.gameweek !== week.gameweek && other.cycleIndex === week.cycleIndex)
+    .filter((other) => (other.pick ?? other.plan)?.teamId === teamId)
+    .map(({ gameweek, pick }): PlanClash => ({
+      kind: pick ? "used" : "duplicate",
+      otherGameweek: gameweek,
+    }));
+  return [...usedClashes, ...futureClashes];
+}
+
+/** One option per fixture of the team in `week`, in kickoff order, or one without a fixture. */
+export function listTeamOptions(
+  plan: MemberPlan,
+  week: PlannerWeek,
+  teamId: number,
+  fixtures: UpcomingFixture[],
+): PlanOption[] {
+  const clashes = previewCycleClashes(plan, week, teamId);
+  const options = filterTeamFixtures(fixtures, teamId)
+    .filter(({ gameweek }) => gameweek === week.gameweek)
+    .map((fixture) => ({
+      teamId,
+      fixture,
+      winProbability: getWinProbability(fixture, teamId),
+      clashes,
+    }));
+  if (options.length > 0) return options;
+
+  const blankClash: PlanClash = { kind: "noFixture", otherGameweek: null };
+  return [{ teamId, fixture: null, winProbability: 0, clashes: [...clashes, blankClash] }];
+}
+
+/** Every team's options in `week`, by descending win probability. */
+export function listWeekOptions(
+  plan: MemberPlan,
+  week: PlannerWeek,
+  teams: Team[],
+  fixtures: UpcomingFixture[],
+): PlanOption[] {
+  return teams
+    .flatMap((team) => listTeamOptions(plan, week, team.id, fixtures))
+    .sort((first, second) => second.winProbability - first.winProbability);
+}
+
+/** Returns the option for `choice`, or its team's first option if none has `choice.fixtureId`. */
+export function findOption(options: PlanOption[], choice: TeamChoice): PlanOption | null {
+  const teamOptions = options.filter(({ teamId }) => teamId === choice.teamId);
+  const exactOption = teamOptions.find(({ fixture }) => fixture?.id === choice.fixtureId);
+  return exactOption ?? teamOptions[0] ?? null;
+}

@@ -1,0 +1,23 @@
+import type { Game } from "@stillin/api-client/games";
+import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
+
+const OFFER_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+
+export type UnavailableReason = "ended" | "notPlaying" | "eliminated" | "noGameweeks";
+
+/** Returns null if the member can plan in `game`. */
+export function getUnavailableReason({ state, me }: Game): UnavailableReason | null {
+  if (state === "finished" || state === "cancelled") return "ended";
+  if (!me.isPlaying) return "notPlaying";
+  return me.status === "alive" ? null : "eliminated";
+}
+
+/** The playable week after `round`, if it is unplanned and locks within a week of `round`. */
+export function findWeekToOffer(
+  plan: MemberPlan,
+  round: Pick<PlannerWeek, "gameweek" | "lockAt">,
+): PlannerWeek | null {
+  const week = plan.items.find((each) => each.gameweek > round.gameweek && each.isPlayable);
+  if (!week || week.plan) return null;
+  return Date.parse(week.lockAt) - Date.parse(round.lockAt) <= OFFER_WINDOW_MS ? week : null;
+}
