@@ -36,7 +36,7 @@ SELECT_MEMBERS = (
         EARLIER_TEAM_IDS,
     )
     .where(MemberRecord.game_id == GAME_IDS, MemberRecord.is_playing)
-    .order_by(MemberRecord.joined_at, MemberRecord.id)
+    .order_by(MemberRecord.join_sequence)
 )
 SELECT_PICKS = SELECT_MEMBER_PICKS.where(
     PickRecord.game_id == GAME_IDS, PickRecord.gameweek >= FROM_GAMEWEEK

@@ -1,6 +1,14 @@
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stillin.db.base import Base, Id, generate_id
@@ -78,6 +86,8 @@ class MemberRecord(Base):
     role: Mapped[Role] = mapped_column(server_default=Role.PLAYER.value)
     is_playing: Mapped[bool] = mapped_column(server_default="true")
     joined_at: Mapped[datetime]
+    # Orders members, including those with the same `joined_at`.
+    join_sequence: Mapped[int] = mapped_column(BigInteger, Identity())
 
     status: Mapped[MemberStatus] = mapped_column(server_default=MemberStatus.ALIVE.value)
     lives_lost: Mapped[int] = mapped_column(server_default="0")

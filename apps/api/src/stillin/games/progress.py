@@ -93,7 +93,9 @@ def _advance_batch(context: Context, records: Sequence[GameRecord], calendar: Ca
 
 def _match_season_games(season_id: int, include_finished: bool) -> ColumnElement[bool]:
     states = [GameState.OPEN, GameState.ACTIVE, *([GameState.FINISHED] if include_finished else [])]
-    return (GameRecord.season_id == season_id) & GameRecord.state.in_(states)
+    # A finished game is due if an earlier import corrected a result, which can reopen it.
+    is_affected = GameRecord.state.in_(states) | GameRecord.due_at.is_not(None)
+    return (GameRecord.season_id == season_id) & is_affected
 
 
 def _get_season_id(record: GameRecord) -> int:

@@ -65,7 +65,7 @@ def select_winners(column: ColumnElement[str] | InstrumentedAttribute[str]) -> C
         .select_from(MemberRecord)
         .outerjoin(UserRecord, IS_MEMBER_USER)
         .where(IS_GAME_MEMBER, MemberRecord.status == MemberStatus.WINNER)
-        .order_by(MemberRecord.joined_at, MemberRecord.id)
+        .order_by(MemberRecord.join_sequence)
         .correlate(GameRecord)
     )
     return case((GameRecord.state == GameState.FINISHED, func.array(winners.scalar_subquery())))

@@ -17,7 +17,6 @@ from stillin.picks.schemas import OwnPickView
 from stillin.picks.views import create_own_pick_view
 from stillin.rounds.schemas import RoundState
 from stillin.rules.calendar import Calendar
-from stillin.rules.picking import get_repick_deadline
 from stillin.rules.state import Pick
 from stillin.runtime import Context
 from stillin.seasons.views import is_gameweek_overdue
@@ -142,7 +141,7 @@ class GameViewBuilder:
 
     def _build_repick(self) -> RepickView | None:
         for number, pick in sorted(self.picks.items()):
-            closes_at = get_repick_deadline(pick, self.calendar)
+            closes_at = pick.repick_closes_at
             if closes_at and self.now < closes_at and (view := self._build_pick(number)):
                 return RepickView(
                     gameweek=number,

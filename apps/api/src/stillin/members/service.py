@@ -46,7 +46,7 @@ SELECT_MEMBERS = (
     )
     .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
     .where(MemberRecord.game_id == bindparam("game_id"), MemberRecord.is_playing)
-    .order_by(MemberRecord.joined_at, MemberRecord.id)
+    .order_by(MemberRecord.join_sequence)
 )
 
 

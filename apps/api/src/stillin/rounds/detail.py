@@ -37,7 +37,7 @@ SELECT_ROUND_PICKS = (
     .join(MemberRecord, MemberRecord.id == PickRecord.member_id)
     .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
     .where(PickRecord.game_id == bindparam("game_id"), PickRecord.gameweek == bindparam("number"))
-    .order_by(MemberRecord.joined_at, MemberRecord.id)
+    .order_by(MemberRecord.join_sequence)
 )
 
 

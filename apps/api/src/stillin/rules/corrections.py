@@ -5,7 +5,7 @@ from datetime import datetime
 
 from stillin.rules.calendar import Calendar, Gameweek
 from stillin.rules.ending import revise_game
-from stillin.rules.enums import MemberStatus, Verdict
+from stillin.rules.enums import MemberStatus, Outcome, Verdict
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
 from stillin.rules.settlement import get_fixture_outcome, settle_round
 from stillin.rules.state import Game, Member
@@ -56,7 +56,8 @@ def is_affected(member: Member, gameweek: Gameweek) -> bool:
     pick = member.picks.get(gameweek.number)
     if pick is None or pick.verdict is None or pick.is_overridden or _is_set_by_organiser(member):
         return False
-    return pick.outcome is not get_fixture_outcome(pick, gameweek)
+    # A fixture that returns for other games after this round settled is not a correction.
+    return pick.outcome not in (Outcome.POSTPONED, get_fixture_outcome(pick, gameweek))
 
 
 def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -> Game:

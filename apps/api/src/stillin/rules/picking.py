@@ -39,7 +39,7 @@ def get_pick_window(
     if number < game.start_gameweek:
         raise RuleViolationError("gameweek_not_open", f"The game starts after gameweek {number}.")
     pick = member.picks.get(number)
-    closes_at = get_repick_deadline(pick, calendar) if pick else None
+    closes_at = pick.repick_closes_at if pick else None
     if closes_at is None or now >= closes_at:
         raise RuleViolationError("pick_locked", f"Picks for gameweek {number} are locked.")
     options = list_team_options(member, calendar, gameweek, now, now + LOCK_LEAD_TIME)
@@ -47,14 +47,7 @@ def get_pick_window(
 
 
 def get_repick_deadline(pick: Pick, calendar: Calendar) -> datetime | None:
-    """Return when `pick` can no longer be replaced, or None if it has no repick window.
-
-    A repick's match can start before the window closes. It cannot be changed after that kickoff.
-    """
-    if pick.repick_closes_at is None or pick.is_postponed or pick.fixture_id is None:
-        return pick.repick_closes_at
-    fixture = calendar.gameweeks[pick.gameweek].fixtures_by_id[pick.fixture_id]
-    return min(pick.repick_closes_at, fixture.kickoff)
+    return pick.repick_closes_at
 
 
 def place_pick(

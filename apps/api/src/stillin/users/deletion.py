@@ -105,6 +105,6 @@ def _find_successor(context: Context, organiser: MemberRecord) -> MemberRecord |
             MemberRecord.user_id.is_not(None),
             MemberRecord.status != MemberStatus.REMOVED,
         )
-        .order_by(MemberRecord.joined_at, MemberRecord.id)
+        .order_by(MemberRecord.join_sequence)
         .limit(1)
     )
