@@ -39,7 +39,11 @@ class SeededGame:
 
 class PickSender:
     def __init__(
-        self, server: ReplayServer, script: SeasonScript, fixture_ids: dict[int, int], random: Random
+        self,
+        server: ReplayServer,
+        script: SeasonScript,
+        fixture_ids: dict[int, int],
+        random: Random,
     ) -> None:
         self._server = server
         self._script = script

@@ -20,9 +20,10 @@ from stillin.seasons.models import FixtureRecord
 
 DEFAULT_RULES = CheckedRules("eliminate", "eliminate", "survive", "reinstateAll", extra_lives=0)
 LARGE_GAME_FORESIGHT = [0.5] * 100
-SMALL_GAME_FORESIGHT = [0.9, 0.9, 0.8, 0.7, 0.5, 0.2]
+SMALL_GAME_FORESIGHT = [0.9, 0.9, 0.8, 0.8, 0.7, 0.7, 0.5, 0.2]
 # Two players who know every result keep a game going past its 20th pick.
 LONG_GAME_FORESIGHT = [1.0, 1.0, 0.95, 0.9, 0.7, 0.5]
+LONG_GAME_INTERVAL = 5
 SKIPPED_JOB_PROBABILITY = 0.3
 
 
@@ -86,18 +87,17 @@ class SeasonReplay:
             return {record.feed_id: record.id for record in records}
 
     def _create_games(self) -> list[SeededGame]:
-        """Create the 100-member game, then an early and a late game per rule combination."""
+        """Create the 100-member game, then one game per rule combination."""
         first, *later = self._script.kickoffs
         games = [self._create_game(DEFAULT_RULES, first, LARGE_GAME_FORESIGHT)]
-        for draw, no_pick, postpone, all_out in product(
-            DrawRule, NoPickRule, PostponeRule, AllOutRule
-        ):
-            for gameweek in (first, self._random.choice(later)):
-                extra_lives = self._random.choice([0, 0, 1, 2])
-                rules = CheckedRules(draw, no_pick, postpone, all_out, extra_lives)
-                is_long = gameweek == first and self._random.random() < 0.5
-                foresight = LONG_GAME_FORESIGHT if is_long else SMALL_GAME_FORESIGHT
-                games.append(self._create_game(rules, gameweek, foresight))
+        combinations = product(DrawRule, NoPickRule, PostponeRule, AllOutRule)
+        for index, combination in enumerate(combinations):
+            rules = CheckedRules(*combination, extra_lives=self._random.choice([0, 0, 1, 2]))
+            if index % LONG_GAME_INTERVAL == 0:
+                games.append(self._create_game(rules, first, LONG_GAME_FORESIGHT))
+            else:
+                gameweek = self._random.choice(later)
+                games.append(self._create_game(rules, gameweek, SMALL_GAME_FORESIGHT))
         return games
 
     def _create_game(
@@ -108,7 +108,9 @@ class SeasonReplay:
         accounts = self._server.create_game(len(foresight), values)
         checked = CheckedGame(self._season, rules, len(foresight), gameweek)
         label = f"Game {'/'.join(map(str, asdict(rules).values()))} from gameweek {gameweek}"
-        return SeededGame(label, checked, [*map(SeededPlayer, accounts, checked.members, foresight)])
+        return SeededGame(
+            label, checked, [*map(SeededPlayer, accounts, checked.members, foresight)]
+        )
 
     def _print_new_rounds(self, game: SeededGame) -> None:
         team_names = {team_id: name for name, team_id in self._script.team_ids.items()}

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
@@ -53,7 +54,7 @@ class ReplayServer:
 
     def __init__(self, database_url: str) -> None:
         settings = Settings(
-            secret_key=generate_id() * 4,
+            secret_key=SecretStr(generate_id() * 4),
             database_url=database_url,
             public_url="https://stillin.example",
             feed_fixtures_url="unused",

@@ -47,6 +47,7 @@ class CheckedGame:
         self.members = [CheckedMember(rules.extra_lives) for _ in range(member_count)]
         self.settled_gameweeks: list[int] = []
         self._locked_gameweeks: set[int] = set()
+        self._opened_gameweeks: set[int | None] = set()
         self._season_end: datetime | None = None
 
     def get_alive_members(self) -> list[CheckedMember]:
@@ -89,6 +90,7 @@ class CheckedGame:
             self._locked_gameweeks.add(gameweek)
             if self._can_settle(gameweek):
                 self._settle_round(gameweek, now)
+        self._opened_gameweeks.add(self.season.find_open_gameweek(self.first_gameweek))
         if self._has_season_ended(now):
             self._declare_winners()
 
@@ -102,7 +104,7 @@ class CheckedGame:
 
     def _fill_missing_pick(self, member: CheckedMember, gameweek: int, now: datetime) -> None:
         choices = [c for c in self._get_unused(member, gameweek) if c.kickoff > now]
-        if not choices:
+        if not choices or gameweek not in self._opened_gameweeks:
             member.byes.add(gameweek)
         elif self.rules.no_pick_rule == "autoAssignFirstAvailable":
             self.set_pick(member, gameweek, choices[0])
