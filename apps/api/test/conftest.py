@@ -1,5 +1,7 @@
 import os
+import sys
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import text
@@ -27,6 +29,17 @@ FIRST_KICKOFF = datetime(2026, 8, 15, 12, 30, tzinfo=UTC)
 def database_url():
     with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
         yield url
+
+
+@pytest.fixture(autouse=True)
+def advance_failures():
+    """The errors that the engine logged and skipped. Any that remain fail the test."""
+    errors = []
+    with patch("stillin.games.progress.logger") as logger:
+        logger.exception.side_effect = lambda *args, **kwargs: errors.append(sys.exception())
+        yield errors
+    if errors:
+        raise errors[0]
 
 
 @pytest.fixture

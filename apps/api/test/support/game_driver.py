@@ -58,6 +58,9 @@ class GameDriver:
         items = self.users[name].get_json(f"{self.path}/picks/{gameweek}/options")["items"]
         return {option["teamId"]: option for option in items}
 
+    def get_member_ids(self):
+        return {name: member["id"] for name, member in self.get_members().items()}
+
     def list_notice_types(self, name):
         """Return the types of the member's notifications about this game, oldest first."""
         user = self.users[name]

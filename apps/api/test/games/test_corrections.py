@@ -1,0 +1,121 @@
+"""docs/rules.md, rule 5.6."""
+
+from functools import partial
+
+import pytest
+from sqlalchemy import select
+
+from stillin.audit.models import AuditEntryRecord
+from stillin.games.access import lock_access
+from stillin.games.progress import change_game
+from stillin.jobs.import_fixtures import import_fixtures
+from stillin.rules.enums import MemberStatus, Outcome
+from stillin.rules.organiser import apply_correction, override_outcome, set_member_status
+from test.support.season_driver import A, B, C, D, F
+
+
+@pytest.fixture
+def game(create_game, season):
+    """Round 1 is settled: A beat F, so Dan is out, with a void pick for round 2."""
+    game = create_game("Ann", "Bob", "Cat", "Dan")
+    game.save_picks(1, Ann=A, Bob=B, Cat=C, Dan=F)
+    season.lock(1)
+    game.save_picks(2, Ann=D, Bob=D, Cat=D, Dan=D)
+    season.play(1)
+    return game
+
+
+@pytest.fixture
+def apply_action(runtime, game):
+    def apply(action, **arguments):
+        with runtime.begin() as context:
+            access = lock_access(context, game.id, game.organiser.id)
+            change_game(context, access.game, partial(action, **arguments))
+
+    return apply
+
+
+def reverse_result(season):
+    season.set_result(1, F, 2, 1)
+    season.run_job()
+
+
+def test_5_6_correction_before_the_next_lock_settles_the_round_again(game, season, runtime):
+    reverse_result(season)
+
+    assert list(game.get_statuses().values()) == ["eliminated", "alive", "alive", "alive"]
+    assert [game.find_pick(name, 2)["outcome"] for name in ("Ann", "Dan")] == ["void", "pending"]
+    assert game.list_notice_types("Bob")[-1] == "resultCorrected"
+    with runtime.begin() as context:
+        entry = context.db.scalars(select(AuditEntryRecord)).one()
+    details = entry.details
+    assert (entry.action, details.goals_for, details.goals_against) == ("resultCorrected", 1, 2)
+
+
+def test_5_6_correction_that_changes_no_outcome_tells_nobody(game, season):
+    season.set_result(1, A, 3, 1)
+
+    season.run_job()
+
+    assert game.list_notice_types("Ann") == ["gameStarted", "roundResult"]
+
+
+def test_5_6_override_is_kept(game, season, apply_action):
+    member_id = game.get_member_ids()["Ann"]
+    apply_action(override_outcome, member_id=member_id, gameweek=1, outcome=Outcome.WIN)
+
+    reverse_result(season)
+
+    assert set(game.get_statuses().values()) == {"alive"}
+
+
+def test_5_6_status_change_is_kept(game, season, apply_action):
+    member_id = game.get_member_ids()["Bob"]
+    apply_action(set_member_status, member_id=member_id, status=MemberStatus.ELIMINATED)
+
+    reverse_result(season)
+
+    assert list(game.get_statuses().values()) == ["eliminated", "eliminated", "alive", "alive"]
+
+
+def test_5_6_late_correction_waits_for_the_organiser(game, season, apply_action):
+    statuses = game.get_statuses()
+    season.lock(2)
+
+    reverse_result(season)
+
+    assert game.get_statuses() == statuses
+    picks = game.get_round(1, "Bob")["picks"]
+    assert [each["correctedOutcome"] for each in picks] == ["loss", None, None, "win"]
+    assert game.list_notice_types("Bob")[-1] == "correctionPending"
+    apply_action(apply_correction, gameweek=1)
+    assert list(game.get_statuses().values()) == ["eliminated", "alive", "alive", "alive"]
+
+
+def test_5_6_correction_returns_a_life(create_game, season):
+    game = create_game("Ann", "Bob", extraLives=1)
+    game.save_picks(1, Ann=A, Bob=F)
+    season.play(1)
+
+    reverse_result(season)
+
+    assert [member["livesLeft"] for member in game.get_members().values()] == [0, 1]
+
+
+@pytest.mark.parametrize("does_job_run_between_imports", [True, False])
+def test_5_6_reopened_game_does_not_depend_on_the_job(
+    create_game, season, clock, runtime, does_job_run_between_imports
+):
+    game = create_game("Ann", "Bob", noPickRule="autoAssignFirstAvailable")
+    game.save_picks(1, Ann=B, Bob=F)
+    season.play(1)
+    season.set_result(1, F, 2, 1)
+    import_fixtures(runtime)
+    if does_job_run_between_imports:
+        season.run_job()
+    clock.set_time(season.get_lock_time(2))
+
+    season.postpone(2, A)
+
+    pick = game.find_pick("Bob", 2)
+    assert (pick["teamId"], pick["provisionalOutcome"]) == (A, "postponed")
