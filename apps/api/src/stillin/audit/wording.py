@@ -4,12 +4,15 @@ A template holds only the server's own words. Names replace its placeholders aft
 so no user's text is ever parsed.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from string import Formatter
 
 from stillin.audit.models import AuditEntryRecord
 from stillin.audit.schemas import AuditSegment
-from stillin.rules.enums import MemberStatus, Outcome, PickSource
+from stillin.notifications.wording.games import LABEL_BY_FIELD
+from stillin.notifications.wording.phrases import format_list
+from stillin.notifications.wording.results import OVERRIDE_NAME_BY_OUTCOME
+from stillin.rules.enums import MemberStatus, PickSource
 from stillin.rules.events import AuditAction, Details
 
 NAME_PLACEHOLDERS = ("actor", "target", "subject", "members")
@@ -61,32 +64,6 @@ WINNER_ACTIONS = (
     AuditAction.ROUND_VOIDED,
     AuditAction.WIN_SHARED,
 )
-LABEL_BY_OUTCOME = {
-    Outcome.WIN: "a win",
-    Outcome.DRAW: "a draw",
-    Outcome.LOSS: "a loss",
-    Outcome.POSTPONED: "postponed",
-    Outcome.VOID: "a bye",
-}
-LABEL_BY_FIELD = {
-    "name": "the name",
-    "join_deadline": "the join deadline",
-    "start_gameweek": "the first gameweek",
-    "is_organiser_playing": "whether they play",
-    "draw_rule": "the draw rule",
-    "no_pick_rule": "the no-pick rule",
-    "postpone_rule": "the postponement rule",
-    "all_out_rule": "the everyone-out rule",
-    "extra_lives": "the extra lives",
-}
-MAX_LISTED_COUNT = 4
-
-
-def format_list(items: Sequence[str]) -> str:
-    if len(items) > MAX_LISTED_COUNT:
-        listed = items[: MAX_LISTED_COUNT - 1]
-        return f"{', '.join(listed)} and {len(items) - len(listed)} others"
-    return " and ".join(filter(None, [", ".join(items[:-1]), *items[-1:]]))
 
 
 def render_segments(
@@ -103,11 +80,11 @@ def render_segments(
         "actor": member_names[entry.actor_member_id],
         "target": target_name,
         "subject": target_name,
-        "members": format_list([member_names[each] for each in details.member_ids]),
+        "members": format_list(sorted(member_names[each] for each in details.member_ids)),
         "gameweek": str(details.gameweek),
         "fields": format_list([LABEL_BY_FIELD[each] for each in details.changed_fields]),
         "pick": "repick" if details.source is PickSource.REPICK else "pick",
-        "outcome": LABEL_BY_OUTCOME[details.outcome] if details.outcome else "",
+        "outcome": OVERRIDE_NAME_BY_OUTCOME[details.outcome] if details.outcome else "",
         "team": f" with {team_names[details.team_id]}" if details.team_id else "",
         "score": _format_score(details, team_names),
         "byes": _format_byes(details),

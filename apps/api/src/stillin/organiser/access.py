@@ -44,7 +44,7 @@ def load_member_names(context: Context, game_id: str) -> dict[str, str]:
         .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
         .where(MemberRecord.game_id == game_id)
     )
-    return dict(rows.tuples().all())
+    return dict(rows.all())
 
 
 def _require_organiser(access: Access) -> Access:

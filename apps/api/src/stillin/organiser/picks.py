@@ -13,7 +13,7 @@ from stillin.realtime.events import GameEvent, publish_game_events
 from stillin.rules.entered_picks import require_no_hidden_pick
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
-from stillin.rules.picking import get_pick_window, get_repick_deadline, place_pick
+from stillin.rules.picking import get_pick_window, place_pick
 from stillin.rules.state import Game
 from stillin.runtime import Context
 
@@ -53,7 +53,7 @@ def save_member_pick(
         # The log is public, so only the member's notice names the team.
         details = Details(gameweek=gameweek, source=pick.source)
         event = AuditEvent(AuditAction.PICK_ENTERED, details, access.member.id, member_id)
-        deadline = get_repick_deadline(pick, calendar) or calendar.gameweeks[gameweek].lock_at
+        deadline = pick.repick_closes_at or calendar.gameweeks[gameweek].lock_at
         private_details = replace(details, team_id=pick.team_id, deadline=deadline)
         notice = Notice(NoticeType.PICK_ENTERED, member_id, private_details)
         save_games(context, [(before, after.with_audit_event(event).with_notices(notice))])

@@ -86,7 +86,8 @@ def apply_correction(game: Game, calendar: Calendar, now: datetime, *, gameweek:
     current = game.find_round(gameweek)
     if current is None or not current.has_pending_correction:
         raise RuleViolationError("no_correction", f"Gameweek {gameweek} has no pending correction.")
-    return resettle_round(game, calendar, now, gameweek)
+    # The replay drops the later rounds if it ends the game sooner.
+    return _clear_unplayed_verdicts(resettle_round(game, calendar, now, gameweek))
 
 
 def find_voidable_round(game: Game, calendar: Calendar, now: datetime) -> Round | None:
@@ -104,20 +105,10 @@ def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) 
         message = f"Gameweek {gameweek} is not the latest locked round."
         raise RuleViolationError("round_not_voidable", message)
 
-    def clear_verdict(member: Member) -> Member:
-        member = rewind_member(member, gameweek)
-        pick = member.picks.get(gameweek)
-        if pick is None or pick.verdict is None:
-            return member
-        # Only a member whose status the organiser set still has a verdict here.
-        if pick.verdict is Verdict.OUT and not member.is_out_by_organiser:
-            member = replace(member, eliminated_gameweek=None)
-        lives_lost = member.lives_lost - (pick.verdict is Verdict.LIFE_LOST)
-        return replace(member.with_pick(replace(pick, verdict=None)), lives_lost=lives_lost)
-
     def void(revised: Game) -> Game:
         voided = Round(gameweek, current.locked_at, settled_at=now, is_void=True)
-        return revised.map_members(clear_verdict).with_round(voided)
+        rewound = revised.map_members(lambda member: rewind_member(member, gameweek))
+        return _clear_unplayed_verdicts(rewound.with_round(voided))
 
     return ending.revise_game(game, calendar, now, void, is_replay=True)
 
@@ -173,6 +164,24 @@ def _name_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | No
         replaced_picks=pick.list_superseded(),
         is_entered_by_organiser=True,
     )
+
+
+def _clear_unplayed_verdicts(game: Game) -> Game:
+    """Undo verdicts in rounds that no longer count, which `rewind_member` keeps for a member whose
+    status the organiser set."""
+    played_numbers = {each.gameweek for each in game.rounds if each.has_result}
+
+    def clear_member(member: Member) -> Member:
+        for number, pick in member.picks.items():
+            if pick.verdict is None or number in played_numbers:
+                continue
+            if member.eliminated_gameweek == number and not member.is_out_by_organiser:
+                member = replace(member, eliminated_gameweek=None)
+            lives_lost = member.lives_lost - (pick.verdict is Verdict.LIFE_LOST)
+            member = replace(member.with_pick(replace(pick, verdict=None)), lives_lost=lives_lost)
+        return member
+
+    return game.map_members(clear_member)
 
 
 def _clear_resolved_corrections(game: Game, calendar: Calendar) -> Game:
