@@ -7,6 +7,7 @@ import { getNextWindow, listPickWindows } from "@/lib/game/pick-window";
 
 import { useCurrentGame } from "../game/game-context";
 import { PickSheet } from "../pick/pick-sheet";
+import { PlanAheadOffer } from "../planner/plan-ahead-offer";
 import { InviteLink, LatestRoundLink, NextRoundCard } from "./adjacent-rounds";
 import { PickDistribution } from "./pick-distribution";
 import { RoundFixtures } from "./round-fixtures";
@@ -36,6 +37,7 @@ function RoundDetails({ game, hero, onPick }: RoundHeroProps) {
       {isHeroLocked && nextWindow && (
         <NextRoundCard game={game} pickWindow={nextWindow} onPick={onPick} />
       )}
+      <PlanAheadOffer game={game} />
       {latestRound &&
         (hasDistribution ? (
           <PickDistribution game={game} gameweek={latestRound.gameweek} />
