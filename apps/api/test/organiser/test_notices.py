@@ -47,5 +47,5 @@ def test_entered_pick_names_the_team_and_the_lock(console):
 def test_edit_names_what_changed(console):
     console.request_json("PATCH", "", {"isOrganiserPlaying": False, "extraLives": 1})
 
-    expected = "The organiser changed whether they play and the extra lives."
+    expected = "The organiser changed the extra lives and whether they play."
     assert get_body(console, "Bob", "gameEdited") == expected

@@ -70,6 +70,7 @@ def _copy_guests(context: Context, old_game_id: str, new_game_id: str) -> None:
         select(MemberRecord.guest_name)
         .where(MemberRecord.game_id == old_game_id, MemberRecord.guest_name.is_not(None))
         .where(MemberRecord.status != MemberStatus.REMOVED)
+        .order_by(MemberRecord.guest_name)
     )
     now = context.clock.now()
     rows = [
