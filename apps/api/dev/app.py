@@ -13,7 +13,7 @@ from dev.demo.simulation import Simulation
 from dev.demo.state import DemoState, load_demo_state
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
-from dev.routes import create_dev_blueprint
+from dev.routes import create_dev_blueprint, create_reset_blueprint
 from dev.settings import DevSettings
 from stillin.app import create_app
 from stillin.db.engine import create_database_engine
@@ -29,7 +29,7 @@ class DatabaseNotEmptyError(Exception):
     """The demo cannot be created, because the database already holds another season."""
 
 
-def create_dev_app(dev_settings: DevSettings) -> APIFlask:
+def create_dev_app(dev_settings: DevSettings, *, is_resettable: bool = False) -> APIFlask:
     settings, mailer = dev_settings.create_server_settings(), FakeMailer()
     if dev_settings.is_demo:
         app = create_demo_app(settings, mailer, datetime.now(UTC))
@@ -37,6 +37,8 @@ def create_dev_app(dev_settings: DevSettings) -> APIFlask:
         clock = FakeClock(dev_settings.dev_now) if dev_settings.dev_now else OffsetClock()
         app = create_app(settings, clock, mailer, LiveFixtureSource(settings))
         app.register_blueprint(create_dev_blueprint(clock, mailer, None))
+        if is_resettable:
+            app.register_blueprint(create_reset_blueprint(mailer))
     CORS(
         app,
         origins=[PREVIEW_ORIGIN],
@@ -56,6 +58,7 @@ def create_demo_app(settings: Settings, mailer: FakeMailer, today: datetime) -> 
     simulation = Simulation(get_runtime(app), clock, feed, first_kickoff)
     app.register_blueprint(create_dev_blueprint(clock, mailer, simulation))
     if stored_state is None:
+        print("Creating the demo games. This happens once per database.", flush=True)
         # Flask allows no set-up after a first request, so the builder's requests get their own app.
         builder_app = create_app(settings, clock, mailer, feed)
         DemoBuilder(builder_app, clock, feed).build_games()

@@ -2,6 +2,7 @@
 
 from apiflask import APIBlueprint
 
+from dev.database import delete_all_rows
 from dev.demo.clock import OffsetClock
 from dev.demo.simulation import Simulation
 from dev.demo.users import TEST_LOGINS, get_address, get_or_create_user
@@ -90,6 +91,20 @@ def create_dev_blueprint(
         if simulation is None:
             raise ApiError(409, "no_demo", "Only the sample season's gameweeks can be played.")
         simulation.play_gameweek(get_user().id, is_stopping_live=json_data.is_stopping_live)
+        return {}
+
+    return blueprint
+
+
+def create_reset_blueprint(mailer: FakeMailer) -> APIBlueprint:
+    """Lets end-to-end tests share one server. Register it only on a temporary database."""
+    blueprint = APIBlueprint("dev_reset", __name__, url_prefix="/dev", enable_openapi=False)
+
+    @blueprint.delete("/data")
+    @public
+    def delete_data() -> Json:
+        delete_all_rows(get_runtime().engine)
+        mailer.messages.clear()
         return {}
 
     return blueprint

@@ -1,6 +1,6 @@
 """The development server's environment variables, and the server settings that follow."""
 
-from pydantic import AwareDatetime, SecretStr
+from pydantic import AwareDatetime, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dev.database import DEFAULT_DATABASE_URL
@@ -13,7 +13,7 @@ class DevSettings(BaseSettings):
 
     database_url: str | None = None
     api_host: str = "127.0.0.1"
-    port: int = 4000
+    port: int = Field(default=4000, ge=0, le=65535)
     public_url: str | None = None
     feed_fixtures_url: str = str(SAMPLE_FIXTURES_PATH)
     feed_teams_url: str = str(SAMPLE_TEAMS_PATH)
@@ -39,3 +39,12 @@ class DevSettings(BaseSettings):
             mail_from="Still In <games@stillin.example>",
             is_ip_rate_limit_enabled=self.dev_now is None,
         )
+
+
+def load_dev_settings() -> DevSettings:
+    """Read the environment, or exit with one line that names the first bad variable."""
+    try:
+        return DevSettings()
+    except ValidationError as error:
+        detail = error.errors()[0]
+        raise SystemExit(f"{str(detail['loc'][0]).upper()}: {detail['msg']}.") from None

@@ -4,14 +4,12 @@ from datetime import UTC, datetime
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import text
 
-from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
+from dev.database import DEFAULT_DATABASE_URL, create_temporary_database, delete_all_rows
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.feed_builder import FeedBuilder
 from stillin.app import create_app
-from stillin.db.all_models import metadata
 from stillin.jobs.advance_games import advance_games
 from stillin.jobs.import_fixtures import import_fixtures
 from stillin.settings import Settings
@@ -80,9 +78,7 @@ def app(settings, clock, mailer, feed):
     app = create_app(settings, clock, mailer, feed)
     app.testing = True
     engine = get_runtime(app).engine
-    with engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(text(f"DELETE FROM {table.name}"))
+    delete_all_rows(engine)
     yield app
     engine.dispose()
 
