@@ -41,7 +41,7 @@ export function GameHub({ gameId }: { gameId: string }) {
       >
         {(game) => (
           <GameContext value={game}>
-            <GameTabs gameId={gameId} banner={<StaleDataBanner query={query} />} />
+            <GameTabs game={game} banner={<StaleDataBanner query={query} />} />
           </GameContext>
         )}
       </QueryState>

@@ -1,3 +1,4 @@
+import type { Game } from "@stillin/api-client/games";
 import { SegmentedControl, YStack } from "@stillin/ui";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
@@ -6,7 +7,7 @@ import { useTranslation } from "react-i18next";
 const TAB_NAMES = ["index", "players", "history", "planner"] as const;
 
 /** The game's four tabs, with `banner` between the tab bar and the content. */
-export function GameTabs({ gameId, banner }: { gameId: string; banner: ReactNode }) {
+export function GameTabs({ game, banner }: { game: Game; banner: ReactNode }) {
   const { t } = useTranslation("game");
   const options = TAB_NAMES.map((name) => ({ value: name, label: t(`tabs.${name}`) }));
 
@@ -16,12 +17,14 @@ export function GameTabs({ gameId, banner }: { gameId: string; banner: ReactNode
       screenOptions={{ headerShown: false, tabBarPosition: "top" }}
       tabBar={({ state, navigation }) => (
         <YStack gap="$3" paddingHorizontal="$4" paddingBottom="$3">
-          <SegmentedControl<string>
-            label={t("tabs.label")}
-            options={options}
-            value={state.routes[state.index]?.name ?? "index"}
-            onChange={(name) => navigation.navigate(name, { gameId })}
-          />
+          {game.me.status !== "removed" && (
+            <SegmentedControl<string>
+              label={t("tabs.label")}
+              options={options}
+              value={state.routes[state.index]?.name ?? "index"}
+              onChange={(name) => navigation.navigate(name, { gameId: game.id })}
+            />
+          )}
           {banner}
         </YStack>
       )}

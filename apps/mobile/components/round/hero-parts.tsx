@@ -6,6 +6,9 @@ import { useTranslation } from "react-i18next";
 
 import { Countdown } from "../common/countdown";
 
+/** A longer hero title would wrap at the title size. */
+const MAX_TITLE_LENGTH = 15;
+
 export function RoundHeader({ game, title }: { game: Game; title: string }) {
   const { t } = useTranslation("game");
   const label =
@@ -42,7 +45,11 @@ export function HeroMessage({ icon, title, detail, isPositive = false }: HeroMes
         >
           <Icon icon={icon} size={22} color={isPositive ? "onAccent" : "text"} />
         </YStack>
-        <Text role="heading" variant="title" flex={1}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_TITLE_LENGTH ? "headline" : "title"}
+          flex={1}
+        >
           {title}
         </Text>
       </XStack>

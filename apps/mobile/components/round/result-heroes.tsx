@@ -1,5 +1,5 @@
 import type { Game } from "@stillin/api-client/games";
-import { AliveDots, Button, HeroCard, HeroHeader, HeroPanel, Text } from "@stillin/ui";
+import { AliveDots, Button, HeroCard, HeroHeader, HeroPanel, Text, YStack } from "@stillin/ui";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Check from "lucide-react-native/icons/check";
@@ -19,6 +19,7 @@ import {
   describeRoundResult,
   describeWinners,
 } from "@/lib/game/status-text";
+import { formatRelativeDateTime } from "@/lib/time/format";
 
 import { Countdown } from "../common/countdown";
 import { END_ICONS } from "../game/end-icons";
@@ -58,13 +59,19 @@ export function ResultHero({ game, round, result, onPick }: ResultHeroProps) {
       <LivesLeft game={game} />
       {pickWindow && (
         <>
-          <Countdown
-            target={pickWindow.closesAt}
-            variant="strong"
-            formatText={(duration) =>
-              t("gameweekLocksIn", { gameweek: pickWindow.gameweek, duration })
-            }
-          />
+          <YStack>
+            <Countdown
+              isCompact
+              target={pickWindow.closesAt}
+              variant="strong"
+              formatText={(duration) =>
+                t("gameweekLocksIn", { gameweek: pickWindow.gameweek, duration })
+              }
+            />
+            <Text variant="caption">
+              {t("picksLock", { time: formatRelativeDateTime(pickWindow.closesAt) })}
+            </Text>
+          </YStack>
           <PickPanel game={game} pickWindow={pickWindow} onPick={onPick} />
         </>
       )}

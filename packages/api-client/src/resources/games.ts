@@ -14,7 +14,14 @@ export const gameKeys = {
 export function useGames() {
   return useQuery({
     queryKey: queryKeys.gameList,
-    queryFn: async () => (await api.get("/games")).items,
+    queryFn: async () => {
+      const { items } = await api.get("/games");
+      // A game opened earlier must not reopen with older data than its entry in the list.
+      for (const game of items) {
+        queryClient.setQueriesData({ queryKey: gameKeys.detail(game.id), type: "inactive" }, game);
+      }
+      return items;
+    },
   });
 }
 
