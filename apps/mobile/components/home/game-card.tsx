@@ -24,6 +24,8 @@ import { formatWeekdayTime } from "@/lib/time/format";
 import { Countdown } from "../common/countdown";
 import { PlayerCount, StatusBadge } from "./game-facts";
 
+const MIN_SUMMARY_WIDTH = 190;
+
 interface CardSummary {
   title?: string;
   teamId?: number | null;
@@ -57,13 +59,16 @@ function DeadlineLine({ game }: { game: Game }) {
   const pickWindow = getPrimaryWindow(game);
   const gameweek = pickWindow?.gameweek ?? game.nextRound?.gameweek;
   const closesAt = pickWindow?.closesAt ?? game.nextRound?.lockAt;
+  // The title is about the locked round, so this line has to mention the missing pick.
+  const isNextPickMissing = pickWindow?.pick === null && game.latestRound?.state === "locked";
+  const textKey = isNextPickMissing ? "pickWithin" : "locksIn";
   if (closesAt) {
     return (
       <Countdown
         target={closesAt}
         isCompact
         variant="caption"
-        formatText={(duration) => t("locksIn", { gameweek, duration })}
+        formatText={(duration) => t(textKey, { gameweek, duration })}
       />
     );
   }
@@ -85,10 +90,10 @@ export function GameCard({ game }: { game: Game }) {
     <Card onPress={() => router.push(`/games/${game.id}`)}>
       <SectionHeading title={game.name} trailing={<StatusBadge game={game} />} />
       <SplitRow>
-        <XStack alignItems="center" gap={10} flexShrink={1}>
+        <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH}>
           {teamId ? <Shirt shirt={getTeam(teamId).shirt} /> : null}
           {needsPick && <IconCircle icon={Clock} tone="warning" />}
-          <YStack flexShrink={1}>
+          <YStack flex={1}>
             {title && <Text variant="strong">{title}</Text>}
             <DeadlineLine game={game} />
           </YStack>

@@ -26,6 +26,7 @@ import { OfflineHint, PickButton } from "../pick/pick-button";
 import type { PickPanelProps } from "./pick-panel";
 
 const MIN_PLAYER_COUNT = 2;
+const MIN_SUMMARY_WIDTH = 120;
 
 /** The next gameweek's pick, while the hero shows a round that has not settled. */
 export function NextRoundCard({ game, pickWindow, onPick }: PickPanelProps) {
@@ -41,9 +42,9 @@ export function NextRoundCard({ game, pickWindow, onPick }: PickPanelProps) {
   return (
     <Card>
       <SplitRow>
-        <XStack alignItems="center" gap={10} flexShrink={1}>
+        <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH}>
           {team && <Shirt shirt={team.shirt} />}
-          <YStack flexShrink={1}>
+          <YStack flex={1}>
             <Text variant="strong">{team ? pickedTitle : t("next.open", { gameweek })}</Text>
             <Countdown
               target={closesAt}

@@ -17,7 +17,7 @@ export interface PickPanelProps {
 }
 
 /** The shirt and the text of a pick, for a row. */
-export function PickSummary({ game, pick, label }: { game: Game; pick: OwnPick; label: string }) {
+function PickSummary({ game, pick, label }: { game: Game; pick: OwnPick; label: string }) {
   const getTeam = useTeamLookup(game.seasonId);
   if (pick.teamId === null) return null;
   const team = getTeam(pick.teamId);

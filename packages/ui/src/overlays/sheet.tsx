@@ -88,6 +88,8 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose
+      // Over-drag adds padding below the screen, into which a focus change can scroll the sheet.
+      overDragResistanceFactor={0}
       onClose={() => {
         setSwipeCount((count) => count + 1);
         onClose();
