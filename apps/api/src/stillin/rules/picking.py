@@ -8,7 +8,7 @@ from stillin.rules.eligibility import TeamOption, clear_illegal_picks, list_team
 from stillin.rules.enums import Ineligibility, PickSource
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.notices import find_cleared_notice
-from stillin.rules.state import Game, Member, Pick, create_pick
+from stillin.rules.state import Game, Member, create_pick
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,10 +44,6 @@ def get_pick_window(
         raise RuleViolationError("pick_locked", f"Picks for gameweek {number} are locked.")
     options = list_team_options(member, calendar, gameweek, now, now + LOCK_LEAD_TIME)
     return PickWindow(closes_at, True, options)
-
-
-def get_repick_deadline(pick: Pick, calendar: Calendar) -> datetime | None:
-    return pick.repick_closes_at
 
 
 def place_pick(
