@@ -5,14 +5,16 @@ import { i18n } from "./i18n";
 import type { Namespace, TranslationKey } from "./i18n";
 
 /**
- * Returns the user text for `error`: `errors.CODE` in `namespace`, then `CODE` in the `errors`
- * namespace, then a generic message.
+ * Returns the user text for the API error `code`: `errors.CODE` in `namespace`, then `CODE` in the
+ * `errors` namespace, then a generic message.
  */
+export function getCodeMessage(code: string, namespace?: Namespace): string {
+  const featureKeys = namespace ? [`${namespace}:errors.${code}`] : [];
+  return i18n.t([...featureKeys, `errors:${code}`], { defaultValue: i18n.t("errors:unexpected") });
+}
+
 export function getErrorMessage(error: unknown, namespace?: Namespace): string {
-  const defaultValue = i18n.t("errors:unexpected");
-  if (!(error instanceof ApiError)) return defaultValue;
-  const featureKeys = namespace ? [`${namespace}:errors.${error.code}`] : [];
-  return i18n.t([...featureKeys, `errors:${error.code}`], { defaultValue });
+  return getCodeMessage(error instanceof ApiError ? error.code : "unexpected", namespace);
 }
 
 /** Builds the parameters of a zod check whose message is the type-checked translation `key`. */

@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 
 export interface ListSection<Row> {
   key: string;
-  title: string;
+  title?: string;
   rows: Row[];
 }
 
@@ -37,7 +37,7 @@ function flattenSection<Row extends { id: string }>(section: ListSection<Row>): 
     isFirst: index === 0,
     isLast: index === rows.length - 1,
   }));
-  return [{ type: "title", key, title }, ...items];
+  return title === undefined ? items : [{ type: "title", key, title }, ...items];
 }
 
 /** A virtualised list of labelled groups, for a `Screen` of variant `fixed`. */

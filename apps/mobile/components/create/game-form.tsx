@@ -4,6 +4,7 @@ import type { Game } from "@stillin/api-client/games";
 import type { Gameweek } from "@stillin/api-client/season";
 import { Banner, Button, Screen, SwitchRow, Text } from "@stillin/ui";
 import { useEffect, useEffectEvent, useState } from "react";
+import type { ReactNode } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -28,6 +29,8 @@ export interface GameFormOptions {
   submitLabel: string;
   /** The namespace of the messages for errors that belong to no field. */
   errorNamespace?: Namespace;
+  /** Replaces every field but the name and the schedule, for a game whose rules are given. */
+  fixedRules?: ReactNode;
   onSubmit: (values: GameFormValues, changedValues: Partial<GameFormValues>) => Promise<Game>;
   /** Called once the screen can be left without a question. */
   onSaved: (game: Game) => void;
@@ -42,6 +45,7 @@ export function GameForm({
   title,
   submitLabel,
   errorNamespace = "create",
+  fixedRules,
   defaultValues,
   upcoming,
   onSubmit,
@@ -115,18 +119,28 @@ export function GameForm({
         error={getFieldErrorMessage(errors.startGameweek ?? errors.joinDeadline)}
         onChange={changeSchedule}
       >
-        <Controller
-          control={control}
-          name="isOrganiserPlaying"
-          render={({ field }) => (
-            <SwitchRow title={t("isPlaying")} value={field.value} onValueChange={field.onChange} />
-          )}
-        />
+        {fixedRules === undefined && (
+          <Controller
+            control={control}
+            name="isOrganiserPlaying"
+            render={({ field }) => (
+              <SwitchRow
+                title={t("isPlaying")}
+                value={field.value}
+                onValueChange={field.onChange}
+              />
+            )}
+          />
+        )}
       </ScheduleFields>
-      <RuleFields control={control} />
-      <Text variant="caption" lineHeight={18}>
-        {t("footnote")}
-      </Text>
+      {fixedRules ?? (
+        <>
+          <RuleFields control={control} />
+          <Text variant="caption" lineHeight={18}>
+            {t("footnote")}
+          </Text>
+        </>
+      )}
       <DiscardGuard isActive={isDirty && savedGame === null} />
     </Screen>
   );

@@ -4,10 +4,12 @@ import { ScreenScroll } from "@stillin/ui";
 import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
 import { getFixtureGameweek, getHeroState } from "@/lib/game/hero-state";
 import { getNextWindow, listPickWindows } from "@/lib/game/pick-window";
+import { useWinnerRedirect } from "@/lib/recap/winner-redirect";
 
 import { useCurrentGame } from "../game/game-context";
 import { PickSheet } from "../pick/pick-sheet";
 import { PlanAheadOffer } from "../planner/plan-ahead-offer";
+import { RematchCard } from "../rematch/rematch-card";
 import { InviteLink, LatestRoundLink, NextRoundCard } from "./adjacent-rounds";
 import { PickDistribution } from "./pick-distribution";
 import { RoundFixtures } from "./round-fixtures";
@@ -33,6 +35,7 @@ function RoundDetails({ game, hero, onPick }: RoundHeroProps) {
   return (
     <>
       {game.state === "open" && <InviteLink game={game} />}
+      <RematchCard game={game} />
       <RoundNotices game={game} />
       {isHeroLocked && nextWindow && (
         <NextRoundCard game={game} pickWindow={nextWindow} onPick={onPick} />
@@ -55,6 +58,7 @@ export function ThisRoundScreen() {
   const game = applyDeadlines(fetchedGame, now);
   const hero = getHeroState(game, now);
   const { sheet, openSheet, closeSheet } = usePickSheet(game);
+  useWinnerRedirect(game);
 
   return (
     <>

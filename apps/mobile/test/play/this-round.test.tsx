@@ -2,6 +2,8 @@ import type { Game } from "@stillin/api-client/games";
 import { screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
+import { markWinSeen } from "@/lib/recap/winner-redirect";
+
 import { pressButton, waitUntilIdle } from "../support/actions";
 import { buildGame, buildLatestRound, buildNextRound, stubGame } from "../support/builders/game";
 import { buildOwnPick, buildRound, buildRoundPick } from "../support/builders/round";
@@ -120,6 +122,7 @@ describe("the hero", () => {
     ],
   ])("shows the state %s", async (_state, game, expectedTexts) => {
     stubGame(game);
+    await markWinSeen(game.me.memberId);
     await renderApp(GAME_HREF);
     for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
   });

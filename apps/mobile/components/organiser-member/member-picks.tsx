@@ -1,0 +1,69 @@
+import type { Game } from "@stillin/api-client/games";
+import type { Member } from "@stillin/api-client/members";
+import { useRound } from "@stillin/api-client/rounds";
+import type { RoundPick } from "@stillin/api-client/rounds";
+import { ListGroup, ListRow, Shirt, Text } from "@stillin/ui";
+import { useTranslation } from "react-i18next";
+
+import { usePickEntrySheet } from "@/components/organiser/use-pick-entry-sheet";
+import { useTeamLookup } from "@/lib/football/teams";
+import { listPickEntries } from "@/lib/organiser/pick-entry";
+import type { PickEntry } from "@/lib/organiser/pick-entry";
+
+interface PickEntryRowProps {
+  game: Game;
+  entry: PickEntry;
+  onPress: (entry: PickEntry, pick?: RoundPick) => void;
+}
+
+function PickEntryRow({ game, entry, onPress }: PickEntryRowProps) {
+  const { t } = useTranslation("organiser");
+  const { member, gameweek, isRepick } = entry;
+  const getTeam = useTeamLookup(game.seasonId);
+  const { data: round } = useRound(game.id, gameweek);
+  const pick = round?.picks.find((each) => each.memberId === member.id && each.outcome !== "void");
+  const team = !isRepick && pick?.teamId ? getTeam(pick.teamId) : null;
+  const leading = <Shirt shirt={team?.shirt ?? null} />;
+
+  if (round?.hiddenMemberIds.includes(member.id)) {
+    const title = t("pickEntry.gameweek", { gameweek });
+    return <ListRow leading={leading} title={title} subtitle={t("pickEntry.ownPick")} />;
+  }
+  const missingKind = isRepick ? "repick" : "pick";
+  return (
+    <ListRow
+      leading={leading}
+      title={t(`pickEntry.${team ? "change" : missingKind}`)}
+      subtitle={
+        team
+          ? t("pickEntry.entered", { gameweek, team: team.name })
+          : t(isRepick ? "pickEntry.postponed" : "pickEntry.gameweek", { gameweek })
+      }
+      hasChevron
+      onPress={() => onPress(entry, team ? pick : undefined)}
+    />
+  );
+}
+
+/** The picks that the organiser can enter on the member's behalf. */
+export function MemberPicks({ game, member }: { game: Game; member: Member }) {
+  const { t } = useTranslation("organiser");
+  const { sheet, openSheet } = usePickEntrySheet(game);
+  const entries = listPickEntries(game, member);
+  const isWaiting = game.nextRound !== null && member.status === "alive" && !member.hasPicked;
+  return (
+    <>
+      {entries.length > 0 && (
+        <ListGroup>
+          {entries.map((entry) => (
+            <PickEntryRow key={entry.gameweek} game={game} entry={entry} onPress={openSheet} />
+          ))}
+        </ListGroup>
+      )}
+      {entries.length === 0 && isWaiting && member.id !== game.me.memberId && (
+        <Text variant="caption">{t("pickEntry.notAllowed", { name: member.displayName })}</Text>
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import type { Game } from "@stillin/api-client/games";
+import { useSendReminders } from "@stillin/api-client/organiser";
+import type { PickProgress } from "@stillin/api-client/organiser";
+import {
+  Badge,
+  Button,
+  HeroCard,
+  HeroPanel,
+  Icon,
+  SplitRow,
+  Text,
+  Touchable,
+  useToast,
+  YStack,
+} from "@stillin/ui";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import Check from "lucide-react-native/icons/check";
+import Share from "lucide-react-native/icons/share";
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "@/lib/error-messages";
+import { formatNameList } from "@/lib/name-list";
+import { useShare } from "@/lib/share";
+import { useHasPassed } from "@/lib/time/clock";
+import { formatDateTime, formatWeekdayTime } from "@/lib/time/format";
+
+const MAX_NAME_COUNT = 6;
+/** A weekday alone is unambiguous only this close to the lock. */
+const WEEKDAY_LEAD_TIME_MS = 6 * 24 * 60 * 60 * 1000;
+
+interface PickProgressProps {
+  game: Game;
+  progress: PickProgress;
+}
+
+export function HeroTitle({ title, detail }: { title: string; detail: string | null }) {
+  return (
+    <YStack gap={2} flexShrink={1}>
+      <Text role="heading" variant="subtitle">
+        {title}
+      </Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </YStack>
+  );
+}
+
+function RemindButton({ game, progress: { unpickedMembers } }: PickProgressProps) {
+  const { t } = useTranslation("organiser");
+  const { showToast } = useToast();
+  const sendReminders = useSendReminders(game.id);
+  const count = unpickedMembers.filter(({ canRemind }) => canRemind).length;
+
+  if (count === 0) {
+    const hasReminded = unpickedMembers.some(({ isReminded }) => isReminded);
+    return hasReminded && <Badge icon={Check} label={t("hero.reminded")} />;
+  }
+  return (
+    <Button
+      size="small"
+      icon={BellRing}
+      label={t("hero.remind")}
+      loading={sendReminders.isPending}
+      onPress={() =>
+        sendReminders.mutate(undefined, {
+          onSuccess: () => showToast(t("hero.remindedToast", { count })),
+          onError: (error) => showToast(getErrorMessage(error, "organiser"), "danger"),
+        })
+      }
+    />
+  );
+}
+
+function GroupChatButton({ game, progress }: PickProgressProps) {
+  const { t } = useTranslation("organiser");
+  const { gameweek, lockAt, unpickedMembers } = progress;
+  const { startSharing } = useShare((sharing) =>
+    sharing.shareText(
+      t("hero.message", {
+        name: game.name,
+        gameweek,
+        time: formatDateTime(lockAt),
+        names: formatNameList(unpickedMembers),
+      }),
+    ),
+  );
+  return (
+    <Touchable onPress={startSharing}>
+      <HeroPanel>
+        <YStack flex={1} gap={2}>
+          <Text variant="callout">{t("hero.groupChat")}</Text>
+          <Text variant="caption">{formatNameList(unpickedMembers, MAX_NAME_COUNT)}</Text>
+        </YStack>
+        <Icon icon={Share} size={18} color="accent" />
+      </HeroPanel>
+    </Touchable>
+  );
+}
+
+export function PickProgressHero(props: PickProgressProps) {
+  const { t } = useTranslation("organiser");
+  const { lockAt, unpickedMembers } = props.progress;
+  const isLockThisWeek = useHasPassed(lockAt, WEEKDAY_LEAD_TIME_MS);
+  const time = isLockThisWeek ? formatWeekdayTime(lockAt) : formatDateTime(lockAt);
+  const count = unpickedMembers.length;
+  return (
+    <HeroCard>
+      <SplitRow>
+        <HeroTitle
+          title={count > 0 ? t("hero.unpicked", { count }) : t("hero.allPicked")}
+          detail={t("hero.lock", { time })}
+        />
+        <RemindButton {...props} />
+      </SplitRow>
+      {count > 0 && <GroupChatButton {...props} />}
+    </HeroCard>
+  );
+}

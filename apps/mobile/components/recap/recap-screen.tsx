@@ -1,0 +1,72 @@
+import { useGame } from "@stillin/api-client/games";
+import { useRecap } from "@stillin/api-client/recaps";
+import type { Recap } from "@stillin/api-client/recaps";
+import { useTeams } from "@stillin/api-client/season";
+import { Button, Screen, Skeleton } from "@stillin/ui";
+import Share from "lucide-react-native/icons/share";
+import { useRef } from "react";
+import type { RefObject } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
+import { useTeamLookup } from "@/lib/football/teams";
+import type { TeamLookup } from "@/lib/football/teams";
+import { buildRecapMessage } from "@/lib/recap/recap-text";
+import { useShare } from "@/lib/share";
+
+import { RecapCard } from "./recap-card";
+
+const SKELETON = <Skeleton height={440} radius={22} />;
+
+interface ShareButtonsProps {
+  recap: Recap;
+  getTeam: TeamLookup;
+  cardRef: RefObject<View | null>;
+}
+
+function ShareButtons({ recap, getTeam, cardRef }: ShareButtonsProps) {
+  const { t } = useTranslation("recap");
+  const image = useShare((sharing) => sharing.shareView(cardRef));
+  const text = useShare((sharing) => sharing.shareText(buildRecapMessage(recap, getTeam)));
+  return (
+    <>
+      <Button
+        icon={Share}
+        label={t("shareImage")}
+        loading={image.isSharing}
+        onPress={image.startSharing}
+      />
+      <Button variant="secondary" label={t("shareText")} onPress={text.startSharing} />
+    </>
+  );
+}
+
+export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: number }) {
+  const { t } = useTranslation("recap");
+  const query = useRecap(gameId, gameweek);
+  const seasonId = useGame(gameId).data?.seasonId;
+  const teamsQuery = useTeams(seasonId);
+  const getTeam = useTeamLookup(seasonId);
+  const cardRef = useRef<View>(null);
+  const footer = query.data && teamsQuery.data && (
+    <ShareButtons recap={query.data} getTeam={getTeam} cardRef={cardRef} />
+  );
+
+  return (
+    <Screen header={<BackHeader title={t("title")} />} footer={footer} onRefresh={query.refetch}>
+      <QueryState query={query} namespace="recap" skeleton={SKELETON}>
+        {(recap) => (
+          <QueryState query={teamsQuery} hasBanner={false} skeleton={SKELETON}>
+            {() => (
+              <View ref={cardRef} collapsable={false}>
+                <RecapCard recap={recap} getTeam={getTeam} />
+              </View>
+            )}
+          </QueryState>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

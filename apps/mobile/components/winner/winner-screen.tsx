@@ -1,0 +1,54 @@
+import { useGame } from "@stillin/api-client/games";
+import type { Game } from "@stillin/api-client/games";
+import { useRounds } from "@stillin/api-client/rounds";
+import { Button, EmptyState, Screen, Skeleton } from "@stillin/ui";
+import { router } from "expo-router";
+import Trophy from "lucide-react-native/icons/trophy";
+import { useTranslation } from "react-i18next";
+
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
+
+import { WinnerView } from "./winner-view";
+
+const SKELETON = <Skeleton height={420} radius={22} />;
+
+function NoWinner({ game: { id, name, state } }: { game: Game }) {
+  const { t } = useTranslation("recap");
+  const isOngoing = state === "open" || state === "active";
+  return (
+    <EmptyState
+      icon={Trophy}
+      title={t("winner.none.title")}
+      message={t(isOngoing ? "winner.none.ongoing" : "winner.none.over", { name })}
+    >
+      <Button label={t("winner.none.action")} onPress={() => router.dismissTo(`/games/${id}`)} />
+    </EmptyState>
+  );
+}
+
+export function WinnerScreen({ gameId }: { gameId: string }) {
+  const { t } = useTranslation("recap");
+  const gameQuery = useGame(gameId);
+  const roundsQuery = useRounds(gameId);
+  const game = gameQuery.data;
+  const hasWinner = game !== undefined && game.winnerNames.length > 0;
+
+  if (hasWinner && roundsQuery.data) {
+    const roundCount = roundsQuery.data.filter(({ state }) => state === "settled").length;
+    return <WinnerView game={game} roundCount={roundCount} />;
+  }
+  return (
+    <Screen header={<BackHeader title={t("winner.screenTitle")} />}>
+      {hasWinner ? (
+        <QueryState query={roundsQuery} skeleton={SKELETON}>
+          {() => null}
+        </QueryState>
+      ) : (
+        <QueryState query={gameQuery} skeleton={SKELETON}>
+          {(loadedGame) => <NoWinner game={loadedGame} />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
