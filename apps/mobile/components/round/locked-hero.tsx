@@ -1,7 +1,17 @@
 import type { Game } from "@stillin/api-client/games";
 import type { OwnPick } from "@stillin/api-client/picks";
 import type { Fixture, Team } from "@stillin/api-client/season";
-import { Badge, HeroCard, HeroHeader, HeroStatus, Shirt, Text, XStack, YStack } from "@stillin/ui";
+import {
+  Badge,
+  HeroCard,
+  HeroHeader,
+  HeroStatus,
+  Shirt,
+  Text,
+  useIsCompact,
+  XStack,
+  YStack,
+} from "@stillin/ui";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import Lock from "lucide-react-native/icons/lock";
@@ -22,7 +32,12 @@ function Side({ team, isPicked }: { team: Team; isPicked: boolean }) {
   return (
     <YStack flex={1} flexBasis={0} alignItems="center" gap="$1">
       <Shirt shirt={team.shirt} size={56} />
-      <Text weight={isPicked ? "bold" : "medium"} fontSize={13} textAlign="center">
+      <Text
+        weight={isPicked ? "bold" : "medium"}
+        fontSize={13}
+        textAlign="center"
+        maxFontSizeMultiplier={1.2}
+      >
         {team.name}
       </Text>
       {isPicked && (
@@ -44,10 +59,15 @@ function Scoreboard({
   teamId: number | null;
 }) {
   const getTeam = useTeamLookup(game.seasonId);
+  const isCompact = useIsCompact();
   return (
     <XStack gap="$1" paddingTop="$1" marginHorizontal={-8}>
       <Side team={getTeam(fixture.homeTeamId)} isPicked={teamId === fixture.homeTeamId} />
-      <Text variant="countdown" paddingTop="$3" maxFontSizeMultiplier={1}>
+      <Text
+        variant={isCompact ? "headline" : "countdown"}
+        paddingTop="$3"
+        maxFontSizeMultiplier={1}
+      >
         {formatScoreOrTime(fixture)}
       </Text>
       <Side team={getTeam(fixture.awayTeamId)} isPicked={teamId === fixture.awayTeamId} />

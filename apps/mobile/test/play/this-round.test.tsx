@@ -252,4 +252,18 @@ describe("Home", () => {
 
     expect(screen.getByText("Gameweek 21 · Round 5")).toBeOnTheScreen();
   });
+
+  test("reopens a game with the list's data if that is newer", async () => {
+    stubGame();
+    const app = await renderApp(GAME_HREF);
+    await pressButton("Back");
+    stubGame(buildGame({ aliveCount: 5 }));
+    await app.setOnline(false);
+    await app.setOnline(true);
+    server.hang("get", "/games/{game_id}");
+    await pressButton(/Office League/);
+
+    expect(screen.getByText("Gameweek 21 · Round 5")).toBeOnTheScreen();
+    expect(screen.getByText("5 of 24 alive")).toBeOnTheScreen();
+  });
 });
