@@ -1,6 +1,8 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { previewOptions } from "./preview-options";
+
 const DEFAULT_API_PORT = "4000";
 
 function getBundlerHostname(): string {
@@ -9,4 +11,6 @@ function getBundlerHostname(): string {
 }
 
 /** The development server, which runs on the same machine as the bundler. */
-export const apiBaseUrl = `http://${getBundlerHostname()}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
+export const apiBaseUrl =
+  previewOptions.apiBaseUrl ??
+  `http://${getBundlerHostname()}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;

@@ -6,6 +6,8 @@ import { Root } from "@/components/root/root";
 import type { Adapters } from "@/lib/adapters/types";
 
 import { apiBaseUrl } from "./api-base-url";
+import { DevPanel } from "./panel/dev-panel";
+import { previewOptions } from "./preview-options";
 
 // Loaded conditionally, because importing a native adapter throws in a browser.
 const adapters =
@@ -14,7 +16,11 @@ const adapters =
     : require<{ nativeAdapters: Adapters }>("@/lib/adapters/native").nativeAdapters;
 
 function DevApp() {
-  return <Root adapters={adapters} apiBaseUrl={apiBaseUrl} />;
+  return (
+    <Root adapters={adapters} apiBaseUrl={apiBaseUrl}>
+      {!previewOptions.isPanelHidden && <DevPanel />}
+    </Root>
+  );
 }
 
 registerRootComponent(DevApp);
