@@ -4,9 +4,11 @@ import { loadAsync as loadFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
 import type { TokenStorage } from "./adapters/types";
+import { useNotificationStore } from "./notifications/store";
 import { clearSession, restoreSession, useSessionStore } from "./session";
 import { useThemeStore } from "./theme-preference";
 import { startClock } from "./time/clock";
+import { useUsageSharingStore } from "./usage/sharing";
 
 /** Configures the API client and loads local state. Sends no request. True once that is done. */
 export function useStartup(tokenStorage: TokenStorage, apiBaseUrl: string): boolean {
@@ -21,7 +23,9 @@ export function useStartup(tokenStorage: TokenStorage, apiBaseUrl: string): bool
     // A failed step leaves its default: signed out, the system theme or the system font.
     void Promise.allSettled([
       restoreSession(tokenStorage),
-      Promise.resolve(useThemeStore.persist.rehydrate()),
+      ...[useThemeStore, useNotificationStore, useUsageSharingStore].map(async (store) =>
+        store.persist.rehydrate(),
+      ),
       loadFonts(fontAssets),
     ]).then(() => setIsStarted(true));
     return startClock();

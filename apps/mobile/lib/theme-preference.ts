@@ -1,17 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useColorScheme } from "react-native";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+
+import { createPersistedStore } from "./persisted-store";
 
 export type ThemePreference = "system" | "light" | "dark";
 
-export const useThemeStore = create(
-  persist<{ preference: ThemePreference }>(() => ({ preference: "system" }), {
-    name: "theme",
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useThemeStore = createPersistedStore<{ preference: ThemePreference }>("theme", {
+  preference: "system",
+});
 
 export function setThemePreference(preference: ThemePreference): void {
   useThemeStore.setState({ preference });

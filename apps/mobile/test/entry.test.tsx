@@ -7,6 +7,18 @@ import { waitUntilIdle } from "./support/actions";
 import { setLaunchHref } from "./support/device";
 
 jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: jest.fn() }),

@@ -28,6 +28,16 @@ const http = create({ timeout: REQUEST_TIMEOUT_MS });
 
 let apiConfig: ApiConfig | undefined;
 
+type SuccessListener = (method: Method, template: string) => void;
+
+const successListeners = new Set<SuccessListener>();
+
+/** Reports the method and path template of each successful request. Returns the unsubscriber. */
+export function subscribeToRequests(listener: SuccessListener): () => void {
+  successListeners.add(listener);
+  return () => void successListeners.delete(listener);
+}
+
 export function configureApi(config: ApiConfig): void {
   apiConfig = config;
 }
@@ -62,6 +72,7 @@ async function sendRequest<Body>(
     });
     recordServerTime(response.headers["x-server-time"]);
     useConnectionStore.setState({ isServerReachable: true });
+    successListeners.forEach((listener) => listener(method, template));
     return response.data;
   } catch (cause) {
     if (!isAxiosError(cause)) throw cause;

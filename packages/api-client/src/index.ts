@@ -1,6 +1,6 @@
 export { ApiError, hasErrorCode, isAccessDenied } from "./api-error";
 export { ApiProvider } from "./api-provider";
-export { api, configureApi, getApiConfig } from "./client";
+export { api, configureApi, getApiConfig, subscribeToRequests } from "./client";
 export { useConnectionState, useConnectionStore, useIsConnected } from "./connection";
 export type { ConnectionState } from "./connection";
 export { API_PREFIX } from "./operations";

@@ -3,7 +3,9 @@
  * it, so a write or a socket event needs to know only the game, not each query about it.
  */
 export const queryKeys = {
+  all: [] as const,
   me: ["me"] as const,
+  notifications: ["notifications"] as const,
   games: ["games"] as const,
   gameList: ["games", "list"] as const,
   game: (gameId: string) => ["games", gameId] as const,

@@ -25,6 +25,7 @@ interface SectionedListProps<Row> {
   header?: ReactNode;
   footer?: ReactNode;
   onRefresh: () => Promise<unknown>;
+  onEndReached?: () => void;
 }
 
 function flattenSection<Row extends { id: string }>(section: ListSection<Row>): ListItem<Row>[] {
@@ -47,6 +48,7 @@ export function SectionedList<Row extends { id: string }>({
   header,
   footer,
   onRefresh,
+  onEndReached,
 }: SectionedListProps<Row>) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
@@ -57,6 +59,7 @@ export function SectionedList<Row extends { id: string }>({
       getItemType={(item) => item.type}
       contentContainerStyle={padding}
       refreshControl={refreshControl}
+      onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<YStack gap="$3">{header}</YStack>}

@@ -19,6 +19,7 @@ import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
 import { splitGames } from "@/lib/game/game-order";
 
 import { QueryState } from "../common/query-state";
+import { PermissionCard } from "../notifications/permission-card";
 import { FinishedGames } from "./finished-games";
 import { GameCard } from "./game-card";
 import { HomeHero } from "./home-hero";
@@ -67,6 +68,7 @@ function GameSections({ games }: { games: Game[] }) {
         />
       </XStack>
       {hero && <HomeHero game={hero} />}
+      <PermissionCard />
       {ongoing.map((game) => (
         <GameCard key={game.id} game={game} />
       ))}

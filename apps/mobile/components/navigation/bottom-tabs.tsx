@@ -1,3 +1,4 @@
+import { useInbox } from "@stillin/api-client/notifications";
 import { fontFamilies, useColors } from "@stillin/ui";
 import type { IconComponent } from "@stillin/ui";
 import { Tabs } from "expo-router/js-tabs";
@@ -10,6 +11,7 @@ import type { ColorValue } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
 
 function getTabOptions(title: string, TabIcon: IconComponent) {
   return {
@@ -20,9 +22,14 @@ function getTabOptions(title: string, TabIcon: IconComponent) {
 }
 
 export function BottomTabs() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "inbox"]);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadCount = useInbox().data?.unreadCount ?? 0;
+  const badgeOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t("inbox:tabLabel", { count: unreadCount }),
+  };
 
   return (
     <Tabs
@@ -37,12 +44,22 @@ export function BottomTabs() {
           fontSize: 11,
           lineHeight: 14,
         },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.accent,
+          color: colors.onAccent,
+          fontFamily: fontFamilies.bold,
+          fontWeight: "normal",
+          fontSize: 10,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
       }}
     >
       <Tabs.Screen name="index" options={getTabOptions(t("tabs.games"), Trophy)} />
       <Tabs.Screen name="fixtures" options={getTabOptions(t("tabs.fixtures"), CalendarDays)} />
-      <Tabs.Screen name="inbox" options={getTabOptions(t("tabs.inbox"), Bell)} />
+      <Tabs.Screen
+        name="inbox"
+        options={{ ...getTabOptions(t("tabs.inbox"), Bell), ...badgeOptions }}
+      />
       <Tabs.Screen name="settings" options={getTabOptions(t("tabs.settings"), Settings)} />
     </Tabs>
   );

@@ -16,6 +16,7 @@ import { routeContext } from "@/lib/routes";
 import { useStartup } from "@/lib/startup";
 
 import { AppThemeProvider } from "./app-theme-provider";
+import { SignOutCleanup } from "./sign-out-cleanup";
 
 void preventAutoHideAsync();
 
@@ -41,6 +42,7 @@ export function Root({ adapters, apiBaseUrl, children }: PropsWithChildren<RootP
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppThemeProvider>
                 <Routes />
+                <SignOutCleanup />
                 {children}
               </AppThemeProvider>
             </SafeAreaProvider>

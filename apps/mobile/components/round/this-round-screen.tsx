@@ -7,6 +7,7 @@ import { getNextWindow, listPickWindows } from "@/lib/game/pick-window";
 import { useWinnerRedirect } from "@/lib/recap/winner-redirect";
 
 import { useCurrentGame } from "../game/game-context";
+import { PermissionCard } from "../notifications/permission-card";
 import { PickSheet } from "../pick/pick-sheet";
 import { PlanAheadOffer } from "../planner/plan-ahead-offer";
 import { RematchCard } from "../rematch/rematch-card";
@@ -37,6 +38,7 @@ function RoundDetails({ game, hero, onPick }: RoundHeroProps) {
       {game.state === "open" && <InviteLink game={game} />}
       <RematchCard game={game} />
       <RoundNotices game={game} />
+      <PermissionCard />
       {isHeroLocked && nextWindow && (
         <NextRoundCard game={game} pickWindow={nextWindow} onPick={onPick} />
       )}

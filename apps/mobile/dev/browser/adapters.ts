@@ -2,7 +2,9 @@ import { captureRef } from "react-native-view-shot";
 
 import type { Adapters } from "@/lib/adapters/types";
 
+import { createFakePushSender } from "../fake-push-sender";
 import { BrowserDateTimePicker } from "./date-time-picker";
+import { browserNotifications } from "./notifications";
 
 const TOKEN_KEY = "session-token";
 
@@ -33,6 +35,8 @@ export const browserAdapters: Adapters = {
       return () => controller.abort();
     },
   },
+  notifications: browserNotifications,
+  pushSender: createFakePushSender(console.info),
   sharing: {
     shareText: (text) => navigator.clipboard.writeText(text),
     shareFile: async ({ name, mimeType, content }) =>

@@ -41,6 +41,49 @@ export interface AppearanceAdapter {
   setColorScheme: (scheme: "system" | "light" | "dark") => void;
 }
 
+/** `undetermined`: the system will still show its prompt. */
+export type NotificationPermission = "undetermined" | "granted" | "denied";
+
+/** What a tap on an alert opens, and the inbox row that the tap marks as read. */
+export interface AlertTarget {
+  href: string;
+  notificationId?: string;
+}
+
+export interface Alert {
+  title: string;
+  body: string;
+  target: AlertTarget;
+}
+
+export interface ScheduledAlert extends Alert {
+  id: string;
+  /** Milliseconds since the epoch, on the device's clock. */
+  triggerAt: number;
+}
+
+/** The device's local notifications. */
+export interface NotificationsAdapter {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  openSystemSettings: () => Promise<void>;
+  presentAlert: (alert: Alert) => Promise<void>;
+  /** Makes `alerts` the complete set of pending alerts. Calls take effect in order. */
+  replaceSchedule: (alerts: ScheduledAlert[]) => Promise<void>;
+  setBadgeCount: (count: number) => Promise<void>;
+  /** Removes pending and delivered alerts, an unhandled tap and the badge. */
+  clearAll: () => Promise<void>;
+  /** Also reports the tap that launched the app. Returns the unsubscriber. */
+  subscribeToTaps: (listener: (target: AlertTarget) => void) => () => void;
+}
+
+export interface PushSender {
+  /** Records `token` as the signed-in user's `pushToken`. */
+  register: (token: string) => Promise<void>;
+  /** Alerts the user `userId`. Without `target`, a tap opens the inbox. */
+  send: (userId: string, title: string, body: string, target?: AlertTarget) => Promise<void>;
+}
+
 export interface DateTimePickerProps {
   isOpen: boolean;
   title: string;
@@ -60,6 +103,8 @@ export interface Adapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: HapticsAdapter;
   network: NetworkAdapter;
+  notifications: NotificationsAdapter;
+  pushSender: PushSender;
   sharing: SharingAdapter;
   tokenStorage: TokenStorage;
 }

@@ -1,12 +1,15 @@
 import { TextInput } from "react-native";
 
 import { DateTimeSheet } from "@/components/common/date-time-sheet";
+import { createFakePushSender } from "@/dev/fake-push-sender";
 import type {
   Adapters,
   DateTimePickerProps,
   SharingAdapter,
   TokenStorage,
 } from "@/lib/adapters/types";
+
+import { createFakeNotifications } from "./fake-notifications";
 
 /** Tests choose a time by typing an ISO string into `date-time-picker` and pressing Done. */
 function FakeDateTimePicker(props: DateTimePickerProps) {
@@ -63,6 +66,8 @@ export function createFakeAdapters(token: string | null) {
     DateTimePicker: FakeDateTimePicker,
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
+    pushSender: createFakePushSender(jest.fn()),
     sharing: {
       shareText: createAsyncMock<SharingAdapter["shareText"]>(),
       shareFile: createAsyncMock<SharingAdapter["shareFile"]>(),

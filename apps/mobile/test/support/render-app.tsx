@@ -21,6 +21,8 @@ const PERSIST_THROTTLE_MS = 1000;
 interface RenderOptions {
   /** The signed-in user, or null to start signed out. */
   user?: User | null;
+  /** Changes the fake adapters before the first launch. */
+  prepareAdapters?: (adapters: FakeAdapters) => void;
 }
 
 async function launchApp(adapters: FakeAdapters, href: string) {
@@ -33,9 +35,13 @@ async function launchApp(adapters: FakeAdapters, href: string) {
 }
 
 /** Launches the real routes at `href`, with fake adapters and the stub server. */
-export async function renderApp(href = "/", { user = buildUser() }: RenderOptions = {}) {
+export async function renderApp(
+  href = "/",
+  { user = buildUser(), prepareAdapters }: RenderOptions = {},
+) {
   const adapters = createFakeAdapters(user && TEST_TOKEN);
   if (user) server.reply("get", "/me", user);
+  prepareAdapters?.(adapters);
   await launchApp(adapters, href);
 
   return {

@@ -1,7 +1,1 @@
-import { Header, Screen } from "@stillin/ui";
-import { useTranslation } from "react-i18next";
-
-export default function SettingsRoute() {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<Header variant="large" title={t("tabs.settings")} />} />;
-}
+export { SettingsScreen as default } from "@/components/settings/settings-screen";

@@ -7,6 +7,8 @@ import { clipboard } from "./clipboard";
 import { haptics } from "./haptics";
 import { IosDateTimePicker } from "./ios-date-time-picker";
 import { network } from "./network";
+import { notifications } from "./notifications";
+import { pushSender } from "./push-sender";
 import { sharing } from "./sharing";
 import { tokenStorage } from "./token-storage";
 
@@ -16,6 +18,8 @@ export const nativeAdapters: Adapters = {
   DateTimePicker: Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
   haptics,
   network,
+  notifications,
+  pushSender,
   sharing,
   tokenStorage,
 };

@@ -1,0 +1,56 @@
+import { useIsConnected } from "@stillin/api-client";
+import { useInbox, useMarkNotificationsRead } from "@stillin/api-client/notifications";
+import { Button, Header, Screen, useToast } from "@stillin/ui";
+import { useTranslation } from "react-i18next";
+
+import { QueryState } from "@/components/common/query-state";
+import { StaleDataBanner } from "@/components/common/stale-data-banner";
+import { getErrorMessage } from "@/lib/error-messages";
+
+import { InboxList } from "./inbox-list";
+
+function MarkAllReadButton({ newestId }: { newestId: string }) {
+  const { t } = useTranslation("inbox");
+  const { showToast } = useToast();
+  const isConnected = useIsConnected();
+  const markRead = useMarkNotificationsRead();
+  const onError = (error: Error) => showToast(getErrorMessage(error), "danger");
+  return (
+    <Button
+      variant="ghost"
+      size="small"
+      label={t("markAllRead")}
+      disabled={!isConnected}
+      loading={markRead.isPending}
+      onPress={() => markRead.mutate(newestId, { onError })}
+    />
+  );
+}
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const query = useInbox();
+  const newestId = query.data?.unreadCount ? query.data.items[0]?.id : undefined;
+  const isStale = query.data !== undefined && (!isConnected || query.isError);
+
+  return (
+    <Screen
+      variant="fixed"
+      hasTabBar
+      header={
+        <Header
+          variant="large"
+          title={t("tabs.inbox")}
+          actions={newestId && <MarkAllReadButton newestId={newestId} />}
+        >
+          {isStale && <StaleDataBanner query={query} />}
+        </Header>
+      }
+    >
+      <QueryState query={query} hasBanner={false} hasMargins>
+        {({ items }) => <InboxList items={items} query={query} />}
+      </QueryState>
+    </Screen>
+  );
+}
