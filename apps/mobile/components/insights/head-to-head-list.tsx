@@ -1,4 +1,4 @@
-import type { HeadToHead, PastMatch } from "@stillin/api-client/insights";
+import type { FixtureInsights, PastMatch } from "@stillin/api-client/insights";
 import { Button, Card, FixtureRow, ListGroup, SectionHeading, Text } from "@stillin/ui";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -24,12 +24,11 @@ function MeetingRow({ match, getTeam }: { match: PastMatch; getTeam: TeamLookup 
   );
 }
 
-interface HeadToHeadListProps {
-  headToHead: HeadToHead;
+type HeadToHeadListProps = Pick<FixtureInsights, "fixture" | "headToHead"> & {
   getTeam: TeamLookup;
-}
+};
 
-export function HeadToHeadList({ headToHead, getTeam }: HeadToHeadListProps) {
+export function HeadToHeadList({ fixture, headToHead, getTeam }: HeadToHeadListProps) {
   const { t } = useTranslation("insights");
   const [isExpanded, setIsExpanded] = useState(false);
   const { matches, homeTeamWinCount, drawCount, awayTeamWinCount } = headToHead;
@@ -47,9 +46,9 @@ export function HeadToHeadList({ headToHead, getTeam }: HeadToHeadListProps) {
 
   const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
   const totals = [
-    t("headToHead.wins", { count: homeTeamWinCount }),
+    t("headToHead.wins", { count: homeTeamWinCount, team: getTeam(fixture.homeTeamId).shortName }),
     t("headToHead.draws", { count: drawCount }),
-    t("headToHead.wins", { count: awayTeamWinCount }),
+    t("headToHead.wins", { count: awayTeamWinCount, team: getTeam(fixture.awayTeamId).shortName }),
   ];
   return (
     <>

@@ -23,7 +23,7 @@ function InsightsContent({ insights }: { insights: FixtureInsights }) {
     <>
       <MatchHero fixture={fixture} forecast={forecast} getTeam={getTeam} />
       <StatisticsComparison left={home} right={away} />
-      <HeadToHeadList headToHead={insights.headToHead} getTeam={getTeam} />
+      <HeadToHeadList fixture={fixture} headToHead={insights.headToHead} getTeam={getTeam} />
       <Button
         variant="secondary"
         icon={Columns2}

@@ -1,6 +1,6 @@
 import type { UpcomingFixture } from "@stillin/api-client/insights";
 import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
-import { COMPACT_FONT_SCALE, Shirt, Text, XStack, YStack } from "@stillin/ui";
+import { COMPACT_FONT_SCALE, radius, Shirt, Text, XStack, YStack } from "@stillin/ui";
 import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
@@ -92,8 +92,8 @@ export function PlanGridBody(props: GridProps & { scrollOffset: SharedValue<numb
       borderColor="$border"
       borderWidth={1}
       borderTopWidth={0}
-      borderBottomLeftRadius="$card"
-      borderBottomRightRadius="$card"
+      borderBottomLeftRadius={radius.card}
+      borderBottomRightRadius={radius.card}
     >
       <TeamColumn rows={gridProps.rows} />
       <Animated.FlatList

@@ -1,5 +1,5 @@
 import type { PlannerWeek } from "@stillin/api-client/plans";
-import { XStack, YStack } from "@stillin/ui";
+import { radius, XStack, YStack } from "@stillin/ui";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
@@ -30,8 +30,8 @@ export function PlanGridHeader({ weeks, scrollOffset }: PlanGridHeaderProps) {
         borderColor="$border"
         borderWidth={1}
         borderBottomWidth={0}
-        borderTopLeftRadius="$card"
-        borderTopRightRadius="$card"
+        borderTopLeftRadius={radius.card}
+        borderTopRightRadius={radius.card}
       >
         <XStack overflow="hidden">
           <Animated.View style={[styles.labels, { width: weeks.length * weekWidth }, offsetStyle]}>

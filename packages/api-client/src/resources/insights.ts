@@ -5,7 +5,6 @@ import type { Schemas } from "../operations";
 import { queryKeys } from "../query-keys";
 
 export type FixtureInsights = Schemas["FixtureInsights"];
-export type HeadToHead = Schemas["HeadToHead"];
 export type LeagueTable = Schemas["LeagueTable"];
 export type MatchForecast = Schemas["MatchForecast"];
 export type PastMatch = Schemas["PastMatch"];
