@@ -16,6 +16,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useTeamLookup } from "@/lib/football/teams";
+import { useHasPassed } from "@/lib/time/clock";
 
 import { Countdown } from "../common/countdown";
 import { PlanStrip } from "./plan-strip";
@@ -80,6 +81,7 @@ function FallbackSwitch({ game, plan }: Omit<PlanCardProps, "onEditWeek">) {
 export function PlanCard({ game, plan, onEditWeek }: PlanCardProps) {
   const { t } = useTranslation(["planner", "common"]);
   const isConnected = useIsConnected();
+  const isRoundLocked = useHasPassed(game.nextRound?.lockAt);
   const clashGameweeks = plan.items
     .filter(({ clashes }) => clashes.length > 0)
     .map(({ gameweek }) => gameweek);
@@ -107,7 +109,7 @@ export function PlanCard({ game, plan, onEditWeek }: PlanCardProps) {
             </Text>
           )}
         </YStack>
-        {game.nextRound && <CurrentRoundRow game={game} round={game.nextRound} />}
+        {game.nextRound && !isRoundLocked && <CurrentRoundRow game={game} round={game.nextRound} />}
         <FallbackSwitch game={game} plan={plan} />
       </ListGroup>
       {firstClashGameweek !== undefined && (

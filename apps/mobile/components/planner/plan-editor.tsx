@@ -64,6 +64,7 @@ function PlanEditor(props: PlanEditorProps) {
       ? week.plan
       : { teamId: initialTeamId, fixtureId: null },
   );
+  const [pinnedTeamId] = useState(choice?.teamId);
 
   const fixtures = upcomingQuery.data?.items;
   const options = fixtures ? listWeekOptions(plan, week, teams, fixtures) : [];
@@ -113,6 +114,7 @@ function PlanEditor(props: PlanEditorProps) {
         {() => (
           <PlanOptionList
             options={options}
+            pinnedTeamId={pinnedTeamId}
             selected={selected}
             getTeam={getTeam}
             onSelect={({ teamId, fixture }) =>

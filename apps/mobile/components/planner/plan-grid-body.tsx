@@ -108,6 +108,7 @@ export function PlanGridBody(props: GridProps & { scrollOffset: SharedValue<numb
         initialNumToRender={Math.floor((width - teamWidth) / weekWidth)}
         maxToRenderPerBatch={3}
         windowSize={2}
+        snapToInterval={weekWidth}
         onScroll={handleScroll}
         scrollEventThrottle={16}
         showsHorizontalScrollIndicator={false}

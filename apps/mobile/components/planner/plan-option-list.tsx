@@ -63,12 +63,21 @@ function OptionRow(props: SelectionProps & { option: PlanOption; isDouble: boole
   );
 }
 
-/** The options without clashes, then those with clashes. Both can be selected. */
-export function PlanOptionList({ options, ...props }: SelectionProps & { options: PlanOption[] }) {
+interface PlanOptionListProps extends SelectionProps {
+  options: PlanOption[];
+  /** The team whose options come first, so that a preselected option is in view. */
+  pinnedTeamId?: number;
+}
+
+/** Lists the options without clashes before those with clashes. Both can be selected. */
+export function PlanOptionList({ options, pinnedTeamId, ...props }: PlanOptionListProps) {
   const { t } = useTranslation("planner");
+  const pinned = options.filter(({ teamId }) => teamId === pinnedTeamId);
+  const others = options.filter(({ teamId }) => teamId !== pinnedTeamId);
   const sections = [
-    { title: t("editor.available"), items: options.filter(({ clashes }) => clashes.length === 0) },
-    { title: t("editor.clashing"), items: options.filter(({ clashes }) => clashes.length > 0) },
+    { title: t("editor.pinned", { count: pinned.length }), items: pinned },
+    { title: t("editor.available"), items: others.filter(({ clashes }) => clashes.length === 0) },
+    { title: t("editor.clashing"), items: others.filter(({ clashes }) => clashes.length > 0) },
   ];
 
   return sections

@@ -53,7 +53,7 @@ export function describeGridCell(cell: GridCell, getTeam: TeamLookup): CellDescr
   const label = getCellLabel(cell, getTeam);
 
   let title = i18n.t("planner:grid.blank");
-  if (isDouble) title = i18n.t("planner:grid.double", { count: options.length });
+  if (isDouble) title = i18n.t(options.length > 2 ? "planner:grid.triple" : "planner:grid.double");
   else if (fixture) title = formatShortOpponent(fixture, team.id, getTeam);
 
   if (state !== null && state !== "planned") {

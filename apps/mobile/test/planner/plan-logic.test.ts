@@ -62,14 +62,14 @@ describe("the grid", () => {
   it.each([
     ["a favourite", {}, ["HUL A", "71%", "success"]],
     ["a blank", { fixtures: [] }, ["Blank", null, "blank"]],
-    ["a double", { fixtures: [FIXTURE, SECOND_FIXTURE] }, ["2 games", "71%", "info"]],
+    ["a double", { fixtures: [FIXTURE, SECOND_FIXTURE] }, ["Double", "71%", "info"]],
     ["a used team", { plan: { usedTeams: USED_ARSENAL } }, ["HUL A", "used", "used"]],
     ["a plan", { week: { plan: ARSENAL_CHOICE } }, ["HUL A", "71%", "chosen"]],
     ["a pick", { week: { pick: ARSENAL_CHOICE } }, ["HUL A", "picked", "chosen"]],
     [
       "the planned fixture of a double",
       { week: { plan: { teamId: arsenal, fixtureId: 2 } }, fixtures: [FIXTURE, SECOND_FIXTURE] },
-      ["2 games", "11%", "chosen"],
+      ["Double", "11%", "chosen"],
     ],
     [
       "a plan with a clash",

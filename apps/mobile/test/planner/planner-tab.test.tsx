@@ -100,6 +100,17 @@ describe("the editor", () => {
     expect(screen.queryByText("Plan gameweek 21")).toBeNull();
   });
 
+  it("saves the chosen fixture of a double", async () => {
+    stubPlanner(buildMemberPlan());
+    stubInsights([buildUpcomingFixture(), buildUpcomingFixture({ id: 3, homeTeamId: chelsea })]);
+    await renderApp(PLANNER_URL);
+    await pressButton(ARSENAL_CELL);
+    fireEvent.press(screen.getByRole("radio", { name: /^Away at Chelsea/ }));
+    await pressButton("Plan Arsenal");
+
+    expect(server.getRequests("put", WEEK_PATH)).toMatchObject([{ body: { fixtureId: 3 } }]);
+  });
+
   it("removes a plan", async () => {
     stubPlanner(SAVED_PLAN, buildMemberPlan());
     await renderApp(PLANNER_URL);
