@@ -40,7 +40,7 @@ function JoinActions({ code, invite }: { code: string; invite: Invite }) {
     return (
       <>
         <Banner tone="success" message={t("errors.already_member")} />
-        <Button label={t("openGame")} onPress={() => router.dismissTo(`/games/${invite.gameId}`)} />
+        <Button label={t("openGame")} onPress={() => router.replace(`/games/${invite.gameId}`)} />
       </>
     );
   }

@@ -2,12 +2,15 @@ import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
 import { Avatar, Badge, ListRow, ShirtTag, useIsCompact, XStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { TeamLookup } from "@/lib/football/teams";
 
 import { describeMember, getMemberBadge } from "./member-text";
 
 const TRAIL_LENGTH = 4;
+/** On a narrower screen one shirt fewer fits between the name and the badge. */
+const FULL_TRAIL_MIN_WIDTH = 384;
 const BADGE_COLUMN_WIDTH = 74;
 
 interface MemberRowProps {
@@ -20,9 +23,11 @@ interface MemberRowProps {
 export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
   const { t } = useTranslation("players");
   const isCompact = useIsCompact();
+  const { width } = useWindowDimensions();
   const subtitle = describeMember(member, game);
   const badge = getMemberBadge(member, game);
-  const teams = member.teamIds.slice(-TRAIL_LENGTH).map(getTeam);
+  const trailLength = isCompact || width >= FULL_TRAIL_MIN_WIDTH ? TRAIL_LENGTH : TRAIL_LENGTH - 1;
+  const teams = member.teamIds.slice(-trailLength).map(getTeam);
   const teamNames = teams.map(({ name }) => name).join(", ");
   const trail = teams.length > 0 && (
     <XStack gap={1}>

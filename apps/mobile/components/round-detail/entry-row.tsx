@@ -43,7 +43,7 @@ export function EntryRow({ entry, round, game, getTeam }: EntryRowProps) {
   return (
     <ListRow
       title={title}
-      subtitle={result.filter(Boolean).join(" · ")}
+      subtitle={result.filter(Boolean).join("\n")}
       leading={
         team ? (
           <Shirt shirt={team.shirt} isGreyed={pick.outcome === "void"} />

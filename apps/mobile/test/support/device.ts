@@ -4,7 +4,7 @@ import { AppState, Linking } from "react-native";
 import type { AppStateStatus } from "react-native";
 
 function createDeepLink(href: string) {
-  return `app://${href.slice(1)}`;
+  return href.startsWith("/") ? `app://${href.slice(1)}` : href;
 }
 
 /** Lets `durationMs` of fake time pass, running due timers and pending promises. */

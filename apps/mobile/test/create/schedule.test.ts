@@ -1,0 +1,64 @@
+import { getChangedValues, getFormValues } from "@/lib/games/game-form";
+import { findScheduleError, getDefaultSchedule, listUpcomingGameweeks } from "@/lib/games/schedule";
+
+import { buildOpenGame } from "../support/builders/invite";
+import { buildGameweek, LOCK_AT } from "../support/builders/season";
+import { SERVER_NOW } from "../support/stub-server";
+
+const NOW = Date.parse(SERVER_NOW);
+const GAMEWEEKS = [buildGameweek(), buildGameweek({ number: 22, lockAt: "2027-01-23T11:30:00Z" })];
+
+test("upcoming gameweeks exclude those that are past their lock or have no fixtures", () => {
+  const gameweeks = [
+    ...GAMEWEEKS,
+    buildGameweek({ number: 23, lockAt: "2027-01-30T11:30:00Z", firstKickoff: null }),
+  ];
+  expect(listUpcomingGameweeks(gameweeks, Date.parse(LOCK_AT))).toMatchObject([{ number: 22 }]);
+});
+
+test.each([
+  [SERVER_NOW, 21, "2027-01-15T18:00:00.000Z"],
+  ["2027-01-15T17:00:00Z", 21, "2027-01-16T11:15:00.000Z"],
+  ["2027-01-16T10:00:00Z", 22, "2027-01-22T18:00:00.000Z"],
+])("at %s the default is gameweek %d, closing at %s", (now, startGameweek, joinDeadline) => {
+  expect(getDefaultSchedule(GAMEWEEKS, Date.parse(now))).toEqual({ startGameweek, joinDeadline });
+});
+
+test("the default schedule is valid at every time of the week, also between close locks", () => {
+  const gameweeks = [
+    buildGameweek(),
+    buildGameweek({ number: 22, lockAt: "2027-01-17T01:30:00Z" }),
+  ];
+  for (let now = NOW; now < Date.parse("2027-01-17T01:28:00Z"); now += 7 * 60_000) {
+    const upcoming = listUpcomingGameweeks(gameweeks, now);
+    const schedule = getDefaultSchedule(upcoming, now);
+    expect(schedule && findScheduleError(upcoming, schedule, now)).toBeNull();
+  }
+});
+
+test.each([
+  [21, SERVER_NOW, "deadline_in_past"],
+  [21, "2027-01-16T11:29:00Z", null],
+  [21, LOCK_AT, "deadline_after_lock"],
+  [22, LOCK_AT, null],
+  [22, "2027-01-16T11:29:00Z", "deadline_before_previous_lock"],
+  [22, "2027-06-01T00:00:00Z", "deadline_after_lock"],
+])("gameweek %d with deadline %s gives %s", (startGameweek, joinDeadline, expected) => {
+  expect(findScheduleError(GAMEWEEKS, { startGameweek, joinDeadline }, NOW)).toBe(expected);
+});
+
+describe("changed values", () => {
+  const initial = getFormValues(buildOpenGame());
+
+  test("hold only the fields that differ", () => {
+    expect(getChangedValues(initial, { ...initial, extraLives: 1 })).toEqual({ extraLives: 1 });
+  });
+
+  test("hold both schedule fields if either differs", () => {
+    const joinDeadline = "2027-01-15T20:00:00.000Z";
+    expect(getChangedValues(initial, { ...initial, joinDeadline })).toEqual({
+      joinDeadline,
+      startGameweek: 21,
+    });
+  });
+});
