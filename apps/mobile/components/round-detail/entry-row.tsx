@@ -1,6 +1,6 @@
 import type { Game } from "@stillin/api-client/games";
 import type { Round } from "@stillin/api-client/rounds";
-import { Avatar, Badge, ListRow, Shirt, Text } from "@stillin/ui";
+import { Avatar, Badge, ListRow, Shirt, Text, useIsCompact } from "@stillin/ui";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +19,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, round, game, getTeam }: EntryRowProps) {
   const { t } = useTranslation("history");
+  const isCompact = useIsCompact();
   const { displayName: name, pick } = entry;
   const title = entry.memberId === game.me.memberId ? t("detail.you", { name }) : name;
   if (pick === null) {
@@ -51,7 +52,7 @@ export function EntryRow({ entry, round, game, getTeam }: EntryRowProps) {
           <Avatar name={name} />
         )
       }
-      trailing={<Badge {...getOutcomeBadge(pick, fixture)} />}
+      trailing={!isCompact && <Badge {...getOutcomeBadge(pick, fixture)} />}
     >
       {notes.length > 0 && (
         <Text variant="caption" weight="semibold" color="$info">

@@ -28,8 +28,8 @@ export function RulesScreen({ gameId }: { gameId: string }) {
             </YStack>
             <SectionLabel>{t("chosen")}</SectionLabel>
             <RuleList game={game} />
-            <HowToPlay />
             <OrganiserPicksSwitch game={game} />
+            <HowToPlay />
             <LeaveGame game={game} />
           </>
         )}
