@@ -6,18 +6,14 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/lib/adapters/context";
 import { buildInviteMessage, buildInviteUrl } from "@/lib/games/invite-link";
+import { useShare } from "@/lib/share";
 import { formatDateTime } from "@/lib/time/format";
 
 export function InviteCard({ game, code }: { game: Game; code: string }) {
   const { t } = useTranslation("invite");
-  const { clipboard, sharing } = useAdapters();
+  const { clipboard } = useAdapters();
   const { showToast } = useToast();
-
-  function shareLink() {
-    sharing
-      .shareText(buildInviteMessage(game, code))
-      .catch(() => showToast(t("shareFailed"), "danger"));
-  }
+  const { startSharing } = useShare((sharing) => sharing.shareText(buildInviteMessage(game, code)));
 
   function copyCode() {
     clipboard.copyText(code).then(
@@ -44,7 +40,7 @@ export function InviteCard({ game, code }: { game: Game; code: string }) {
           testID="join-code"
         />
       </HeroCard>
-      <Button icon={Share} label={t("share")} onPress={shareLink} />
+      <Button icon={Share} label={t("share")} onPress={startSharing} />
       <Button variant="secondary" icon={Copy} label={t("copy")} onPress={copyCode} />
     </>
   );

@@ -5,10 +5,15 @@ import { useTranslation } from "react-i18next";
 import { i18n } from "@/lib/i18n";
 import { formatWeekdayTime } from "@/lib/time/format";
 
-function describeProgress({ state, nextRound }: Game): string | null {
+function describeProgress({ state, nextRound, unsettledGameweeks }: Game): string | null {
   if (state === "finished" || state === "cancelled") return i18n.t(`players:summary.${state}`);
   if (nextRound === null) return null;
-  return i18n.t("players:summary.hidden", { time: formatWeekdayTime(nextRound.lockAt) });
+  // While a round is in play, the badges refer to the gameweek after it.
+  const key = unsettledGameweeks.length > 0 ? "hiddenNext" : "hidden";
+  return i18n.t(`players:summary.${key}`, {
+    gameweek: nextRound.gameweek,
+    time: formatWeekdayTime(nextRound.lockAt),
+  });
 }
 
 export function PlayersSummary({ game }: { game: Game }) {

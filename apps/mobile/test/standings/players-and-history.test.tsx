@@ -116,12 +116,12 @@ describe("History", () => {
   });
 });
 
-describe("a round's detail", () => {
-  async function renderRound(overrides: Parameters<typeof buildRound>[0]) {
-    server.reply("get", "/games/{game_id}/rounds/{gameweek}", buildRound(overrides));
-    await renderApp("/games/game-1/rounds/21");
-  }
+async function renderRound(overrides: Parameters<typeof buildRound>[0]) {
+  server.reply("get", "/games/{game_id}/rounds/{gameweek}", buildRound(overrides));
+  await renderApp("/games/game-1/rounds/21");
+}
 
+describe("a round's detail", () => {
   test("a settled pick shows its score, reason and source", async () => {
     const picks = [buildRoundPick({ outcome: "draw", verdict: "out", source: "auto" })];
     await renderRound({ state: "settled", fixtures: [DRAW], picks });
