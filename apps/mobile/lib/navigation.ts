@@ -8,6 +8,15 @@ export function goBack(): void {
   else router.replace("/");
 }
 
+/**
+ * Opens `href` over Home. Use it wherever another game may be on screen: the router does not
+ * compare `gameId`, so a plain push from one game's tabs to another's stays in the first game.
+ */
+export function openOverHome(href: string): void {
+  router.dismissTo("/");
+  router.push(href);
+}
+
 /** Converts `app://join/CODE` or `https://host/join/CODE` to `/join/CODE`. */
 export function convertLinkToHref(url: string): string {
   return url.replace(/^(https?:\/\/[^/]*|[\w+.-]+:)?\/*/, "/");

@@ -104,7 +104,7 @@ export function PickProgressHero(props: PickProgressProps) {
   const count = unpickedMembers.length;
   return (
     <HeroCard>
-      <SplitRow>
+      <SplitRow rowGap="$3">
         <HeroTitle
           title={count > 0 ? t("hero.unpicked", { count }) : t("hero.allPicked")}
           detail={t("hero.lock", { time })}

@@ -2,12 +2,12 @@ import { useGame } from "@stillin/api-client/games";
 import { useRecap } from "@stillin/api-client/recaps";
 import type { Recap } from "@stillin/api-client/recaps";
 import { useTeams } from "@stillin/api-client/season";
-import { Button, Screen, Skeleton } from "@stillin/ui";
+import { Button, Screen, Skeleton, space, useColors } from "@stillin/ui";
 import Share from "lucide-react-native/icons/share";
 import { useRef } from "react";
 import type { RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
@@ -49,6 +49,7 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
   const seasonId = useGame(gameId).data?.seasonId;
   const teamsQuery = useTeams(seasonId);
   const getTeam = useTeamLookup(seasonId);
+  const colors = useColors();
   const cardRef = useRef<View>(null);
   const footer = query.data && teamsQuery.data && (
     <ShareButtons recap={query.data} getTeam={getTeam} cardRef={cardRef} />
@@ -60,7 +61,11 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
         {(recap) => (
           <QueryState query={teamsQuery} hasBanner={false} skeleton={SKELETON}>
             {() => (
-              <View ref={cardRef} collapsable={false}>
+              <View
+                ref={cardRef}
+                collapsable={false}
+                style={[styles.frame, { backgroundColor: colors.background }]}
+              >
                 <RecapCard recap={recap} getTeam={getTeam} />
               </View>
             )}
@@ -70,3 +75,8 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // An opaque border for the image, because chat apps paint its transparent corners black.
+  frame: { margin: -space[3], padding: space[3] },
+});

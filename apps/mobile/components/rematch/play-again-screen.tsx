@@ -1,11 +1,11 @@
 import { useCreateRematch } from "@stillin/api-client/rematches";
 import { SectionLabel, Text, useToast } from "@stillin/ui";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { GameFormScreen } from "@/components/create/game-form-screen";
 import { GameFormLoader } from "@/components/organiser/game-form-loader";
 import { RuleList } from "@/components/rules/rule-list";
+import { openOverHome } from "@/lib/navigation";
 
 export function PlayAgainScreen({ gameId }: { gameId: string }) {
   const { t } = useTranslation("organiser");
@@ -32,7 +32,7 @@ export function PlayAgainScreen({ gameId }: { gameId: string }) {
           }
           onSaved={({ id }) => {
             showToast(t("rematch.created"));
-            router.replace(`/games/${id}`);
+            openOverHome(`/games/${id}`);
           }}
         />
       )}

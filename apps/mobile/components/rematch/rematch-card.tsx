@@ -7,6 +7,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/lib/error-messages";
+import { openOverHome } from "@/lib/navigation";
 
 /** `rematch` is the new game, if the user is a member of it. */
 function getRematchState(game: Game, rematch: Game | undefined) {
@@ -25,12 +26,12 @@ function RematchPrompt({ game }: { game: Game }) {
 
   const actions = {
     offer: () => router.push(`/games/${game.id}/organiser/play-again`),
-    member: () => router.push(`/games/${game.rematchGameId}`),
+    member: () => openOverHome(`/games/${game.rematchGameId}`),
     invite: () =>
       joinRematch.mutate(undefined, {
         onSuccess: ({ id, name }) => {
           showToast(t("rematch.joined", { name }));
-          router.push(`/games/${id}`);
+          openOverHome(`/games/${id}`);
         },
       }),
   };

@@ -8,6 +8,7 @@ import {
   PitchBackground,
   ShirtTag,
   Text,
+  useIsCompact,
   XStack,
   YStack,
 } from "@stillin/ui";
@@ -28,8 +29,9 @@ import { describeWin } from "@/lib/recap/winner-text";
 import { useShare } from "@/lib/share";
 
 function TrophyMedal() {
+  const isCompact = useIsCompact();
   return (
-    <YStack padding="$4">
+    <YStack padding={isCompact ? "$2" : "$4"}>
       <YStack
         position="absolute"
         inset={0}
@@ -37,8 +39,8 @@ function TrophyMedal() {
         backgroundColor="$accent"
         opacity={0.16}
       />
-      <YStack padding="$8" borderRadius="$round" backgroundColor="$accent">
-        <Icon icon={Trophy} size={68} color="onAccent" />
+      <YStack padding={isCompact ? "$4" : "$8"} borderRadius="$round" backgroundColor="$accent">
+        <Icon icon={Trophy} size={isCompact ? 48 : 68} color="onAccent" />
       </YStack>
     </YStack>
   );
@@ -47,6 +49,7 @@ function TrophyMedal() {
 /** The viewer's picks if they won, otherwise those of a sole winner. */
 function WinningPicks({ game }: { game: Game }) {
   const { t } = useTranslation("recap");
+  const isCompact = useIsCompact();
   const getTeam = useTeamLookup(game.seasonId);
   const winners = useMembers(game.id).data?.filter(({ status }) => status === "winner") ?? [];
   const winner =
@@ -64,7 +67,12 @@ function WinningPicks({ game }: { game: Game }) {
       rowGap="$3"
     >
       {teams.map((team, index) => (
-        <ShirtTag key={index} shirt={team.shirt} label={team.shortName} size={40} />
+        <ShirtTag
+          key={index}
+          shirt={team.shirt}
+          label={team.shortName}
+          size={isCompact ? 32 : 40}
+        />
       ))}
     </XStack>
   );
@@ -118,5 +126,11 @@ export function WinnerView({ game, roundCount }: { game: Game; roundCount: numbe
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 20, padding: 20 },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 20,
+    paddingHorizontal: 20,
+  },
 });

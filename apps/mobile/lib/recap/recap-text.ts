@@ -52,9 +52,9 @@ export function getRecapHeadline({ winners, membersOut, membersLeft, isAllOut }:
   return i18n.t(isAllOut ? "recap:headline.allOut" : "recap:headline.nobodyOut");
 }
 
-export function describeNextLock({ nextGameweek, nextLockAt }: Recap): string | null {
+export function describeNextLock({ nextLockAt }: Recap): string | null {
   if (nextLockAt === null) return null;
-  return i18n.t("recap:nextLock", { gameweek: nextGameweek, time: formatDateTime(nextLockAt) });
+  return i18n.t("recap:nextLock", { time: formatDateTime(nextLockAt) });
 }
 
 /** The winners of a game's last round, otherwise the members who are still in. */

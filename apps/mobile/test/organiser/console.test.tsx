@@ -168,7 +168,7 @@ describe("a member's page", () => {
     server.reply("post", "/games/{game_id}/preview", preview);
     await renderApp(`${CONSOLE_HREF}/members/zoe`);
     await pressControl("radio", "Alive");
-    expect(screen.getByText(/The 2 rounds they missed count as byes/)).toBeOnTheScreen();
+    expect(screen.getByText(/They get 2 byes/)).toBeOnTheScreen();
 
     const reinstated = { ...ZOE, status: "alive", eliminatedGameweek: null } as const;
     server.reply("patch", MEMBER_PATH, reinstated);

@@ -57,7 +57,7 @@ describe("listConsequences", () => {
       "a reinstatement that reopens the game",
       reinstatement,
       { status: "alive", membersBackIn: [ZOE], byeCount: 2, isReopening: true },
-      "Zoë will be back in. The 2 rounds they missed count as byes. The game will reopen and take picks again.",
+      "Zoë will be back in. They get 2 byes for the rounds they missed. The game will reopen and take picks again.",
     ],
     [
       "a removal that leaves a winner",
@@ -140,7 +140,7 @@ describe("recap text", () => {
       "Out this round:\n• Zoë: Arsenal drew 1–1 with Hull",
       "Most popular pick: Chelsea (2)",
       "Still in (2 of 3): Dan and Grandad",
-      "Gameweek 21 picks lock Sat 16 Jan, 11:30",
+      "Next picks lock Sat 16 Jan, 11:30",
     ]);
   });
 });
