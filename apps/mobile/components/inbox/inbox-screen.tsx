@@ -1,6 +1,6 @@
 import { useIsConnected } from "@stillin/api-client";
 import { useInbox, useMarkNotificationsRead } from "@stillin/api-client/notifications";
-import { Button, Header, Screen, useToast } from "@stillin/ui";
+import { Button, Header, Screen, useToast, XStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
@@ -16,14 +16,16 @@ function MarkAllReadButton({ newestId }: { newestId: string }) {
   const markRead = useMarkNotificationsRead();
   const onError = (error: Error) => showToast(getErrorMessage(error), "danger");
   return (
-    <Button
-      variant="ghost"
-      size="small"
-      label={t("markAllRead")}
-      disabled={!isConnected}
-      loading={markRead.isPending}
-      onPress={() => markRead.mutate(newestId, { onError })}
-    />
+    <XStack paddingRight={7}>
+      <Button
+        variant="ghost"
+        size="small"
+        label={t("markAllRead")}
+        disabled={!isConnected}
+        loading={markRead.isPending}
+        onPress={() => markRead.mutate(newestId, { onError })}
+      />
+    </XStack>
   );
 }
 

@@ -138,6 +138,12 @@ describe("alerts", () => {
   });
 });
 
+it("opens the game from the https link in a notification e-mail", async () => {
+  await renderApp("https://api.test/games/game-1");
+
+  expect(screen.getByRole("tab", { name: "This round" })).toBeOnTheScreen();
+});
+
 describe("lock reminders", () => {
   it("moves them with the lock", async () => {
     const { state } = (await renderApp("/")).adapters.notifications;
