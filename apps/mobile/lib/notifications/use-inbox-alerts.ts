@@ -1,9 +1,9 @@
 import { useMe } from "@stillin/api-client/me";
 import { isNewerId, useInbox, useMarkNotificationRead } from "@stillin/api-client/notifications";
-import { router } from "expo-router";
 import { useEffect } from "react";
 
 import { useAdapters } from "../adapters/context";
+import { openOverHome } from "../navigation";
 import { buildInboxAlerts } from "./inbox-alerts";
 import { useNotificationPermission } from "./permission";
 import { useNotificationStore } from "./store";
@@ -48,7 +48,7 @@ export function useAlertTaps(): void {
     () =>
       notifications.subscribeToTaps(({ href, notificationId }) => {
         if (notificationId) markRead(notificationId);
-        router.navigate(href);
+        openOverHome(href);
       }),
     [notifications, markRead],
   );

@@ -9,7 +9,7 @@ import { buildGame, buildNextRound, stubGame } from "../support/builders/game";
 import { buildNotification, stubInbox } from "../support/builders/notification";
 import { buildOwnPick } from "../support/builders/round";
 import { buildUser } from "../support/builders/user";
-import { advanceTime, setAppState } from "../support/device";
+import { advanceTime, openDeepLink, setAppState } from "../support/device";
 import type { FakeAdapters } from "../support/fake-adapters";
 import { renderApp } from "../support/render-app";
 import { setTestRoute } from "../support/route-context";
@@ -138,10 +138,32 @@ describe("alerts", () => {
   });
 });
 
-it("opens the game from the https link in a notification e-mail", async () => {
-  await renderApp("https://api.test/games/game-1");
+describe("while another game is on screen", () => {
+  beforeEach(() => {
+    server.replyWith("get", "/games/{game_id}", ({ path }) =>
+      path.game_id === "game-2" ? buildGame({ id: "game-2", name: "Family Cup" }) : buildGame(),
+    );
+  });
 
-  expect(screen.getByRole("tab", { name: "This round" })).toBeOnTheScreen();
+  it.each([
+    ["/games/game-2", "Family Cup"],
+    ["/inbox", "Inbox"],
+    ["/", "My games"],
+  ])("a tapped alert opens %s", async (href, name) => {
+    const app = await renderApp("/games/game-1");
+    act(() => app.adapters.notifications.tapAlert({ href }));
+    await waitUntilIdle();
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+  });
+
+  it("the https link in an e-mail opens its own game", async () => {
+    await renderApp("/games/game-1");
+    await openDeepLink("https://api.test/games/game-2");
+    await waitUntilIdle();
+
+    expect(screen.getByRole("heading", { name: "Family Cup" })).toBeOnTheScreen();
+  });
 });
 
 describe("lock reminders", () => {
