@@ -36,6 +36,20 @@ def create_temporary_database(database_url: str) -> Iterator[str]:
         drop_database(temporary_url)
 
 
+@contextmanager
+def copy_database(database_url: str) -> Iterator[str]:
+    """Yield the address of a copy of a database that has no open connection, then drop it."""
+    name = f"stillin_temporary_{generate_id()}"
+    names = map(sql.Identifier, [name, make_url(database_url).database or ""])
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(*names))
+    copy_url = _replace_database_name(database_url, name)
+    try:
+        yield copy_url
+    finally:
+        drop_database(copy_url)
+
+
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(make_url(database_url).database or "")
     with connect_to_server(database_url) as connection:

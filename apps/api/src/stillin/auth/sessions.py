@@ -11,6 +11,7 @@ from sqlalchemy import bindparam, delete, select, update
 from stillin.auth.models import SessionRecord
 from stillin.realtime.events import publish_session_end, publish_user_disconnect
 from stillin.runtime import Context
+from stillin.settings import Settings
 from stillin.users.models import UserRecord
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -36,7 +37,11 @@ def create_session_token(context: Context, user_id: str) -> str:
     session = SessionRecord(user_id=user_id, created_at=now, last_used_at=now)
     context.db.add(session)
     context.db.flush()
-    return jwt.encode({"sid": session.id}, _load_key(context.settings.secret_key), JWT_ALGORITHM)
+    return encode_session_token(context.settings, session.id)
+
+
+def encode_session_token(settings: Settings, session_id: str) -> str:
+    return jwt.encode({"sid": session_id}, _load_key(settings.secret_key), JWT_ALGORITHM)
 
 
 def authenticate_token(context: Context, token: str) -> Identity | None:
