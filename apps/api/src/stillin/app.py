@@ -10,8 +10,9 @@ from stillin.settings import Settings
 from stillin.web.blueprints import register_blueprints
 from stillin.web.converters import BoundedIntegerConverter, IdConverter, TextConverter
 from stillin.web.error_handlers import register_error_handlers
+from stillin.web.json_request import JsonRequest
 from stillin.web.request_context import register_runtime
-from stillin.web.request_log import register_request_log
+from stillin.web.request_log import RouteLoggingApp, register_request_log
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -30,8 +31,9 @@ def create_app(
 
 def create_routing_app() -> APIFlask:
     """Return an app with its routes and no dependencies, which is enough to generate OpenAPI."""
-    app = APIFlask("stillin", title="Still In", version="1", docs_path=None, spec_path=None)
+    app = RouteLoggingApp("stillin", title="Still In", version="1", docs_path=None, spec_path=None)
     app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, OPENAPI_VERSION="3.1.0")
+    app.request_class = JsonRequest
     app.url_map.converters.update(id=IdConverter, int=BoundedIntegerConverter, text=TextConverter)
     register_blueprints(app)
     return app

@@ -1,5 +1,10 @@
 from collections.abc import Mapping
 
+from sqlalchemy import exc
+
+# PostgreSQL is unreachable or aborted the transaction, or the pool had no free connection in time.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
+
 
 class ApiError(Exception):
     """A refusal that is not a game rule. It is sent as the API's error body with `status`."""

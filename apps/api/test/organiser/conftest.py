@@ -3,7 +3,7 @@ import pytest
 from stillin.db.base import generate_id
 from stillin.db.bulk import insert_rows
 from stillin.games.models import MemberRecord
-from test.organiser.console_driver import ConsoleDriver
+from test.support.console_driver import ConsoleDriver
 from test.support.season_driver import A, B, C, F
 
 

@@ -14,9 +14,9 @@ import pytest
 from stillin.jobs.run_all import run_all_jobs
 from stillin.realtime.events import CHANNEL
 from stillin.realtime.rooms import get_user_room
-from test.organiser.operations import OPERATIONS
-from test.organiser.snapshot import DatabaseSnapshot
+from test.support.operations import OPERATIONS
 from test.support.season_driver import A, B, C, D, E, F
+from test.support.snapshot import DatabaseSnapshot
 
 END_MARKER = "end"
 

@@ -1,6 +1,6 @@
 """What members read in their inbox after the organiser's actions."""
 
-from test.organiser.console_driver import REASON
+from test.support.console_driver import REASON
 from test.support.season_driver import A, C, D
 
 QUOTED_REASON = f"The organiser’s reason: “{REASON}”"

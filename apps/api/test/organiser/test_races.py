@@ -14,7 +14,7 @@ from stillin.jobs.import_fixtures import import_fixtures
 from stillin.organiser.access import get_player, lock_organiser_access
 from stillin.organiser.rulings import apply_ruling, create_override_ruling
 from stillin.rules.enums import Outcome
-from test.organiser.console_driver import REASON
+from test.support.console_driver import REASON
 from test.support.season_driver import A, C, F
 
 TIMEOUT_SECONDS = 30

@@ -8,8 +8,8 @@ import pytest
 from stillin.audit.wording import TEMPLATE_BY_ACTION
 from stillin.organiser.export import escape_formula
 from stillin.rules.events import AuditAction
-from test.organiser.console_driver import list_names
 from test.support.api_user import get_refusal
+from test.support.console_driver import list_names
 from test.support.season_driver import A, C, D, F
 
 

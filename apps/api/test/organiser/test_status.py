@@ -2,8 +2,8 @@
 
 import pytest
 
-from test.organiser.console_driver import REASON, list_names
 from test.support.api_user import get_refusal
+from test.support.console_driver import REASON, list_names
 from test.support.season_driver import A, B, C, D, E
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from stillin.games.models import GameRecord, MemberRecord
+from test.support.console_driver import ConsoleDriver
 from test.support.database_dump import count_rows
 from test.support.season_driver import A, B, C, F
 from test.support.threads import run_concurrently
@@ -97,6 +98,39 @@ def test_winner_stays_the_winner_as_former_player(create_game, season):
 
     view = game.get_view()
     assert (view["state"], view["winnerNames"]) == ("finished", ["Former player"])
+
+
+@pytest.fixture
+def game_with_deleted_winner(create_game, season):
+    game = create_game("Priya", "Maya", "Dan")
+    game.save_picks(1, Priya=F, Maya=A, Dan=F)
+    season.play(1)
+    delete_account(game, "Maya")
+    return game
+
+
+def test_deleted_winner_is_removed_when_the_game_reopens(game_with_deleted_winner):
+    game = game_with_deleted_winner
+
+    ConsoleDriver(game).post_ruling("/rounds/1/void")
+
+    assert game.get_statuses() == {"Priya": "alive", "Former player": "removed", "Dan": "alive"}
+
+
+def test_member_reinstated_beside_a_deleted_winner_wins(game_with_deleted_winner):
+    game = game_with_deleted_winner
+
+    ConsoleDriver(game).set_status("Dan", "alive")
+
+    assert game.get_view()["winnerNames"] == ["Dan"]
+
+
+def test_deleted_winner_keeps_the_win_if_the_game_stays_finished(game_with_deleted_winner):
+    game = game_with_deleted_winner
+
+    assert ConsoleDriver(game).set_status("Dan", "removed").status_code == 200
+
+    assert game.get_view()["winnerNames"] == ["Former player"]
 
 
 def test_game_past_its_deadline_counts_as_started_before_the_job_runs(create_game, clock):

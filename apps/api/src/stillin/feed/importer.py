@@ -33,6 +33,11 @@ def apply_feed(context: Context, feed: Feed) -> bool:
     """
     db = context.db
     current = find_current_season(db)
+    if feed.is_sample and current is not None and not current.is_sample:
+        raise FeedError(
+            f"The sample season cannot replace season {format_season(current.start_year)}: "
+            "point FEED_FIXTURES_URL and FEED_TEAMS_URL at the real feed."
+        )
     target = _find_feed_season(db, feed)
     if current is not None and current is not target:
         previous = lock_season(db, current)

@@ -33,6 +33,7 @@ SELECT_MEMBERS = (
         MemberRecord.lives_lost,
         MemberRecord.eliminated_gameweek,
         MemberRecord.is_out_by_organiser,
+        MemberRecord.user_id.is_(None) & MemberRecord.guest_name.is_(None),
         EARLIER_TEAM_IDS,
     )
     .where(MemberRecord.game_id == GAME_IDS, MemberRecord.is_playing)
@@ -134,7 +135,16 @@ def _load_games(
         plans[member_id][gameweek] = Plan(team_id, fixture_id)
     members = defaultdict(list)
     for row in db.execute(SELECT_MEMBERS, parameters):
-        game_id, member_id, status, lives_lost, eliminated_gameweek, is_out, team_ids = row
+        (
+            game_id,
+            member_id,
+            status,
+            lives_lost,
+            eliminated_gameweek,
+            is_out,
+            is_deleted,
+            team_ids,
+        ) = row
         members[game_id].append(
             Member(
                 id=member_id,
@@ -142,6 +152,7 @@ def _load_games(
                 lives_lost=lives_lost,
                 eliminated_gameweek=eliminated_gameweek,
                 is_out_by_organiser=is_out,
+                is_account_deleted=is_deleted,
                 earlier_team_ids=tuple(team_ids),
                 picks=picks[member_id],
                 fallback_plans=plans[member_id],

@@ -2,8 +2,9 @@
 
 from datetime import timedelta
 
-from sqlalchemy import exc, select
+from sqlalchemy import select
 
+from stillin.errors import DATABASE_UNAVAILABLE_ERRORS
 from stillin.feed.state import get_feed_status
 from stillin.health.models import JobHeartbeatRecord
 from stillin.health.schemas import HealthCheck, HealthReport, HealthStatus
@@ -23,7 +24,7 @@ def check_health(runtime: Runtime) -> HealthReport:
     try:
         with runtime.begin() as context:
             return _create_report(context)
-    except (exc.OperationalError, exc.TimeoutError):
+    except DATABASE_UNAVAILABLE_ERRORS:
         return DATABASE_DOWN
 
 

@@ -55,7 +55,9 @@ class GameUpdate(RequestSchema):
 
 
 class JoinCodeReset(RequestSchema):
-    join_code: str = Field(max_length=6, description="The code to retire. Any other is a no-op.")
+    join_code: str = Field(
+        pattern="^[0-9A-Za-z]{6}$", description="The code to retire. Any other is a no-op."
+    )
 
 
 class ReasonInput(RequestSchema):

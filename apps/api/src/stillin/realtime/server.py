@@ -9,9 +9,10 @@ from flask import Flask, session
 from flask_socketio import SocketIO, disconnect, join_room, leave_room, rooms
 from pydantic import Field, ValidationError
 from socketio import exceptions
-from sqlalchemy import exc, select
+from sqlalchemy import select
 
 from stillin.auth.sessions import authenticate_token
+from stillin.errors import DATABASE_UNAVAILABLE_ERRORS
 from stillin.games.models import MemberRecord
 from stillin.realtime.manager import NotListeningError, PostgresManager
 from stillin.realtime.rooms import GAME_ROOM_PREFIX, get_game_room, get_session_room, get_user_room
@@ -21,7 +22,7 @@ from stillin.web.schemas import RequestSchema
 
 MAX_MESSAGE_BYTES = 16 * 1024
 MAX_SUBSCRIPTION_COUNT = 200
-UNAVAILABLE_ERRORS = (NotListeningError, exc.OperationalError, exc.TimeoutError)
+UNAVAILABLE_ERRORS = (NotListeningError, *DATABASE_UNAVAILABLE_ERRORS)
 
 
 class SocketCredentials(RequestSchema):

@@ -4,8 +4,8 @@ from dataclasses import replace
 from datetime import datetime
 
 from stillin.rules.calendar import Calendar
-from stillin.rules.ending import cancel_game
-from stillin.rules.enums import EndReason, MemberStatus
+from stillin.rules.ending import cancel_game, end_if_one_is_left, finish_game
+from stillin.rules.enums import EndReason, GameState, MemberStatus
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
 from stillin.rules.state import Game, Member
 
@@ -30,6 +30,18 @@ def remove_deleted_member(
         event = AuditEvent(AuditAction.GAME_CANCELLED, Details(end_reason=EndReason.NO_ORGANISER))
         return cancel_game(game, EndReason.NO_ORGANISER).with_audit_event(event)
     return game
+
+
+def remove_deleted_winners(game: Game) -> Game:
+    """Remove the former winners of a reopened game who have since deleted their accounts."""
+    deleted_ids = {each.id for each in game.members if each.is_account_deleted and each.is_alive}
+    if game.state is not GameState.ACTIVE or not deleted_ids:
+        return game
+    if deleted_ids.issuperset(game.list_member_ids(MemberStatus.ALIVE)):
+        return finish_game(game, EndReason.LAST_STANDING)
+    return end_if_one_is_left(
+        game.map_members(lambda each: _withdraw(each, game) if each.id in deleted_ids else each)
+    )
 
 
 def _withdraw(member: Member, game: Game) -> Member:

@@ -11,6 +11,7 @@ from datetime import datetime
 
 from stillin.rules.calendar import Calendar
 from stillin.rules.corrections import handle_corrections
+from stillin.rules.departure import remove_deleted_winners
 from stillin.rules.ending import end_if_one_is_left, finish_game, get_season_end_time
 from stillin.rules.enums import EndReason, GameState
 from stillin.rules.locking import find_next_gameweek, lock_gameweek, void_unplayable_rounds
@@ -63,6 +64,8 @@ def _resolve_rounds(game: Game, calendar: Calendar, now: datetime) -> Game:
         season_end_time = get_season_end_time(game, calendar)
         if season_end_time is not None and season_end_time <= now:
             game = finish_game(game, EndReason.SEASON_END)
+    # After the end rules, so that a revision which leaves the game finished keeps its winners.
+    game = remove_deleted_winners(game)
     # A repick that was just assigned can make a later pick illegal.
     return reconcile_picks(game, calendar)
 

@@ -103,6 +103,7 @@ class Member:
     lives_lost: int = 0
     eliminated_gameweek: int | None = None
     is_out_by_organiser: bool = False
+    is_account_deleted: bool = False
     # Teams of the counted picks, in order, in settled rounds that `picks` leaves out.
     earlier_team_ids: tuple[int, ...] = ()
     # Both keyed by gameweek. `fallback_plans` is empty unless the member turned the fallback on.

@@ -20,8 +20,10 @@ from stillin.users.models import UserRecord
 from stillin.users.redaction import redact_games
 
 
-def delete_account(context: Context, user_id: str) -> None:
-    # Sessions go first, because a request locks its session's row before any game's.
+def delete_account(context: Context, user_id: str, email: str) -> None:
+    # A sign-in locks its code before it refers to the user, so the reverse order would deadlock.
+    delete_codes(context, email)
+    # Sessions precede games, because a request locks its session's row before any game's.
     end_user_sessions(context, user_id)
     user, games = _lock_user_and_games(context, user_id)
     game_ids = [game.id for game in games]
@@ -36,7 +38,6 @@ def delete_account(context: Context, user_id: str) -> None:
     for member in members:
         _leave_game(context, member)
 
-    delete_codes(context, user.email)
     # The inbox and the usage events follow by ON DELETE CASCADE.
     context.db.delete(user)
     context.db.flush()

@@ -27,5 +27,5 @@ def update_me(body: UserUpdate) -> User:
 def delete_me() -> User:
     """Delete the account, and return it as it was."""
     user = User.model_validate(get_user())
-    delete_account(get_context(), user.id)
+    delete_account(get_context(), user.id, user.email)
     return user
