@@ -7,7 +7,7 @@ export function formatNameList(members: { displayName: string }[], maxCount = In
   const isTruncated = names.length > maxCount;
   const leadingNames = names.slice(0, isTruncated ? maxCount - 1 : -1);
   const last = isTruncated
-    ? i18n.t("recap:names.others", { count: names.length - leadingNames.length })
+    ? i18n.t("names.others", { count: names.length - leadingNames.length })
     : names.at(-1);
-  return i18n.t("recap:names.list", { names: leadingNames.join(", "), last });
+  return i18n.t("names.list", { names: leadingNames.join(", "), last });
 }

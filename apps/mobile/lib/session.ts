@@ -7,7 +7,7 @@ import { create } from "zustand";
 
 import type { TokenStorage } from "./adapters/types";
 
-export type SessionStatus = "signedOut" | "needsName" | "signedIn";
+type SessionStatus = "signedOut" | "needsName" | "signedIn";
 
 interface SessionState {
   token: string | null;

@@ -2,7 +2,7 @@ import { useColorScheme } from "react-native";
 
 import { createPersistedStore } from "./persisted-store";
 
-export type ThemePreference = "system" | "light" | "dark";
+type ThemePreference = "system" | "light" | "dark";
 
 export const useThemeStore = createPersistedStore<{ preference: ThemePreference }>("theme", {
   preference: "system",

@@ -8,7 +8,7 @@ import { recordServerTime } from "./server-time";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface ApiConfig {
+interface ApiConfig {
   /** The server's origin, without `API_PREFIX`. */
   baseUrl: string;
   getToken: () => string | null;

@@ -4,8 +4,8 @@ import { Button, useToast } from "@stillin/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/lib/error-messages";
 import { useServerTime } from "@/lib/time/clock";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 /** The server sends one code per address per minute. */
 const RESEND_INTERVAL_SECONDS = 60;
@@ -18,6 +18,7 @@ interface ResendCodeButtonProps {
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
   const { t } = useTranslation("auth");
   const { showToast } = useToast();
+  const showError = useErrorToast("auth");
   const requestCode = useRequestCode();
   const [sentAt, setSentAt] = useState(getServerNow);
   const seconds = useServerTime((now) => {
@@ -34,7 +35,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
           showToast(t("code.resent"));
           onSent();
         },
-        onError: (error) => showToast(getErrorMessage(error, "auth"), "danger"),
+        onError: showError,
       },
     );
   }

@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
-import { DEFAULT_VALUES, getFormValues } from "@/lib/games/game-form";
-import type { GameFormValues } from "@/lib/games/game-form";
-import { getDefaultSchedule, listUpcomingGameweeks } from "@/lib/games/schedule";
+import { getDefaultSchedule, listUpcomingGameweeks } from "@/lib/game-form/schedule";
+import { DEFAULT_VALUES, getFormValues } from "@/lib/game-form/values";
+import type { GameFormValues } from "@/lib/game-form/values";
 
 import { GameForm } from "./game-form";
 import type { GameFormOptions } from "./game-form";

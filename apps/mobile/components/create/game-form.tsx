@@ -12,13 +12,13 @@ import { BackHeader } from "@/components/common/back-header";
 import { DiscardGuard } from "@/components/common/discard-guard";
 import { FormTextField } from "@/components/common/form-text-field";
 import { getErrorMessage, getFieldErrorMessage } from "@/lib/error-messages";
+import type { Schedule } from "@/lib/game-form/schedule";
 import {
   createGameFormSchema,
   getChangedValues,
   listServerFieldErrors,
-} from "@/lib/games/game-form";
-import type { GameFormValues } from "@/lib/games/game-form";
-import type { Schedule } from "@/lib/games/schedule";
+} from "@/lib/game-form/values";
+import type { GameFormValues } from "@/lib/game-form/values";
 import type { Namespace } from "@/lib/i18n";
 
 import { RuleFields } from "./rule-fields";

@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { GameFormValues } from "@/lib/games/game-form";
+import type { GameFormValues } from "@/lib/game-form/values";
 
 type RuleName = "drawRule" | "noPickRule" | "postponeRule" | "allOutRule" | "extraLives";
 

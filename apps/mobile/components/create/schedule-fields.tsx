@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { useAdapters } from "@/lib/adapters/context";
-import { findScheduleError, findStartGameweek, getDefaultDeadline } from "@/lib/games/schedule";
-import type { Schedule } from "@/lib/games/schedule";
+import { findScheduleError, findStartGameweek, getDefaultDeadline } from "@/lib/game-form/schedule";
+import type { Schedule } from "@/lib/game-form/schedule";
 import { formatDate, formatDateTime } from "@/lib/time/format";
 
 import { GameweekSheet } from "./gameweek-sheet";

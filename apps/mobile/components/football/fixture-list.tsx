@@ -11,6 +11,7 @@ import {
 } from "@/lib/football/fixture-text";
 import { useTeamLookup } from "@/lib/football/teams";
 import type { TeamLookup } from "@/lib/football/teams";
+import { groupBy } from "@/lib/group-by";
 import { formatLongDate } from "@/lib/time/format";
 
 interface FixtureListProps {
@@ -28,12 +29,7 @@ interface FixtureItemProps {
 function groupByDay(fixtures: Fixture[]): [string, Fixture[]][] {
   const sortedFixtures = [...fixtures];
   sortedFixtures.sort((first, second) => Date.parse(first.kickoff) - Date.parse(second.kickoff));
-  const groups = new Map<string, Fixture[]>();
-  for (const fixture of sortedFixtures) {
-    const day = formatLongDate(fixture.kickoff);
-    groups.set(day, [...(groups.get(day) ?? []), fixture]);
-  }
-  return [...groups];
+  return groupBy(sortedFixtures, ({ kickoff }) => formatLongDate(kickoff));
 }
 
 function FixtureItem({ fixture, isPicked, getTeam }: FixtureItemProps) {

@@ -4,7 +4,7 @@ import { Card, SectionHeading, Skeleton } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
-import { countPlayersLeft } from "@/lib/games/standings";
+import { countPlayersLeft } from "@/lib/game/standings";
 
 import { PlayersLeftChart } from "./players-left-chart";
 import { ShareRecapLink } from "./share-recap-link";

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
-import type { PlayersLeftPoint } from "@/lib/games/standings";
+import type { PlayersLeftPoint } from "@/lib/game/standings";
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 4;

@@ -10,7 +10,7 @@ import { i18n } from "@/lib/i18n";
 
 const LEADING_SIZE = 32;
 
-export function getRoundBadge(round: RoundSummary): OutcomeBadge {
+function getRoundBadge(round: RoundSummary): OutcomeBadge {
   if (round.state === "void") return { label: i18n.t("history:state.void"), tone: "neutral" };
   if (round.isOverdue) return { label: i18n.t("history:state.overdue"), tone: "warning" };
   if (round.state !== "settled") return { label: i18n.t("history:state.locked"), tone: "info" };

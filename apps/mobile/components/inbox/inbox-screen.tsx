@@ -1,20 +1,19 @@
 import { useIsConnected } from "@stillin/api-client";
 import { useInbox, useMarkNotificationsRead } from "@stillin/api-client/notifications";
-import { Button, Header, Screen, useToast, XStack } from "@stillin/ui";
+import { Button, Header, Screen, XStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
 import { StaleDataBanner } from "@/components/common/stale-data-banner";
-import { getErrorMessage } from "@/lib/error-messages";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 import { InboxList } from "./inbox-list";
 
 function MarkAllReadButton({ newestId }: { newestId: string }) {
   const { t } = useTranslation("inbox");
-  const { showToast } = useToast();
   const isConnected = useIsConnected();
   const markRead = useMarkNotificationsRead();
-  const onError = (error: Error) => showToast(getErrorMessage(error), "danger");
+  const onError = useErrorToast();
   return (
     <XStack paddingRight={7}>
       <Button

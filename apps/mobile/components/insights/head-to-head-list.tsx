@@ -5,13 +5,13 @@ import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeMatch } from "@/lib/football/fixture-text";
+import { describeMatch, formatScore } from "@/lib/football/fixture-text";
 import type { TeamLookup } from "@/lib/football/teams";
 
 const COLLAPSED_MATCH_COUNT = 3;
 
 function MeetingRow({ match, getTeam }: { match: PastMatch; getTeam: TeamLookup }) {
-  const score = `${match.homeGoals} – ${match.awayGoals}`;
+  const score = formatScore(match.homeGoals, match.awayGoals);
   const month = format(parseISO(match.playedOn), "MMM yyyy");
   return (
     <FixtureRow

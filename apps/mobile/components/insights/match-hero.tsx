@@ -11,6 +11,7 @@ import {
 } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { formatScore } from "@/lib/football/fixture-text";
 import { formatProbability } from "@/lib/football/forecast";
 import type { TeamLookup } from "@/lib/football/teams";
 import { formatDate, formatTime } from "@/lib/time/format";
@@ -72,7 +73,7 @@ export function MatchHero({ fixture, forecast, getTeam }: MatchHeroProps) {
         <HeroTeam team={homeTeam} />
         <YStack minWidth={56} minHeight={84} alignItems="center" justifyContent="center">
           {hasStarted && homeGoals !== null && awayGoals !== null ? (
-            <Text variant="title">{`${homeGoals} – ${awayGoals}`}</Text>
+            <Text variant="title">{formatScore(homeGoals, awayGoals)}</Text>
           ) : (
             <Text variant="strong" color="$muted">
               {t("match.versus")}

@@ -2,6 +2,8 @@ import type { Team } from "@stillin/api-client/season";
 import { ListGroup, ListRow, RadioMark, Sheet, Shirt } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { compareTeamNames } from "@/lib/football/teams";
+
 interface TeamSelectSheetProps {
   teams: Team[];
   /** Null closes the sheet. */
@@ -17,7 +19,7 @@ export function TeamSelectSheet({
   onClose,
 }: TeamSelectSheetProps) {
   const { t } = useTranslation(["insights", "common"]);
-  const sortedTeams = [...teams].sort((first, second) => first.name.localeCompare(second.name));
+  const sortedTeams = [...teams].sort(compareTeamNames);
   return (
     <Sheet
       isOpen={selectedTeamId !== null}

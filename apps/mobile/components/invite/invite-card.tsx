@@ -5,7 +5,7 @@ import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/lib/adapters/context";
-import { buildInviteMessage, buildInviteUrl } from "@/lib/games/invite-link";
+import { buildInviteMessage, buildInviteUrl } from "@/lib/invite-link";
 import { useShare } from "@/lib/share";
 import { formatDateTime } from "@/lib/time/format";
 

@@ -4,8 +4,7 @@ import { AvatarStack, ListGroup, ListRow } from "@stillin/ui";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-const MIN_PLAYER_COUNT = 2;
-const MAX_PLAYER_COUNT = 100;
+import { countMissingPlayers, isGameFull } from "@/lib/game/player-limits";
 
 export function JoinedPlayers({ game }: { game: Game }) {
   const { t } = useTranslation("invite");
@@ -13,8 +12,8 @@ export function JoinedPlayers({ game }: { game: Game }) {
   const names = members
     .filter(({ status }) => status !== "removed")
     .map((each) => each.displayName);
-  const missingCount = MIN_PLAYER_COUNT - game.playerCount;
-  const capacity = game.playerCount >= MAX_PLAYER_COUNT ? "full" : "enough";
+  const missingCount = countMissingPlayers(game);
+  const capacity = isGameFull(game) ? "full" : "enough";
   return (
     <ListGroup>
       <ListRow

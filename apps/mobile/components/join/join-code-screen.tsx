@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StepHeading } from "@/components/auth/step-heading";
 import { BackHeader } from "@/components/common/back-header";
 import { getErrorMessage } from "@/lib/error-messages";
-import { extractJoinCode, JOIN_CODE_LENGTH } from "@/lib/games/invite-link";
+import { extractJoinCode, JOIN_CODE_LENGTH } from "@/lib/invite-link";
 
 export function JoinCodeScreen() {
   const { t } = useTranslation(["join", "common"]);

@@ -22,8 +22,7 @@ import { StaleDataBanner } from "@/components/common/stale-data-banner";
 import { ConsoleData } from "@/components/organiser/console-data";
 import type { ConsoleProps } from "@/components/organiser/console-data";
 import { RulingDialog } from "@/components/organiser/ruling-dialog";
-import { getStatusBadge } from "@/components/organiser/status-badge";
-import { describeMember } from "@/components/players/member-text";
+import { describeMember, getStatusBadge } from "@/lib/game/member-text";
 import { formatDate } from "@/lib/time/format";
 
 import { MemberActions } from "./member-actions";

@@ -19,6 +19,7 @@ import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
 import { RulingDialog } from "@/components/organiser/ruling-dialog";
+import { compareTeamNames } from "@/lib/football/teams";
 
 const OUTCOMES = ["win", "draw", "loss", "postponed", "void"] as const;
 
@@ -113,7 +114,7 @@ export function OverrideSheet({
           <QueryState query={teamsQuery} hasBanner={false}>
             {(teamsById) => (
               <TeamGrid
-                teams={Object.values(teamsById).sort((a, b) => a.name.localeCompare(b.name))}
+                teams={Object.values(teamsById).sort(compareTeamNames)}
                 selectedId={selectedId}
                 onSelect={(id) => setSelectedId(id === selectedId ? pick.teamId : id)}
               />

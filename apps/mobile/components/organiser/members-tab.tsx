@@ -8,11 +8,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SectionedList } from "@/components/common/sectioned-list";
+import { getStatusBadge } from "@/lib/game/member-text";
 import { searchMembers } from "@/lib/organiser/member-search";
 
 import { AddGuest } from "./add-guest";
 import type { ConsoleSectionProps } from "./console-data";
-import { getStatusBadge } from "./status-badge";
 
 const MAX_NOTE_PREVIEW_LENGTH = 60;
 

@@ -18,15 +18,12 @@ import Check from "lucide-react-native/icons/check";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/lib/error-messages";
 import { formatNameList } from "@/lib/name-list";
 import { useShare } from "@/lib/share";
-import { useHasPassed } from "@/lib/time/clock";
 import { formatDateTime, formatWeekdayTime } from "@/lib/time/format";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 const MAX_NAME_COUNT = 6;
-/** A weekday alone is unambiguous only this close to the lock. */
-const WEEKDAY_LEAD_TIME_MS = 6 * 24 * 60 * 60 * 1000;
 
 interface PickProgressProps {
   game: Game;
@@ -47,6 +44,7 @@ export function HeroTitle({ title, detail }: { title: string; detail: string | n
 function RemindButton({ game, progress: { unpickedMembers } }: PickProgressProps) {
   const { t } = useTranslation("organiser");
   const { showToast } = useToast();
+  const showError = useErrorToast("organiser");
   const sendReminders = useSendReminders(game.id);
   const count = unpickedMembers.filter(({ canRemind }) => canRemind).length;
 
@@ -63,7 +61,7 @@ function RemindButton({ game, progress: { unpickedMembers } }: PickProgressProps
       onPress={() =>
         sendReminders.mutate(undefined, {
           onSuccess: () => showToast(t("hero.remindedToast", { count })),
-          onError: (error) => showToast(getErrorMessage(error, "organiser"), "danger"),
+          onError: showError,
         })
       }
     />
@@ -99,8 +97,7 @@ function GroupChatButton({ game, progress }: PickProgressProps) {
 export function PickProgressHero(props: PickProgressProps) {
   const { t } = useTranslation("organiser");
   const { lockAt, unpickedMembers } = props.progress;
-  const isLockThisWeek = useHasPassed(lockAt, WEEKDAY_LEAD_TIME_MS);
-  const time = isLockThisWeek ? formatWeekdayTime(lockAt) : formatDateTime(lockAt);
+  const time = formatWeekdayTime(lockAt);
   const count = unpickedMembers.length;
   return (
     <HeroCard>

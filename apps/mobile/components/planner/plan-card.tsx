@@ -17,11 +17,11 @@ import { useTranslation } from "react-i18next";
 
 import { useTeamLookup } from "@/lib/football/teams";
 import { useHasPassed } from "@/lib/time/clock";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 import { Countdown } from "../common/countdown";
 import { PlanStrip } from "./plan-strip";
 import { SuggestButton } from "./suggest-button";
-import { usePlanErrorToast } from "./use-plan-feedback";
 
 interface PlanCardProps {
   game: Game;
@@ -63,7 +63,7 @@ function CurrentRoundRow({ game, round }: { game: Game; round: NonNullable<Game[
 function FallbackSwitch({ game, plan }: Omit<PlanCardProps, "onEditWeek">) {
   const { t } = useTranslation("planner");
   const isConnected = useIsConnected();
-  const showError = usePlanErrorToast();
+  const showError = useErrorToast("planner");
   const setFallback = useSetPlanFallback(game.id);
   return (
     <SwitchRow

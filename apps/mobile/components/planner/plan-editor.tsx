@@ -11,10 +11,10 @@ import { useTranslation } from "react-i18next";
 import { useTeamLookup } from "@/lib/football/teams";
 import { findOption, listWeekOptions } from "@/lib/planner/plan-options";
 import { formatDateTime } from "@/lib/time/format";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 import { QueryState } from "../common/query-state";
 import { PlanOptionList } from "./plan-option-list";
-import { usePlanErrorToast } from "./use-plan-feedback";
 import { useSaveOption } from "./use-save-option";
 
 interface PlanEditorProps {
@@ -30,7 +30,7 @@ function RemovePlanButton({ game, week, onClose }: PlanEditorProps) {
   const { t } = useTranslation("planner");
   const { showToast } = useToast();
   const isConnected = useIsConnected();
-  const showError = usePlanErrorToast();
+  const showError = useErrorToast("planner");
   const deletePlan = useDeletePlan(game.id);
 
   function removePlan(): void {

@@ -7,8 +7,9 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useErrorToast } from "@/lib/use-error-toast";
+
 import { SuggestionSheet } from "./suggestion-sheet";
-import { usePlanErrorToast } from "./use-plan-feedback";
 
 const SUGGESTED_WEEK_COUNT = 5;
 
@@ -16,7 +17,7 @@ export function SuggestButton({ game, plan }: { game: Game; plan: MemberPlan }) 
   const { t } = useTranslation("planner");
   const { showToast } = useToast();
   const isConnected = useIsConnected();
-  const showError = usePlanErrorToast();
+  const showError = useErrorToast("planner");
   const request = useRequestSuggestion(game.id);
   const [suggestion, setSuggestion] = useState<PlanSuggestion | null>(null);
 

@@ -21,10 +21,11 @@ import { useTranslation } from "react-i18next";
 import { describeOpponent } from "@/lib/football/fixture-text";
 import { formatProbability } from "@/lib/football/forecast";
 import { useTeamLookup } from "@/lib/football/teams";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 import { PlanningAidBadge } from "../insights/planning-aid";
 import { GameweekLabel } from "./gameweek-label";
-import { usePlanErrorToast, usePlanFeedback } from "./use-plan-feedback";
+import { usePlanFeedback } from "./use-plan-feedback";
 
 interface SuggestionProps {
   game: Game;
@@ -103,7 +104,7 @@ export function SuggestionSheet(
   const { game, plan, suggestion, onClose } = props;
   const { t } = useTranslation(["planner", "common"]);
   const isConnected = useIsConnected();
-  const showError = usePlanErrorToast();
+  const showError = useErrorToast("planner");
   const accept = useAcceptSuggestion(game.id);
   const { confirmSave, fallbackDialog } = usePlanFeedback(game.id, plan, onClose);
 

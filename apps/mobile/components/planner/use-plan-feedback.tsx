@@ -7,12 +7,6 @@ import { useTranslation } from "react-i18next";
 import { useAdapters } from "@/lib/adapters/context";
 import { getErrorMessage } from "@/lib/error-messages";
 
-/** Returns an `onError` callback that shows a planner request's error in a toast. */
-export function usePlanErrorToast(): (error: unknown) => void {
-  const { showToast } = useToast();
-  return (error) => showToast(getErrorMessage(error, "planner"), "danger");
-}
-
 /**
  * Confirms a saved plan, then calls `onDone`. After the member's first plan it asks, in
  * `fallbackDialog`, whether to enable the plan fallback, and calls `onDone` on the answer.

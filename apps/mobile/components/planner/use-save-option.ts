@@ -5,15 +5,16 @@ import { useTranslation } from "react-i18next";
 
 import { useTeamLookup } from "@/lib/football/teams";
 import type { PlanOption } from "@/lib/planner/plan-options";
+import { useErrorToast } from "@/lib/use-error-toast";
 
-import { usePlanErrorToast, usePlanFeedback } from "./use-plan-feedback";
+import { usePlanFeedback } from "./use-plan-feedback";
 
 /** Saves one gameweek's plan and reports the outcome. The caller renders `fallbackDialog`. */
 export function useSaveOption(game: Game, plan: MemberPlan, onDone?: () => void) {
   const { t } = useTranslation("planner");
   const getTeam = useTeamLookup(game.seasonId);
   const savePlan = useSavePlan(game.id);
-  const showError = usePlanErrorToast();
+  const showError = useErrorToast("planner");
   const { confirmSave, fallbackDialog } = usePlanFeedback(game.id, plan, onDone);
 
   function saveOption(gameweek: number, { teamId, fixture }: PlanOption): void {

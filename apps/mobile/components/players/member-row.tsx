@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import type { TeamLookup } from "@/lib/football/teams";
-
-import { describeMember, getMemberBadge } from "./member-text";
+import { describeMember, getMemberBadge } from "@/lib/game/member-text";
 
 const TRAIL_LENGTH = 4;
 /** On a narrower screen one shirt fewer fits between the name and the badge. */

@@ -4,9 +4,8 @@ import { Badge, Card, SectionHeading, Sheet, ShirtTag, Text, XStack, YStack } fr
 import { useTranslation } from "react-i18next";
 
 import type { TeamLookup } from "@/lib/football/teams";
-import { splitIntoCycles } from "@/lib/games/standings";
-
-import { describeMember, getMemberBadge } from "./member-text";
+import { describeMember, getMemberBadge } from "@/lib/game/member-text";
+import { splitIntoCycles } from "@/lib/game/standings";
 
 interface MemberSheetProps {
   /** The sheet is closed while this is undefined. */

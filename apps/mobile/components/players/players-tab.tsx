@@ -10,7 +10,7 @@ import { QueryState } from "@/components/common/query-state";
 import { SectionedList } from "@/components/common/sectioned-list";
 import { useCurrentGame } from "@/components/game/game-context";
 import { useTeamLookup } from "@/lib/football/teams";
-import { groupMembers } from "@/lib/games/standings";
+import { groupMembers } from "@/lib/game/standings";
 
 import { MemberRow } from "./member-row";
 import { MemberSheet } from "./member-sheet";

@@ -1,4 +1,4 @@
-import { useGames } from "@stillin/api-client/games";
+import { isGameOver, useGames } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import { useJoinRematch } from "@stillin/api-client/rematches";
 import { Banner, Button, Card, IconCircle, Text, useToast, XStack, YStack } from "@stillin/ui";
@@ -63,6 +63,5 @@ function RematchPrompt({ game }: { game: Game }) {
 
 /** "Play again" for the organiser of a game that is over, and the invite for its other members. */
 export function RematchCard({ game }: { game: Game }) {
-  const isOver = game.state === "finished" || game.state === "cancelled";
-  return isOver && <RematchPrompt game={game} />;
+  return isGameOver(game) && <RematchPrompt game={game} />;
 }

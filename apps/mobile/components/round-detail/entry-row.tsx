@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { describeOpponent } from "@/lib/football/fixture-text";
 import { describePickResult, describePickSource, getOutcomeBadge } from "@/lib/football/pick-text";
 import type { TeamLookup } from "@/lib/football/teams";
-import { explainVerdict } from "@/lib/games/round-entries";
-import type { RoundEntry } from "@/lib/games/round-entries";
+import { explainVerdict } from "@/lib/game/round-entries";
+import type { RoundEntry } from "@/lib/game/round-entries";
 
 interface EntryRowProps {
   entry: RoundEntry;

@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 import { SectionedList } from "@/components/common/sectioned-list";
 import { FixtureList } from "@/components/football/fixture-list";
 import { useTeamLookup } from "@/lib/football/teams";
-import { groupRoundEntries } from "@/lib/games/round-entries";
-import type { EntryGroup } from "@/lib/games/round-entries";
+import { groupRoundEntries } from "@/lib/game/round-entries";
+import type { EntryGroup } from "@/lib/game/round-entries";
 
 import { EntryRow } from "./entry-row";
 import { PendingCorrection } from "./pending-correction";

@@ -3,7 +3,7 @@ import type { Round } from "@stillin/api-client/rounds";
 import { Badge, HeroCard, HeroHeader, Text, XStack, YStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
-import type { groupRoundEntries } from "@/lib/games/round-entries";
+import type { groupRoundEntries } from "@/lib/game/round-entries";
 import { formatDateTime } from "@/lib/time/format";
 
 interface RoundHeroProps {

@@ -19,13 +19,13 @@ import { useTeamLookup } from "@/lib/football/teams";
 import { getResultKind } from "@/lib/game/hero-state";
 import type { LatestRound } from "@/lib/game/hero-state";
 import { canPlay } from "@/lib/game/pick-window";
+import { countMissingPlayers } from "@/lib/game/player-limits";
 import { describeOwnPick } from "@/lib/game/status-text";
 
 import { Countdown } from "../common/countdown";
 import { OfflineHint, PickButton } from "../pick/pick-button";
 import type { PickPanelProps } from "./pick-panel";
 
-const MIN_PLAYER_COUNT = 2;
 const MIN_SUMMARY_WIDTH = 120;
 
 /** The next gameweek's pick, while the hero shows a round that has not settled. */
@@ -96,7 +96,7 @@ export function LatestRoundLink({ game, round, hasResult }: LatestRoundLinkProps
 
 export function InviteLink({ game }: { game: Game }) {
   const { t } = useTranslation("game");
-  const missingCount = MIN_PLAYER_COUNT - game.playerCount;
+  const missingCount = countMissingPlayers(game);
   return (
     <ListGroup>
       <ListRow

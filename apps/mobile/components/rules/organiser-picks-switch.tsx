@@ -4,13 +4,13 @@ import { FieldMessage, ListGroup, SectionLabel, SwitchRow } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/lib/error-messages";
+import { canPlay } from "@/lib/game/pick-window";
 
 /** A player's consent to picks that the organiser enters (rule 6.5). */
 export function OrganiserPicksSwitch({ game }: { game: Game }) {
   const { t } = useTranslation("rules");
   const mutation = useAllowOrganiserPicks(game.id);
-  const isInProgress = game.state === "open" || game.state === "active";
-  if (!isInProgress || game.me.role === "organiser" || game.me.status === "removed") return null;
+  if (!canPlay(game) || game.me.role === "organiser") return null;
 
   return (
     <>

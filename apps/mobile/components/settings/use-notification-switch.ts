@@ -1,9 +1,8 @@
 import { useIsConnected } from "@stillin/api-client";
 import { useUpdateMe } from "@stillin/api-client/me";
 import type { User } from "@stillin/api-client/me";
-import { useToast } from "@stillin/ui";
 
-import { getErrorMessage } from "@/lib/error-messages";
+import { useErrorToast } from "@/lib/use-error-toast";
 
 export type NotificationField = Extract<keyof User, `notify${string}`>;
 
@@ -15,10 +14,9 @@ interface SwitchProps {
 
 /** Shows the new value while it is being saved. A failure restores the old one, with a toast. */
 export function useNotificationSwitch(user: User, field: NotificationField): SwitchProps {
-  const { showToast } = useToast();
   const isConnected = useIsConnected();
   const { mutate, isPending, variables } = useUpdateMe();
-  const onError = (error: Error) => showToast(getErrorMessage(error), "danger");
+  const onError = useErrorToast();
   return {
     value: (isPending ? variables[field] : undefined) ?? user[field],
     disabled: !isConnected,

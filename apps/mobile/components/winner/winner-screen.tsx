@@ -1,4 +1,4 @@
-import { useGame } from "@stillin/api-client/games";
+import { isGameOver, useGame } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import { useRounds } from "@stillin/api-client/rounds";
 import { Button, EmptyState, Screen, Skeleton } from "@stillin/ui";
@@ -13,14 +13,14 @@ import { WinnerView } from "./winner-view";
 
 const SKELETON = <Skeleton height={420} radius={22} />;
 
-function NoWinner({ game: { id, name, state } }: { game: Game }) {
+function NoWinner({ game }: { game: Game }) {
   const { t } = useTranslation("recap");
-  const isOngoing = state === "open" || state === "active";
+  const { id, name } = game;
   return (
     <EmptyState
       icon={Trophy}
       title={t("winner.none.title")}
-      message={t(isOngoing ? "winner.none.ongoing" : "winner.none.over", { name })}
+      message={t(isGameOver(game) ? "winner.none.over" : "winner.none.ongoing", { name })}
     >
       <Button label={t("winner.none.action")} onPress={() => router.dismissTo(`/games/${id}`)} />
     </EmptyState>

@@ -5,7 +5,7 @@ import { i18n } from "../i18n";
 import { formatDateTime, formatTime, formatWeekdayTime } from "../time/format";
 import type { TeamLookup } from "./teams";
 
-export interface FixtureMark {
+interface FixtureMark {
   label: string;
   tone: Tone;
 }
@@ -32,13 +32,17 @@ export function describeOpponent(
     : i18n.t("game:fixture.away", { opponent: getTeam(fixture.homeTeamId).name });
 }
 
+export function formatScore(homeGoals: number, awayGoals: number): string {
+  return `${homeGoals} – ${awayGoals}`;
+}
+
 /** `2 – 1` once there is a score, `P – P` if postponed, otherwise the kickoff time. */
 export function formatScoreOrTime({ status, kickoff, homeGoals, awayGoals }: Fixture): string {
   if (status === "postponed") return i18n.t("game:fixture.postponedScore");
   if (status === "scheduled" || homeGoals === null || awayGoals === null) {
     return formatTime(kickoff);
   }
-  return `${homeGoals} – ${awayGoals}`;
+  return formatScore(homeGoals, awayGoals);
 }
 
 export function getFixtureMark(fixture: Fixture, isPicked: boolean): FixtureMark | null {

@@ -14,3 +14,7 @@ export function useTeamLookup(seasonId?: number): TeamLookup {
     [teams],
   );
 }
+
+export function compareTeamNames(first: Team, second: Team): number {
+  return first.name.localeCompare(second.name);
+}

@@ -1,11 +1,16 @@
+import { hasGameAccess, isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 
-import { canPlay, getPrimaryWindow, isOngoing } from "./pick-window";
+import { canPlay, getPrimaryWindow } from "./pick-window";
 
-export interface HomeSections {
+interface HomeSections {
   hero: Game | null;
   ongoing: Game[];
   finished: Game[];
+}
+
+function isOngoing(game: Game): boolean {
+  return !isGameOver(game) && hasGameAccess(game);
 }
 
 /** Lower is more urgent. */

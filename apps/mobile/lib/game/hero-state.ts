@@ -60,7 +60,7 @@ export function getHeroState(game: Game, now: number): HeroState {
 }
 
 /** The gameweek in play: the locked one until it settles, then the one that takes picks. */
-export function getCurrentGameweek({ latestRound, nextRound }: Game): number | undefined {
+function getCurrentGameweek({ latestRound, nextRound }: Game): number | undefined {
   return (latestRound?.state === "locked" ? latestRound : (nextRound ?? latestRound))?.gameweek;
 }
 

@@ -1,6 +1,7 @@
 import type { Round, RoundPick } from "@stillin/api-client/rounds";
 
 import { getCurrentOutcome } from "../football/pick-text";
+import { groupBy } from "../group-by";
 
 export interface PickGroup {
   key: string;
@@ -15,16 +16,15 @@ function listEntries({ picks, absences }: Round): RoundPick[] {
 
 /** Groups the counted picks by team, largest first, followed by byes and missed picks. */
 export function groupPicks(round: Round): PickGroup[] {
-  const groups = new Map<string, PickGroup>();
-  for (const pick of listEntries(round)) {
-    const key = [pick.teamId, pick.fixtureId, pick.absence, getCurrentOutcome(pick)].join(":");
-    groups.set(key, { key, pick, playerCount: (groups.get(key)?.playerCount ?? 0) + 1 });
-  }
-  return [...groups.values()].sort(
-    (first, second) =>
-      Number(first.pick.teamId === null) - Number(second.pick.teamId === null) ||
-      second.playerCount - first.playerCount,
-  );
+  return groupBy(listEntries(round), (pick) =>
+    [pick.teamId, pick.fixtureId, pick.absence, getCurrentOutcome(pick)].join(":"),
+  )
+    .map(([key, picks]) => ({ key, pick: picks[0], playerCount: picks.length }))
+    .sort(
+      (first, second) =>
+        Number(first.pick.teamId === null) - Number(second.pick.teamId === null) ||
+        second.playerCount - first.playerCount,
+    );
 }
 
 /** Counts the members of `round` by their settled or provisional verdict. */

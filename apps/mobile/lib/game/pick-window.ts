@@ -1,3 +1,4 @@
+import { isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import type { OwnPick } from "@stillin/api-client/picks";
 
@@ -10,12 +11,8 @@ export interface PickWindow {
   needsPick: boolean;
 }
 
-export function isOngoing({ state, me }: Game): boolean {
-  return (state === "open" || state === "active") && me.status !== "removed";
-}
-
 export function canPlay(game: Game): boolean {
-  return isOngoing(game) && game.me.isPlaying && game.me.status === "alive";
+  return !isGameOver(game) && game.me.isPlaying && game.me.status === "alive";
 }
 
 export function getRepickWindow(game: Game): PickWindow | null {

@@ -1,6 +1,7 @@
 import type { InboxNotification } from "@stillin/api-client/notifications";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
+import { groupBy } from "../group-by";
 import { i18n } from "../i18n";
 import { formatLongDate } from "../time/format";
 
@@ -18,12 +19,6 @@ function formatDay(instant: string, now: number): string {
 
 /** Groups `items` by their day in the device's zone, and keeps their order. */
 export function groupByDay(items: InboxNotification[], now: number): InboxDay[] {
-  const days = new Map<string, InboxDay>();
-  for (const item of items) {
-    const title = formatDay(item.createdAt, now);
-    const day = days.get(title) ?? { key: title, title, rows: [] };
-    day.rows.push(item);
-    days.set(title, day);
-  }
-  return [...days.values()];
+  const days = groupBy(items, ({ createdAt }) => formatDay(createdAt, now));
+  return days.map(([title, rows]) => ({ key: title, title, rows }));
 }

@@ -1,6 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { ScheduledAlert } from "../adapters/types";
+import { groupBy } from "../group-by";
+import type { Group } from "../group-by";
 import { i18n } from "../i18n";
 import { formatRelativeDateTime } from "../time/format";
 import type { PickDeadline } from "./pick-deadlines";
@@ -16,22 +18,9 @@ interface Clock {
   offsetMs: number;
 }
 
-type DeadlineGroup = [PickDeadline, ...PickDeadline[]];
-
-/** Games that share a deadline share its alerts. */
-function groupDeadlines(deadlines: PickDeadline[]): Map<string, DeadlineGroup> {
-  const groups = new Map<string, DeadlineGroup>();
-  for (const deadline of deadlines) {
-    const key = `${deadline.kind}-${Date.parse(deadline.closesAt)}`;
-    const group = groups.get(key);
-    groups.set(key, group ? [...group, deadline] : [deadline]);
-  }
-  return groups;
-}
-
 function createReminder(
   key: string,
-  group: DeadlineGroup,
+  group: Group<PickDeadline>,
   leadHours: number,
   offsetMs: number,
 ): ScheduledAlert {
@@ -55,7 +44,8 @@ export function buildReminderSchedule(
   deadlines: PickDeadline[],
   { serverNow, offsetMs }: Clock,
 ): ScheduledAlert[] {
-  return [...groupDeadlines(deadlines)]
+  // Games that share a deadline share its alerts.
+  return groupBy(deadlines, ({ kind, closesAt }) => `${kind}-${Date.parse(closesAt)}`)
     .flatMap(([key, group]) =>
       LEAD_HOURS.map((hours) => createReminder(key, group, hours, offsetMs)),
     )

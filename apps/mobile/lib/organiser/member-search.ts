@@ -1,6 +1,6 @@
 import type { Member } from "@stillin/api-client/members";
 
-const STATUS_RANKS = { winner: 0, alive: 1, eliminated: 2, removed: 3 };
+import { STATUS_ORDER } from "../game/standings";
 
 /** Characters that have no decomposition into a base letter and a mark. */
 const BASE_CHARACTERS: Record<string, string> = {
@@ -36,8 +36,8 @@ export function searchMembers(members: Member[], searchText: string): Member[] {
       return words.every((word) => text.includes(word));
     })
     .sort(
-      (a, b) =>
-        STATUS_RANKS[a.status] - STATUS_RANKS[b.status] ||
-        a.displayName.localeCompare(b.displayName),
+      (first, second) =>
+        STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+        first.displayName.localeCompare(second.displayName),
     );
 }

@@ -1,6 +1,7 @@
 import type { TeamOption } from "@stillin/api-client/picks";
 import type { Fixture, Team } from "@stillin/api-client/season";
 
+import { compareTeamNames } from "../football/teams";
 import type { TeamLookup } from "../football/teams";
 
 export type SortOrder = "winChance" | "name" | "kickoff";
@@ -42,7 +43,7 @@ export function listTeamChoices(
 ) {
   const choices = options
     .map((option) => ({ ...option, team: getTeam(option.teamId), fixture: option.fixtures[0] }))
-    .sort((first, second) => first.team.name.localeCompare(second.team.name));
+    .sort((first, second) => compareTeamNames(first.team, second.team));
   const getSortKey = {
     name: () => 0,
     kickoff: getKickoffTime,

@@ -1,11 +1,12 @@
 import type { Recap, RecapEntry } from "@stillin/api-client/recaps";
 
 import type { TeamLookup } from "../football/teams";
+import { groupBy } from "../group-by";
 import { i18n } from "../i18n";
 import { formatNameList } from "../name-list";
 import { formatDateTime } from "../time/format";
 
-export interface CauseGroup {
+interface CauseGroup {
   cause: string;
   teamId: number | null;
   members: RecapEntry[];
@@ -28,15 +29,12 @@ function describeCause(entry: RecapEntry, getTeam: TeamLookup): string {
 
 /** Groups the members who lost for the same reason, the largest group first. */
 export function groupByCause(entries: RecapEntry[], getTeam: TeamLookup): CauseGroup[] {
-  const groups = new Map<string, CauseGroup>();
-  for (const entry of entries) {
-    const cause = describeCause(entry, getTeam);
-    const teamId = entry.isOutByOrganiser || entry.isOverridden ? null : entry.teamId;
-    const group = groups.get(cause) ?? { cause, teamId, members: [] };
-    group.members.push(entry);
-    groups.set(cause, group);
-  }
-  return [...groups.values()].sort((a, b) => b.members.length - a.members.length);
+  return groupBy(entries, (entry) => describeCause(entry, getTeam))
+    .map(([cause, members]) => {
+      const [{ isOutByOrganiser, isOverridden, teamId }] = members;
+      return { cause, members, teamId: isOutByOrganiser || isOverridden ? null : teamId };
+    })
+    .sort((first, second) => second.members.length - first.members.length);
 }
 
 export function getRecapHeadline({ winners, membersOut, membersLeft, isAllOut }: Recap): string {

@@ -1,5 +1,9 @@
-import { getChangedValues, getFormValues } from "@/lib/games/game-form";
-import { findScheduleError, getDefaultSchedule, listUpcomingGameweeks } from "@/lib/games/schedule";
+import {
+  findScheduleError,
+  getDefaultSchedule,
+  listUpcomingGameweeks,
+} from "@/lib/game-form/schedule";
+import { getChangedValues, getFormValues } from "@/lib/game-form/values";
 
 import { buildOpenGame } from "../support/builders/invite";
 import { buildGameweek, LOCK_AT } from "../support/builders/season";

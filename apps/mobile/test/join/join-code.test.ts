@@ -1,4 +1,4 @@
-import { extractJoinCode } from "@/lib/games/invite-link";
+import { extractJoinCode } from "@/lib/invite-link";
 
 test.each([
   ["k7m", "K7M"],

@@ -1,7 +1,7 @@
 import type { RoundPick } from "@stillin/api-client/rounds";
 
-import { explainVerdict, groupRoundEntries } from "@/lib/games/round-entries";
-import { countPlayersLeft, groupMembers, splitIntoCycles } from "@/lib/games/standings";
+import { explainVerdict, groupRoundEntries } from "@/lib/game/round-entries";
+import { countPlayersLeft, groupMembers, splitIntoCycles } from "@/lib/game/standings";
 
 import { buildGame, buildMember } from "../support/builders/game";
 import { buildRound, buildRoundPick, buildRoundSummary } from "../support/builders/round";

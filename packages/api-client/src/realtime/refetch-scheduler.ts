@@ -6,7 +6,7 @@ import { queryClient } from "../query-client";
 const MIN_DELAY_MS = 250;
 const JITTER_MS = 2000;
 
-export interface RefetchScheduler {
+interface RefetchScheduler {
   /** Adds key prefixes to the pending batch. The empty prefix matches every query. */
   schedule: (...prefixes: QueryKey[]) => void;
   cancel: () => void;

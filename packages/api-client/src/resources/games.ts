@@ -11,6 +11,15 @@ export const gameKeys = {
   detail: (gameId: string) => [...queryKeys.game(gameId), "detail"] as const,
 };
 
+export function isGameOver({ state }: Game): boolean {
+  return state === "finished" || state === "cancelled";
+}
+
+/** False for a removed member, unless they organise the game. */
+export function hasGameAccess({ me }: Game): boolean {
+  return me.status !== "removed" || me.role === "organiser";
+}
+
 export function useGames() {
   return useQuery({
     queryKey: queryKeys.gameList,

@@ -4,21 +4,17 @@ import { useEffect, useRef } from "react";
 import { useConnectionStore } from "../connection";
 import { openSocketClient } from "../realtime/socket-client";
 import type { SocketClient } from "../realtime/socket-client";
-import { useGames } from "./games";
+import { hasGameAccess, isGameOver, useGames } from "./games";
 import type { Game } from "./games";
 
 /** The server's limit for one subscription. */
 const MAX_GAME_COUNT = 200;
 
-function isRunning({ state }: Game): boolean {
-  return state === "open" || state === "active";
-}
-
 /** The ids to subscribe to, sorted and joined, so that equal sets compare equal. */
 function getSubscriptionKey(games: Game[]): string {
   return games
-    .filter(({ me }) => me.status !== "removed")
-    .sort((first, second) => Number(isRunning(second)) - Number(isRunning(first)))
+    .filter(hasGameAccess)
+    .sort((first, second) => Number(isGameOver(first)) - Number(isGameOver(second)))
     .slice(0, MAX_GAME_COUNT)
     .map(({ id }) => id)
     .sort()

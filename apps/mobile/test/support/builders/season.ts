@@ -38,7 +38,7 @@ export const TEAM_IDS = {
   manCity: 15,
 };
 
-export const TEAMS: Team[] = TEAM_NAMES.map((name, index) => ({
+const TEAMS: Team[] = TEAM_NAMES.map((name, index) => ({
   id: index + 1,
   name,
   shortName: name.slice(0, 3).toUpperCase(),

@@ -8,17 +8,17 @@ export interface PlayersLeftPoint {
   count: number;
 }
 
-const STATUS_ORDER = ["winner", "alive", "eliminated", "removed"] as const;
+export const STATUS_ORDER = ["winner", "alive", "eliminated", "removed"] as const;
 const CYCLE_LENGTH = 20;
 
 /** Groups by status. In a group: latest elimination first, then the viewer, the organiser and A to Z. */
 export function groupMembers(members: Member[], viewerId: Game["me"]["memberId"]) {
   const sorted = [...members].sort(
-    (a, b) =>
-      (b.eliminatedGameweek ?? 0) - (a.eliminatedGameweek ?? 0) ||
-      Number(b.id === viewerId) - Number(a.id === viewerId) ||
-      Number(b.role === "organiser") - Number(a.role === "organiser") ||
-      a.displayName.localeCompare(b.displayName),
+    (first, second) =>
+      (second.eliminatedGameweek ?? 0) - (first.eliminatedGameweek ?? 0) ||
+      Number(second.id === viewerId) - Number(first.id === viewerId) ||
+      Number(second.role === "organiser") - Number(first.role === "organiser") ||
+      first.displayName.localeCompare(second.displayName),
   );
   return STATUS_ORDER.map((status) => ({
     status,
@@ -43,7 +43,7 @@ export function countPlayersLeft(members: Member[], rounds: RoundSummary[]): Pla
   const gameweeks = rounds
     .filter(({ state }) => state === "settled")
     .map(({ gameweek }) => gameweek)
-    .sort((a, b) => a - b);
+    .sort((first, second) => first - second);
   const points = gameweeks.map((gameweek, index) => {
     const isLatest = index === gameweeks.length - 1;
     const out = eliminated.filter(

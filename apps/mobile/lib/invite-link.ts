@@ -1,8 +1,8 @@
 import { getApiConfig } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
 
-import { i18n } from "../i18n";
-import { formatDateTime } from "../time/format";
+import { i18n } from "./i18n";
+import { formatDateTime } from "./time/format";
 
 export const JOIN_CODE_LENGTH = 6;
 

@@ -3,8 +3,8 @@ import type { Member } from "@stillin/api-client/members";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Trophy from "lucide-react-native/icons/trophy";
 
-import type { OutcomeBadge } from "@/lib/football/pick-text";
-import { i18n } from "@/lib/i18n";
+import type { OutcomeBadge } from "../football/pick-text";
+import { i18n } from "../i18n";
 
 /** `You · Organiser · 1 extra life`; empty for an ordinary player. */
 export function describeMember(member: Member, game: Game): string {
@@ -38,4 +38,10 @@ export function getMemberBadge(member: Member, game: Game): OutcomeBadge | null 
   return member.hasPicked
     ? { label: i18n.t("players:badge.picked"), tone: "success", icon: EyeOff }
     : { label: i18n.t("players:badge.notPicked"), tone: "neutral" };
+}
+
+/** The member's status, where the Players tab shows an alive member's pick state. */
+export function getStatusBadge(member: Member, game: Game): OutcomeBadge {
+  const inactiveBadge = member.status === "alive" ? null : getMemberBadge(member, game);
+  return inactiveBadge ?? { label: i18n.t("organiser:members.alive"), tone: "success" };
 }

@@ -42,9 +42,9 @@ export function groupRoundEntries(round: Round, members: Member[], viewerId: str
     pick: null,
   }));
   const entries = [...visible, ...hidden].sort(
-    (a, b) =>
-      Number(b.memberId === viewerId) - Number(a.memberId === viewerId) ||
-      a.displayName.localeCompare(b.displayName),
+    (first, second) =>
+      Number(second.memberId === viewerId) - Number(first.memberId === viewerId) ||
+      first.displayName.localeCompare(second.displayName),
   );
   return GROUP_ORDER.map((group) => ({
     group,
