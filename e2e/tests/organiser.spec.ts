@@ -43,8 +43,11 @@ test("reinstating a player reopens a finished game", async ({
   const game = await server.createActiveGame([sam, priya]);
   await server.pickForFirstGameweek(game, sam, "Man City");
   await server.playFirstGameweek();
+  const organiserPage = await openApp(sam, `/games/${game.id}`);
+  // The organiser has won, so the game opens on the Winner screen.
+  await pressButton(organiserPage, "Close");
 
-  await reinstatePriya(await openApp(sam, `/games/${game.id}`), /The game will reopen/);
+  await reinstatePriya(organiserPage, /The game will reopen/);
 
   const page = await openApp(priya, `/games/${game.id}`);
   await expect(getButton(page, "Make pick")).toBeEnabled();

@@ -19,6 +19,8 @@ test("a 2-1 home win settles the game on both players' untouched screens", async
 
   await server.playFirstGameweek();
 
+  await expect(getText(homePicker, "Last one standing")).toBeVisible();
+  await pressButton(homePicker, "Close");
   await expect(getText(homePicker, "You won!")).toBeVisible();
   await expect(getText(awayPicker, "Sam won")).toBeVisible();
   await expect(getText(awayPicker, /^Crystal Palace lost 1–2/)).toBeVisible();

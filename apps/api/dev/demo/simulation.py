@@ -73,7 +73,7 @@ class Simulation:
             .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
             .where(MemberRecord.game_id == record.id, MemberRecord.is_playing)
             .where(UserRecord.id.is_(None) | (is_demo_user & (UserRecord.id != own_user_id)))
-            .order_by(MemberRecord.joined_at)
+            .order_by(MemberRecord.join_sequence)
         )
         results, random = self.feed.foresee_results(number), Random(number)
         preferences = {
