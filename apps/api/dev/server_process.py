@@ -30,8 +30,7 @@ def run_server() -> None:
     # SystemExit unwinds the stack below, also during start-up.
     for stop_signal in (signal.SIGINT, signal.SIGTERM):
         gevent.signal_handler(stop_signal, sys.exit, 0)
-    log_level = logging.INFO if arguments.verbose else logging.WARNING
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(log_level))
+    _set_log_level(logging.INFO if arguments.verbose else logging.WARNING)
     # It warns of every run that overlaps the previous one.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
 
@@ -49,6 +48,8 @@ def run_server() -> None:
         create_socket_server(app, "gevent")
         if dev_settings.dev_now is None:
             cleanup.callback(start_scheduler(get_runtime(app)).shutdown, wait=False)
+        # Dropping a temporary database ends the sockets' connection, which logs a warning.
+        cleanup.callback(_set_log_level, logging.ERROR)
         print(f"The API is ready at http://{dev_settings.api_host}:{dev_settings.port}", flush=True)
         WSGIServer(listener, app, log=None).serve_forever()
 
@@ -62,6 +63,10 @@ def _parse_arguments() -> Namespace:
         "--temporary", action="store_true", help="use a new database, and drop it at exit"
     )
     return parser.parse_args()
+
+
+def _set_log_level(level: int) -> None:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(level))
 
 
 def _create_listener(dev_settings: DevSettings) -> socket.socket:

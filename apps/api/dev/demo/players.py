@@ -4,6 +4,8 @@ from collections.abc import Collection, Iterable, Mapping
 from datetime import datetime
 from random import Random
 
+from sqlalchemy import select
+
 from dev.demo.users import get_or_create_user
 from stillin.games.models import GameRecord, MemberRecord
 from stillin.games.progress import change_game
@@ -26,6 +28,8 @@ def place_picks(
     context: Context, record: GameRecord, preferences: Mapping[str, Collection[int]]
 ) -> None:
     """Pick for each alive member in `preferences` who has not, from their team ids if possible."""
+    is_guest = (MemberRecord.game_id == record.id) & MemberRecord.guest_name.is_not(None)
+    guest_ids = set(context.db.scalars(select(MemberRecord.id).where(is_guest)))
 
     def pick_for_members(game: Game, calendar: Calendar, now: datetime) -> Game:
         number = game.pick_gameweek
@@ -39,7 +43,13 @@ def place_picks(
                 preferred = [option for option in options if option.team_id in team_ids]
                 team_id = random.choice(preferred or options).team_id
                 game = place_pick(
-                    game, calendar, now, member_id=member_id, gameweek=number, team_id=team_id
+                    game,
+                    calendar,
+                    now,
+                    member_id=member_id,
+                    gameweek=number,
+                    team_id=team_id,
+                    is_entered_by_organiser=member_id in guest_ids,
                 )
         return game
 
