@@ -11,7 +11,7 @@ from stillin.games.progress import change_game
 from stillin.jobs.import_fixtures import import_fixtures
 from stillin.rules.enums import MemberStatus, Outcome
 from stillin.rules.organiser import apply_correction, override_outcome, set_member_status
-from test.support.season_driver import A, B, C, D, F
+from test.support.season_driver import A, B, C, D, E, F
 
 
 @pytest.fixture
@@ -119,3 +119,18 @@ def test_5_6_reopened_game_does_not_depend_on_the_job(
 
     pick = game.find_pick("Bob", 2)
     assert (pick["teamId"], pick["provisionalOutcome"]) == (A, "postponed")
+
+
+def test_5_6_correction_keeps_a_shared_win_reopened(create_game, season):
+    game = create_game("Ann", "Bob", "Cat", allOutRule="sharedWin")
+    game.save_picks(1, Ann=A, Bob=B, Cat=F)
+    season.play(1)
+    game.save_picks(2, Ann=E, Bob=F)
+    season.play(2)
+    path = f"{game.path}/members/{game.get_member_ids()['Cat']}"
+    game.organiser.request_json("PATCH", path, {"status": "alive", "reason": "Agreed"})
+
+    season.set_result(2, F, 1, 1)
+    season.run_job()
+
+    assert set(game.get_statuses().values()) == {"alive"}

@@ -115,7 +115,7 @@ def _complete_details(
 ) -> Details:
     details = ruling.details
     if ruling.action is AuditAction.RESULT_CORRECTED and details.gameweek is not None:
-        correction = describe_correction(before, calendar.gameweeks[details.gameweek])
+        correction = describe_correction(before, after, calendar.gameweeks[details.gameweek])
         return replace(correction, text=details.text)
     details = replace(details, member_ids=consequence.winner_ids)
     if ruling.target is None:

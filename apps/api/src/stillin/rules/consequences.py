@@ -1,4 +1,4 @@
-"""What a change by the organiser did to a game (rules 6.1, 6.3 and 6.4).
+"""What a correction or a change by the organiser did to a game (rules 5.6, 6.1, 6.3 and 6.4).
 
 Only statuses and locked picks are compared, so the result never depends on a hidden pick.
 """
@@ -7,8 +7,6 @@ from dataclasses import dataclass
 
 from stillin.rules.enums import Absence, MemberStatus
 from stillin.rules.state import Game, Member
-
-IN_PLAY_STATUSES = (MemberStatus.ALIVE, MemberStatus.WINNER)
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,21 +24,17 @@ class Consequence:
 
 def compare_games(before: Game, after: Game) -> Consequence:
     pairs = list(zip(before.members, after.members, strict=True))
-    returning = [(old, new) for old, new in pairs if _is_in_play(new) and not _is_in_play(old)]
+    returning = [(old, new) for old, new in pairs if new.is_in_play and not old.is_in_play]
     winner_ids = after.list_member_ids(MemberStatus.WINNER)
     return Consequence(
         has_changed=(before.state, before.members, before.rounds)
         != (after.state, after.members, after.rounds),
         winner_ids=() if winner_ids == before.list_member_ids(MemberStatus.WINNER) else winner_ids,
-        out_ids=tuple(new.id for old, new in pairs if _is_in_play(old) and not _is_in_play(new)),
+        out_ids=tuple(new.id for old, new in pairs if old.is_in_play and not new.is_in_play),
         returning_ids=tuple(new.id for _, new in returning),
         affected_ids=tuple(new.id for old, new in pairs if _get_record(old) != _get_record(new)),
         bye_count=max((_count_new_byes(old, new) for old, new in returning), default=0),
     )
-
-
-def _is_in_play(member: Member) -> bool:
-    return member.status in IN_PLAY_STATUSES
 
 
 def _get_record(member: Member) -> object:

@@ -4,6 +4,7 @@ from dataclasses import replace
 from datetime import datetime
 
 from stillin.rules.calendar import Calendar, Gameweek
+from stillin.rules.consequences import compare_games
 from stillin.rules.ending import revise_game
 from stillin.rules.enums import MemberStatus, Outcome, Verdict
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
@@ -20,26 +21,31 @@ def handle_corrections(game: Game, calendar: Calendar, now: datetime) -> Game:
         and calendar.gameweeks[current.gameweek].corrected_revision > game.calendar_revision
     ]
     for current in corrected_rounds:
-        details = describe_correction(game, calendar.gameweeks[current.gameweek])
-        if not details.member_ids:
+        gameweek = calendar.gameweeks[current.gameweek]
+        if not any(is_affected(member, gameweek) for member in game.members):
             game = game.with_round(replace(current, has_pending_correction=False))
-        elif calendar.has_lock_after(current.gameweek, now):
+            continue
+        resettled = resettle_round(game, calendar, now, current.gameweek)
+        details = describe_correction(game, resettled, gameweek)
+        if calendar.has_lock_after(current.gameweek, now):
             game = game.with_round(replace(current, has_pending_correction=True))
             game = game.with_notices(Notice(NoticeType.CORRECTION_PENDING, None, details))
         else:
-            game = resettle_round(game, calendar, now, current.gameweek)
-            game = game.with_notices(Notice(NoticeType.RESULT_CORRECTED, None, details))
+            game = resettled.with_notices(Notice(NoticeType.RESULT_CORRECTED, None, details))
             game = game.with_audit_event(AuditEvent(AuditAction.RESULT_CORRECTED, details))
     return game
 
 
-def describe_correction(game: Game, gameweek: Gameweek) -> Details:
-    """Return the affected members and the first corrected result, from the home team's side."""
-    affected = [member for member in game.members if is_affected(member, gameweek)]
-    fixture_ids = {member.picks[gameweek.number].fixture_id for member in affected}
-    fixture = next((each for each in gameweek.fixtures if each.id in fixture_ids), None)
-    if fixture is None:
-        return Details(gameweek=gameweek.number)
+def describe_correction(before: Game, resettled: Game, gameweek: Gameweek) -> Details:
+    """Return the first corrected result, from the home team's side, and the affected members.
+
+    Through the all-out rule, a correction also affects members who picked other fixtures.
+    """
+    pickers = [member for member in before.members if is_affected(member, gameweek)]
+    fixture_ids = {member.picks[gameweek.number].fixture_id for member in pickers}
+    fixture = next(each for each in gameweek.fixtures if each.id in fixture_ids)
+    consequence = compare_games(before, resettled)
+    member_ids = [*(each.id for each in pickers), *consequence.out_ids, *consequence.returning_ids]
     return Details(
         gameweek=gameweek.number,
         fixture_id=fixture.id,
@@ -47,7 +53,7 @@ def describe_correction(game: Game, gameweek: Gameweek) -> Details:
         opponent_id=fixture.away_team_id,
         goals_for=fixture.home_goals,
         goals_against=fixture.away_goals,
-        member_ids=tuple(member.id for member in affected),
+        member_ids=tuple(dict.fromkeys(member_ids)),
     )
 
 

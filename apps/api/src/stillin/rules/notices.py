@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 
 from stillin.rules.calendar import Calendar
-from stillin.rules.enums import GameState, MemberStatus, Outcome, PickSource
+from stillin.rules.enums import Absence, GameState, MemberStatus, Outcome, PickSource, Verdict
 from stillin.rules.events import Details, Notice, NoticeType
 from stillin.rules.state import Game, Member, Pick, Round
 
@@ -77,22 +77,46 @@ def _generate_round_notices(
     if current.is_void and not (previous and previous.is_void):
         details = Details(gameweek=current.gameweek, deadline=_get_next_lock(after, calendar))
         yield Notice(NoticeType.ROUND_VOID, None, details)
-    elif current.has_result and not (previous and previous.has_result):
-        alive_count = len(
-            after.list_member_ids(MemberStatus.ALIVE) + after.list_member_ids(MemberStatus.WINNER)
+    elif current.has_result:
+        is_new = not (previous and previous.has_result)
+        members = [
+            new
+            for old, new in zip(before.members, after.members, strict=True)
+            if _has_verdict_to_report(old, new, current.gameweek, is_new)
+        ]
+        yield from _generate_result_notices(after, current.gameweek, members, calendar)
+
+
+def _has_verdict_to_report(old: Member, new: Member, number: int, is_new_result: bool) -> bool:
+    pick, previous = new.picks.get(number), old.picks.get(number)
+    if pick is None or pick.verdict is None:
+        return False
+    # The notice of the organiser's own action covers an override, a reinstatement and its byes.
+    is_reported = pick.is_overridden or pick.is_reinstated or pick.absence is Absence.BYE
+    has_changed = previous is None or previous.verdict is not pick.verdict
+    return is_new_result or (has_changed and not is_reported)
+
+
+def _generate_result_notices(
+    game: Game, number: int, members: list[Member], calendar: Calendar
+) -> Iterator[Notice]:
+    """Yield the round's result as of its own settlement: one step can settle several rounds."""
+    is_latest = not any(each.has_result and each.gameweek > number for each in game.rounds)
+    alive_count = sum(member.is_in_play for member in game.members) if is_latest else None
+    deadline = _get_next_lock(game, calendar) if is_latest else None
+    for member in members:
+        lives_lost_later = sum(
+            pick.verdict is Verdict.LIFE_LOST and pick.gameweek > number
+            for pick in member.picks.values()
         )
-        deadline = _get_next_lock(after, calendar)
-        for member in after.members:
-            pick = member.picks.get(current.gameweek)
-            if pick and pick.verdict:
-                details = replace(
-                    describe_pick(pick, calendar),
-                    status=member.status,
-                    lives_left=after.rules.extra_lives - member.lives_lost,
-                    alive_count=alive_count,
-                    deadline=deadline,
-                )
-                yield Notice(NoticeType.ROUND_RESULT, member.id, details)
+        details = replace(
+            describe_pick(member.picks[number], calendar),
+            status=member.status if is_latest else None,
+            lives_left=game.rules.extra_lives - member.lives_lost + lives_lost_later,
+            alive_count=alive_count,
+            deadline=deadline,
+        )
+        yield Notice(NoticeType.ROUND_RESULT, member.id, details)
 
 
 def _generate_member_notices(before: Game, after: Game, calendar: Calendar) -> Iterator[Notice]:
@@ -137,6 +161,8 @@ def _find_pick_notice(old: Member, new: Member, calendar: Calendar) -> Notice | 
 def _find_fixture_notice(
     member: Member, calendar: Calendar, seen_revision: int, moved_gameweeks: tuple[int, ...]
 ) -> Notice | None:
+    """Return a notice about one rescheduled pick. A postponement comes before a new kickoff."""
+    moved_notice = None
     for number, pick in member.picks.items():
         if pick.outcome is not Outcome.PENDING or pick.fixture_id is None:
             continue
@@ -151,5 +177,5 @@ def _find_fixture_notice(
             )
             if fixture.is_postponed:
                 return Notice(NoticeType.PICK_POSTPONED, member.id, details)
-            return Notice(NoticeType.SCHEDULE_CHANGED, member.id, details)
-    return None
+            moved_notice = moved_notice or Notice(NoticeType.SCHEDULE_CHANGED, member.id, details)
+    return moved_notice

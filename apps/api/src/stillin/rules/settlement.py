@@ -42,7 +42,9 @@ def settle_round(game: Game, calendar: Calendar, current: Round) -> Game:
     game = game.with_round(current).map_members(
         lambda member: apply_verdict(member, current) if member.is_alive else member
     )
-    if current.is_all_out and game.rules.all_out_rule is AllOutRule.SHARED_WIN:
+    # A member who has since been given a bye in this round keeps the game going (rule 6.3).
+    is_win_shared = current.is_all_out and all(pick.verdict is Verdict.OUT for pick in picks)
+    if is_win_shared and game.rules.all_out_rule is AllOutRule.SHARED_WIN:
         game = finish_game(game, EndReason.ALL_OUT)
     return reconcile_picks(end_if_one_is_left(game), calendar)
 

@@ -114,6 +114,10 @@ class Member:
     def is_alive(self) -> bool:
         return self.status is MemberStatus.ALIVE
 
+    @property
+    def is_in_play(self) -> bool:
+        return self.status in (MemberStatus.ALIVE, MemberStatus.WINNER)
+
     def with_pick(self, pick: Pick) -> "Member":
         return replace(self, picks={**self.picks, pick.gameweek: pick})
 
