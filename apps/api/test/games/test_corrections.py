@@ -134,3 +134,27 @@ def test_5_6_correction_keeps_a_shared_win_reopened(create_game, season):
     season.run_job()
 
     assert set(game.get_statuses().values()) == {"alive"}
+
+
+def test_5_6_correction_that_skipped_a_member_is_offered_when_they_return(
+    game, season, apply_action
+):
+    member_id = game.get_member_ids()["Bob"]
+    apply_action(set_member_status, member_id=member_id, status=MemberStatus.REMOVED)
+    season.set_result(1, B, 0, 1)
+    season.run_job()
+
+    apply_action(set_member_status, member_id=member_id, status=MemberStatus.ALIVE)
+
+    assert game.get_statuses()["Bob"] == "alive"
+    assert game.get_view()["pendingCorrectionGameweeks"] == [1]
+
+
+def test_5_6_late_correction_is_withdrawn_when_its_only_picker_deletes_their_account(game, season):
+    season.lock(2)
+    season.set_result(1, B, 0, 1)
+    season.run_job()
+
+    game.users["Bob"].request_json("DELETE", "/me")
+
+    assert game.get_view()["pendingCorrectionGameweeks"] == []

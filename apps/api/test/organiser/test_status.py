@@ -12,7 +12,8 @@ def test_eliminated_player_is_put_back_in_and_the_log_shows_it(game, console, fi
 
     assert (response.json["status"], response.json["eliminatedGameweek"]) == ("alive", None)
     [entry] = console.list_audit_entries(viewer="Bob")
-    assert (entry["detail"], entry["reason"]) == ("Ann put Dan back in.", REASON)
+    assert entry["detail"] == f"Ann put Dan back in. Reason: “{REASON}”"
+    assert entry["reason"] == REASON
     assert (entry["actorId"], entry["affectsActor"]) == (game.organiser.id, False)
     assert [each["text"] for each in entry["segments"] if each["isName"]] == ["Ann", "Dan"]
     assert game.list_notice_types("Dan")[-1] == "statusChanged"

@@ -25,7 +25,9 @@ class ConsoleDriver:
         return user.get_json(f"{self.game.path}/audit")["items"][::-1]
 
     def list_audit_details(self):
-        return [entry["detail"] for entry in self.list_audit_entries()]
+        """Return each entry's sentence, without its reason."""
+        entries = self.list_audit_entries()
+        return ["".join(segment["text"] for segment in entry["segments"]) for entry in entries]
 
     def list_notifications(self, name, notice_type):
         items = self.game.users[name].get_json("/notifications")["items"]

@@ -22,8 +22,10 @@ class AuditEntry(ResponseSchema):
     game_id: str
     action: AuditAction
     at: datetime
-    detail: str = Field(description="A plain sentence.")
-    segments: list[AuditSegment] = Field(description="`detail`, split so that names can be bold.")
+    detail: str = Field(description="A plain sentence, followed by the reason if there is one.")
+    segments: list[AuditSegment] = Field(
+        description="The sentence, split so that names can be bold."
+    )
     reason: str | None = Field(description="The organiser's reason, or an announcement's text.")
     gameweek: int | None
     actor_id: str | None = Field(description="A user id. Null for the server or a former player.")

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from stillin.audit.models import AuditEntryRecord
 from stillin.audit.schemas import AuditEntry, AuditPage, AuditQuery
-from stillin.audit.wording import render_segments
+from stillin.audit.wording import format_detail, render_segments
 from stillin.games.access import Access
 from stillin.games.models import MemberRecord
 from stillin.members.names import FORMER_PLAYER_NAME, MEMBER_NAME
@@ -44,7 +44,7 @@ def get_audit_page(context: Context, access: Access, query: AuditQuery) -> Audit
                 game_id=record.game_id,
                 action=record.action,
                 at=record.at,
-                detail="".join(segment.text for segment in segments),
+                detail=format_detail(record, segments),
                 segments=segments,
                 reason=record.details.text,
                 gameweek=record.details.gameweek,

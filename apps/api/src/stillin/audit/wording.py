@@ -97,6 +97,14 @@ def render_segments(
     return segments
 
 
+def format_detail(entry: AuditEntryRecord, segments: list[AuditSegment]) -> str:
+    """Return the sentence of `segments`, followed by the organiser's reason if there is one."""
+    sentence = "".join(segment.text for segment in segments)
+    if entry.details.text is None or entry.action is AuditAction.ANNOUNCEMENT_CHANGED:
+        return sentence
+    return f"{sentence} Reason: “{entry.details.text}”"
+
+
 def _choose_template(entry: AuditEntryRecord) -> str:
     action, details = entry.action, entry.details
     template = TEMPLATE_BY_ACTION[action]

@@ -43,7 +43,9 @@ def describe_correction(before: Game, resettled: Game, gameweek: Gameweek) -> De
     """
     pickers = [member for member in before.members if is_affected(member, gameweek)]
     fixture_ids = {member.picks[gameweek.number].fixture_id for member in pickers}
-    fixture = next(each for each in gameweek.fixtures if each.id in fixture_ids)
+    fixture = next((each for each in gameweek.fixtures if each.id in fixture_ids), None)
+    if fixture is None:
+        return Details(gameweek=gameweek.number)
     consequence = compare_games(before, resettled)
     member_ids = [*(each.id for each in pickers), *consequence.out_ids, *consequence.returning_ids]
     return Details(
@@ -64,6 +66,18 @@ def is_affected(member: Member, gameweek: Gameweek) -> bool:
         return False
     # A fixture that returns for other games after this round settled is not a correction.
     return pick.outcome not in (Outcome.POSTPONED, get_fixture_outcome(pick, gameweek))
+
+
+def update_pending_corrections(game: Game, calendar: Calendar) -> Game:
+    """Flag exactly the rounds that a correction still affects. `game` has every pick loaded.
+
+    A correction skips a member whose status the organiser set, so their return can flag a round.
+    """
+    for current in game.rounds:
+        gameweek = calendar.gameweeks[current.gameweek]
+        is_pending = any(is_affected(member, gameweek) for member in game.members)
+        game = game.with_round(replace(current, has_pending_correction=is_pending))
+    return game
 
 
 def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -> Game:

@@ -4,6 +4,7 @@ from dataclasses import replace
 from datetime import datetime
 
 from stillin.rules.calendar import Calendar
+from stillin.rules.corrections import update_pending_corrections
 from stillin.rules.ending import cancel_game, end_if_one_is_left, finish_game
 from stillin.rules.enums import EndReason, GameState, MemberStatus
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
@@ -21,7 +22,7 @@ def remove_deleted_member(
 ) -> Game:
     """A `progress.Change`. `successor_id` is the member who takes over from an organiser."""
     game = game.map_members(lambda each: _withdraw(each, game) if each.id == member_id else each)
-    game = game.with_audit_event(
+    game = update_pending_corrections(game, calendar).with_audit_event(
         AuditEvent(AuditAction.ACCOUNT_DELETED, Details(), target_member_id=member_id)
     )
     if successor_id is not None:

@@ -9,7 +9,7 @@ from datetime import datetime
 
 from stillin.rules import ending
 from stillin.rules.calendar import Calendar
-from stillin.rules.corrections import is_affected, resettle_round, rewind_member
+from stillin.rules.corrections import resettle_round, rewind_member, update_pending_corrections
 from stillin.rules.eligibility import get_used_team_ids
 from stillin.rules.enums import EndReason, GameState, MemberStatus, Outcome, PickSource, Verdict
 from stillin.rules.errors import RuleViolationError
@@ -39,7 +39,7 @@ def set_member_status(
             number = revised.rounds[-1].gameweek if revised.rounds else revised.start_gameweek
             member = replace(member, eliminated_gameweek=number, is_out_by_organiser=True)
         revised = _require_survivor(revised.with_member(replace(member, status=status)))
-        return _clear_resolved_corrections(revised, calendar)
+        return update_pending_corrections(revised, calendar)
 
     return ending.revise_game(game, calendar, now, change_status, is_replay=False)
 
@@ -76,7 +76,7 @@ def override_outcome(
             if member.is_alive and later.has_result and later.gameweek >= gameweek:
                 member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
                 member = apply_verdict(member, later)
-        return _clear_resolved_corrections(_require_survivor(revised.with_member(member)), calendar)
+        return update_pending_corrections(_require_survivor(revised.with_member(member)), calendar)
 
     return ending.revise_game(game, calendar, now, override, is_replay=False)
 
@@ -87,7 +87,8 @@ def apply_correction(game: Game, calendar: Calendar, now: datetime, *, gameweek:
     if current is None or not current.has_pending_correction:
         raise RuleViolationError("no_correction", f"Gameweek {gameweek} has no pending correction.")
     # The replay drops the later rounds if it ends the game sooner.
-    return _clear_unplayed_verdicts(resettle_round(game, calendar, now, gameweek))
+    resettled = _clear_unplayed_verdicts(resettle_round(game, calendar, now, gameweek))
+    return update_pending_corrections(resettled, calendar)
 
 
 def find_voidable_round(game: Game, calendar: Calendar, now: datetime) -> Round | None:
@@ -182,16 +183,6 @@ def _clear_unplayed_verdicts(game: Game) -> Game:
         return member
 
     return game.map_members(clear_member)
-
-
-def _clear_resolved_corrections(game: Game, calendar: Calendar) -> Game:
-    for current in game.rounds:
-        gameweek = calendar.gameweeks[current.gameweek]
-        if current.has_pending_correction and not any(
-            is_affected(member, gameweek) for member in game.members
-        ):
-            game = game.with_round(replace(current, has_pending_correction=False))
-    return game
 
 
 def _require_survivor(game: Game) -> Game:
