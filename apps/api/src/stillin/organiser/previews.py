@@ -3,6 +3,7 @@
 from typing import TypeVar
 
 from stillin.games.access import Access
+from stillin.games.progress import preview_change
 from stillin.organiser import rulings
 from stillin.organiser.access import get_player, load_member_names
 from stillin.organiser.schemas import ConsequenceView, NamedMember, RulingPreviewInput, RulingType
@@ -19,7 +20,7 @@ def get_consequence_view(
 ) -> ConsequenceView:
     ruling = _create_ruling(context, access, request)
     try:
-        before, after = rulings.evaluate_ruling(context, access, ruling)
+        before, after = preview_change(context, access.game, ruling.change)
     except RuleViolationError as error:
         return ConsequenceView(refusal=error.code, state=access.game.state)
     consequence = compare_games(before, after)

@@ -7,7 +7,6 @@ from stillin.games.access import Access
 from stillin.games.models import MemberRecord
 from stillin.games.progress import preview_change
 from stillin.games.saving import save_games
-from stillin.organiser.access import require_not_deleted
 from stillin.rules import organiser
 from stillin.rules.calendar import Calendar
 from stillin.rules.consequences import Consequence, compare_games
@@ -75,17 +74,9 @@ def create_cancellation_ruling(reason: str) -> Ruling:
     return Ruling(AuditAction.GAME_CANCELLED, change, Details(text=reason))
 
 
-def evaluate_ruling(context: Context, access: Access, ruling: Ruling) -> tuple[Game, Game]:
-    """Return the game before and after `ruling`, without saving."""
-    before, after = preview_change(context, access.game, ruling.change)
-    if ruling.target and ruling.target.id in compare_games(before, after).returning_ids:
-        require_not_deleted(ruling.target)
-    return before, after
-
-
 def apply_ruling(context: Context, access: Access, ruling: Ruling) -> bool:
     """Save `ruling` on the locked game. Return False, and write nothing, if it is a repeat."""
-    before, after = evaluate_ruling(context, access, ruling)
+    before, after = preview_change(context, access.game, ruling.change)
     consequence = compare_games(before, after)
     if not consequence.has_changed:
         return False

@@ -38,8 +38,7 @@ def set_member_status(
         elif status is MemberStatus.ELIMINATED and member.eliminated_gameweek is None:
             number = revised.rounds[-1].gameweek if revised.rounds else revised.start_gameweek
             member = replace(member, eliminated_gameweek=number, is_out_by_organiser=True)
-        revised = _require_survivor(revised.with_member(replace(member, status=status)))
-        return update_pending_corrections(revised, calendar)
+        return _replace_member(revised, replace(member, status=status), calendar)
 
     return ending.revise_game(game, calendar, now, change_status, is_replay=False)
 
@@ -76,7 +75,7 @@ def override_outcome(
             if member.is_alive and later.has_result and later.gameweek >= gameweek:
                 member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
                 member = apply_verdict(member, later)
-        return update_pending_corrections(_require_survivor(revised.with_member(member)), calendar)
+        return _replace_member(revised, member, calendar)
 
     return ending.revise_game(game, calendar, now, override, is_replay=False)
 
@@ -185,10 +184,14 @@ def _clear_unplayed_verdicts(game: Game) -> Game:
     return game.map_members(clear_member)
 
 
-def _require_survivor(game: Game) -> Game:
+def _replace_member(game: Game, updated: Member, calendar: Calendar) -> Game:
+    is_returning = updated.is_alive and not game.get_member(updated.id).is_alive
+    if is_returning and updated.is_account_deleted:
+        raise RuleViolationError("account_deleted", "The member has deleted their account.")
+    game = game.with_member(updated)
     if game.state is GameState.ACTIVE and not game.list_member_ids(MemberStatus.ALIVE):
         raise RuleViolationError("nobody_alive", "The change would leave no member alive.")
-    return game
+    return update_pending_corrections(game, calendar)
 
 
 def _require_not_cancelled(game: Game) -> None:
