@@ -158,3 +158,13 @@ def test_5_6_late_correction_is_withdrawn_when_its_only_picker_deletes_their_acc
     game.users["Bob"].request_json("DELETE", "/me")
 
     assert game.get_view()["pendingCorrectionGameweeks"] == []
+
+
+def test_5_6_cancelled_game_offers_no_correction(game, season):
+    season.lock(2)
+    reverse_result(season)
+
+    game.organiser.request_json("POST", f"{game.path}/cancel", {"reason": "Agreed"})
+    game.users["Cat"].request_json("DELETE", "/me")
+
+    assert game.get_view()["pendingCorrectionGameweeks"] == []

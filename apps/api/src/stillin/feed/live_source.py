@@ -34,14 +34,18 @@ class LiveFixtureSource:
     def _fetch_document(self, setting_name: str, location: str) -> bytes:
         # Messages name the setting, not its value, because an address can contain a key.
         try:
-            return self._download(location) if "://" in location else _read_file(Path(location))
+            return (
+                self._download_document(location)
+                if "://" in location
+                else _read_file(Path(location))
+            )
         except (TimeoutError, httpx.TimeoutException) as error:
             message = f"{setting_name} timed out after {self._timeout_seconds:g} seconds."
             raise FeedError(message) from error
         except (FeedError, OSError, httpx.HTTPError, httpx.InvalidURL) as error:
             raise FeedError(f"{setting_name} could not be read: {error}.") from error
 
-    def _download(self, url: str) -> bytes:
+    def _download_document(self, url: str) -> bytes:
         # httpx times each socket read, so a server that trickles bytes never times out.
         # Waiting on a thread bounds the total, and closing the client ends that thread.
         with (

@@ -6,7 +6,7 @@ from datetime import datetime
 from stillin.rules.calendar import Calendar, Gameweek
 from stillin.rules.consequences import compare_games
 from stillin.rules.ending import revise_game
-from stillin.rules.enums import MemberStatus, Outcome, Verdict
+from stillin.rules.enums import GameState, MemberStatus, Outcome, Verdict
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
 from stillin.rules.settlement import get_fixture_outcome, settle_round
 from stillin.rules.state import Game, Member
@@ -73,6 +73,8 @@ def update_pending_corrections(game: Game, calendar: Calendar) -> Game:
 
     A correction skips a member whose status the organiser set, so their return can flag a round.
     """
+    if game.state is GameState.CANCELLED:
+        return game
     for current in game.rounds:
         gameweek = calendar.gameweeks[current.gameweek]
         is_pending = any(is_affected(member, gameweek) for member in game.members)
@@ -90,7 +92,7 @@ def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -
             member = member.with_pick(replace(pick, outcome=get_fixture_outcome(pick, gameweek)))
         return rewind_member(member, number)
 
-    def replay(revised: Game) -> Game:
+    def replay_rounds(revised: Game) -> Game:
         rounds = [each for each in revised.rounds if each.has_result and each.gameweek >= number]
         rounds[0] = replace(rounds[0], has_pending_correction=False)
         revised = revised.map_members(correct_member)
@@ -101,7 +103,7 @@ def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -
                 revised = settle_round(revised, calendar, current)
         return revised
 
-    return revise_game(game, calendar, now, replay, is_replay=True)
+    return revise_game(game, calendar, now, replay_rounds, is_replay=True)
 
 
 def rewind_member(member: Member, number: int) -> Member:

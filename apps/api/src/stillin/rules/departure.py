@@ -21,7 +21,9 @@ def remove_deleted_member(
     successor_id: str | None,
 ) -> Game:
     """A `progress.Change`. `successor_id` is the member who takes over from an organiser."""
-    game = game.map_members(lambda each: _withdraw(each, game) if each.id == member_id else each)
+    game = game.map_members(
+        lambda each: _withdraw_member(each, game) if each.id == member_id else each
+    )
     game = update_pending_corrections(game, calendar).with_audit_event(
         AuditEvent(AuditAction.ACCOUNT_DELETED, Details(), target_member_id=member_id)
     )
@@ -41,11 +43,13 @@ def remove_deleted_winners(game: Game) -> Game:
     if deleted_ids.issuperset(game.list_member_ids(MemberStatus.ALIVE)):
         return finish_game(game, EndReason.LAST_STANDING)
     return end_if_one_is_left(
-        game.map_members(lambda each: _withdraw(each, game) if each.id in deleted_ids else each)
+        game.map_members(
+            lambda each: _withdraw_member(each, game) if each.id in deleted_ids else each
+        )
     )
 
 
-def _withdraw(member: Member, game: Game) -> Member:
+def _withdraw_member(member: Member, game: Game) -> Member:
     if member.is_alive and game.is_live:
         return replace(member, status=MemberStatus.REMOVED)
     if member.status is MemberStatus.ELIMINATED:

@@ -19,7 +19,9 @@ def finish_game(game: Game, reason: EndReason, note: str | None = None) -> Game:
 
 
 def cancel_game(game: Game, reason: EndReason, note: str | None = None) -> Game:
-    return _close_game(game, GameState.CANCELLED, reason, note)
+    # A correction can no longer be applied.
+    rounds = tuple(replace(each, has_pending_correction=False) for each in game.rounds)
+    return _close_game(replace(game, rounds=rounds), GameState.CANCELLED, reason, note)
 
 
 def end_if_one_is_left(game: Game) -> Game:

@@ -59,7 +59,7 @@ def override_outcome(
     if current is None or not current.has_result:
         raise RuleViolationError("round_not_settled", f"Gameweek {gameweek} has no settled round.")
 
-    def override(revised: Game) -> Game:
+    def override_member(revised: Game) -> Game:
         member = revised.get_member(member_id)
         pick = member.picks.get(gameweek)
         if pick is None or pick.verdict is None or member.status is MemberStatus.REMOVED:
@@ -77,7 +77,7 @@ def override_outcome(
                 member = apply_verdict(member, later)
         return _replace_member(revised, member, calendar)
 
-    return ending.revise_game(game, calendar, now, override, is_replay=False)
+    return ending.revise_game(game, calendar, now, override_member, is_replay=False)
 
 
 def apply_correction(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) -> Game:
@@ -105,12 +105,12 @@ def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) 
         message = f"Gameweek {gameweek} is not the latest locked round."
         raise RuleViolationError("round_not_voidable", message)
 
-    def void(revised: Game) -> Game:
+    def undo_round(revised: Game) -> Game:
         voided = Round(gameweek, current.locked_at, settled_at=now, is_void=True)
         rewound = revised.map_members(lambda member: rewind_member(member, gameweek))
         return _clear_unplayed_verdicts(rewound.with_round(voided))
 
-    return ending.revise_game(game, calendar, now, void, is_replay=True)
+    return ending.revise_game(game, calendar, now, undo_round, is_replay=True)
 
 
 def share_win(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:

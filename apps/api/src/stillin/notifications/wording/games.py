@@ -32,7 +32,7 @@ def describe_start(facts: NoticeFacts) -> NoticeText:
 def describe_moved_start(facts: NoticeFacts) -> NoticeText:
     return create_text(
         f"The game now starts in {facts.gameweek_name}",
-        "A pick you made for a different gameweek no longer counts.",
+        "A pick you made for an earlier gameweek no longer counts.",
         _describe_next_lock(facts),
     )
 
