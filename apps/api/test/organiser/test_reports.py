@@ -131,3 +131,11 @@ def test_name_that_looks_like_a_placeholder_stays_text(console):
     console.add_guest("{actor} {")
 
     assert console.list_audit_details() == ["Ann added {actor} { as a guest."]
+
+
+def test_recap_does_not_blame_the_organiser_for_a_deleted_accounts_loss(game, console, first_round):
+    game.users["Dan"].request_json("DELETE", "/me")
+
+    [entry] = console.request_json("GET", "/rounds/1/recap")["membersOut"]
+
+    assert (entry["outcome"], entry["isOutByOrganiser"]) == ("loss", False)

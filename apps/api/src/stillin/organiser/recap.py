@@ -34,7 +34,10 @@ def get_recap_view(context: Context, access: Access, number: int) -> RecapView:
         return NamedMember(id=member.id, display_name=names[member.id])
 
     def create_entry(member: Member) -> RecapEntry:
-        details = describe_pick(picks[member.id], calendar)
+        pick = picks[member.id]
+        details = describe_pick(pick, calendar)
+        # `Member.is_out_by_organiser` is also set for an eliminated member's deleted account.
+        is_out_by_result = pick.verdict is Verdict.OUT and not pick.is_reinstated
         return RecapEntry(
             id=member.id,
             display_name=names[member.id],
@@ -44,8 +47,8 @@ def get_recap_view(context: Context, access: Access, number: int) -> RecapView:
             goals_against=details.goals_against,
             outcome=details.outcome,
             absence=details.absence,
-            is_overridden=picks[member.id].is_overridden,
-            is_out_by_organiser=member.is_out_by_organiser and member.eliminated_gameweek == number,
+            is_overridden=pick.is_overridden,
+            is_out_by_organiser=member.eliminated_gameweek == number and not is_out_by_result,
         )
 
     return RecapView(
