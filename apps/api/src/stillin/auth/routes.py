@@ -1,20 +1,19 @@
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_identity, public
 from stillin.auth.schemas import Session, SessionRequest, SignInCodeReceipt, SignInCodeRequest
 from stillin.auth.sessions import create_session_token, end_session
 from stillin.auth.sign_in import CODE_LIFETIME, RESEND_INTERVAL, consume_code, send_code
 from stillin.users.schemas import User
 from stillin.users.service import get_or_create_user
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context, get_runtime
 
-blueprint = APIBlueprint("auth", __name__)
+blueprint = JsonBlueprint("auth", __name__)
 
 
 @blueprint.post("/auth/codes")
 @public
 @blueprint.input(SignInCodeRequest, arg_name="body")
-@blueprint.output(SignInCodeReceipt, status_code=202)
+@blueprint.output_model(SignInCodeReceipt, status_code=202)
 def request_sign_in_code(body: SignInCodeRequest) -> SignInCodeReceipt:
     """Mail a sign-in code.
 
@@ -30,7 +29,7 @@ def request_sign_in_code(body: SignInCodeRequest) -> SignInCodeReceipt:
 @blueprint.post("/auth/sessions")
 @public
 @blueprint.input(SessionRequest, arg_name="body")
-@blueprint.output(Session)
+@blueprint.output_model(Session)
 def create_session(body: SessionRequest) -> Session:
     """Exchange a sign-in code for a session token.
 

@@ -1,5 +1,7 @@
 from sqlalchemy import URL, Engine, create_engine, make_url
 
+POOL_SIZE = 15
+
 
 def parse_database_url(database_url: str) -> URL:
     """Parse a standard `postgresql://` address and select the psycopg driver."""
@@ -9,7 +11,12 @@ def parse_database_url(database_url: str) -> URL:
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         parse_database_url(database_url),
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        # Just-in-time compilation costs more than any of the server's statements takes to run.
+        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        # An overflow connection would be closed after each use, with its prepared statements.
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_use_lifo=True,
         # Bound values hold addresses and names, which must not reach logs through exceptions.
         hide_parameters=True,
     )

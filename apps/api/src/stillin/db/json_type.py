@@ -1,7 +1,7 @@
 from typing import Generic, TypeVar
 
 from pydantic import JsonValue, TypeAdapter
-from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy import Dialect, Text, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 
 T = TypeVar("T")
@@ -25,3 +25,17 @@ class TypedJson(TypeDecorator[T], Generic[T]):
 
     def process_result_value(self, value: JsonValue, dialect: Dialect) -> T | None:
         return None if value is None else self.adapter.validate_python(value)
+
+
+class JsonText(TypeDecorator[T], Generic[T]):
+    """Cast a JSON expression to this type to have `adapter` parse and validate it in one pass."""
+
+    impl = Text
+    cache_ok = True
+
+    def __init__(self, adapter: TypeAdapter[T]) -> None:
+        super().__init__()
+        self.adapter = adapter
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> T | None:
+        return None if value is None else self.adapter.validate_json(value)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.picks.models import PickRecord
-from stillin.picks.store import SELECT_MEMBER_PICKS
+from stillin.picks.store import PICK_COLUMNS, select_member_picks
 from stillin.plans.models import PlanRecord
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import GameState
@@ -39,10 +39,14 @@ SELECT_MEMBERS = (
     .where(MemberRecord.game_id == GAME_IDS, MemberRecord.is_playing)
     .order_by(MemberRecord.join_sequence)
 )
-SELECT_PICKS = SELECT_MEMBER_PICKS.where(
-    PickRecord.game_id == GAME_IDS, PickRecord.gameweek >= FROM_GAMEWEEK
+# Most members made the same pick as others, so each distinct one is read and built once.
+SELECT_PICKS = (
+    select(func.array_agg(PickRecord.member_id), *PICK_COLUMNS)
+    .where(PickRecord.game_id == GAME_IDS, PickRecord.gameweek >= FROM_GAMEWEEK)
+    .group_by(*PICK_COLUMNS)
+    .order_by(PickRecord.gameweek)
 )
-SELECT_PICKS_OF_MEMBER = SELECT_MEMBER_PICKS.where(PickRecord.member_id == bindparam("member_id"))
+SELECT_PICKS_OF_MEMBER = select(select_member_picks(PickRecord.member_id == bindparam("member_id")))
 SELECT_FALLBACK_PLANS = (
     select(PlanRecord.member_id, PlanRecord.gameweek, PlanRecord.team_id, PlanRecord.fixture_id)
     .join(MemberRecord)
@@ -66,7 +70,11 @@ SELECT_ROUNDS = (
 
 def load_whole_game(db: Session, record: GameRecord) -> Game:
     """Load a game with every pick that it has had."""
-    return _load_games(db, [record], _load_rounds(db, [record]), from_gameweek=0)[0]
+    return load_whole_games(db, [record])[0]
+
+
+def load_whole_games(db: Session, records: Sequence[GameRecord]) -> list[Game]:
+    return _load_games(db, records, _load_rounds(db, records), from_gameweek=0)
 
 
 def load_games_to_advance(
@@ -89,15 +97,20 @@ def load_games_to_advance(
 
 def load_game_for_member(db: Session, record: GameRecord, member_record: MemberRecord) -> Game:
     """Load a game with one member and no rounds, which is all that picking needs."""
-    rows = db.execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id})
-    picks = [Pick(*values) for _, *values in rows]
+    picks = db.execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id}).scalar_one()
+    return create_game_for_member(record, member_record, picks)
+
+
+def create_game_for_member(
+    record: GameRecord, member_record: MemberRecord, picks: Mapping[int, Pick]
+) -> Game:
     member = Member(
         member_record.id,
         member_record.status,
         member_record.lives_lost,
         member_record.eliminated_gameweek,
         member_record.is_out_by_organiser,
-        picks={pick.gameweek: pick for pick in picks},
+        picks=picks,
     )
     return _create_game(record, [member], [])
 
@@ -127,9 +140,10 @@ def _load_games(
 ) -> list[Game]:
     parameters = {"game_ids": [record.id for record in records], "from_gameweek": from_gameweek}
     picks: dict[str, dict[int, Pick]] = defaultdict(dict)
-    for member_id, *values in db.execute(SELECT_PICKS, parameters):
+    for member_ids, *values in db.execute(SELECT_PICKS, parameters):
         pick = Pick(*values)
-        picks[member_id][pick.gameweek] = pick
+        for member_id in member_ids:
+            picks[member_id][pick.gameweek] = pick
     plans: dict[str, dict[int, Plan]] = defaultdict(dict)
     for member_id, gameweek, team_id, fixture_id in db.execute(SELECT_FALLBACK_PLANS, parameters):
         plans[member_id][gameweek] = Plan(team_id, fixture_id)

@@ -1,10 +1,9 @@
-"""Reads what Home and This round show, for any number of games, in two queries."""
+"""Reads what Home and This round show, for any number of games, in one query."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from itertools import starmap
 
-from sqlalchemy import bindparam, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from stillin.games.models import GameRecord, MemberRecord
@@ -18,12 +17,24 @@ from stillin.games.queries import (
 )
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
-from stillin.picks.store import SELECT_MEMBER_PICKS
+from stillin.picks.store import select_member_picks
 from stillin.rules.state import Pick
 from stillin.runtime import Context
 from stillin.seasons.models import SeasonRecord
 
-OwnMember = aliased(MemberRecord, name="own_member")
+OwnMember = aliased(MemberRecord, name="own")
+
+OWN_PICKS = select_member_picks(
+    PickRecord.member_id == OwnMember.id,
+    # From the round of the elimination, the first unsettled round or the latest round.
+    PickRecord.gameweek
+    >= func.least(
+        OwnMember.eliminated_gameweek,
+        ROUND_TOTALS.c.first_unsettled_gameweek,
+        ROUND_TOTALS.c.latest_gameweek,
+        GameRecord.pick_gameweek,
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -40,6 +51,7 @@ class GameOverview:
     organiser_name: str
     is_organiser_playing: bool
     played_count: int
+    first_unsettled_gameweek: int | None
     latest_gameweek: int | None
     latest_void_gameweek: int | None
     unsettled_gameweeks: list[int] | None
@@ -47,6 +59,8 @@ class GameOverview:
     picked_count: int
     winner_ids: list[str] | None
     winner_names: list[str] | None
+    # The caller's picks that the view can show, by gameweek.
+    picks: dict[int, Pick]
 
 
 SELECT_OVERVIEWS = (
@@ -61,6 +75,7 @@ SELECT_OVERVIEWS = (
         PICKED_COUNT,
         select_winners(MemberRecord.id),
         select_winners(MEMBER_NAME),
+        OWN_PICKS,
     )
     .select_from(GameRecord)
     .join(OwnMember, OwnMember.game_id == GameRecord.id)
@@ -73,9 +88,6 @@ SELECT_OVERVIEWS = (
     .execution_options(populate_existing=True)
 )
 SELECT_ONE_OVERVIEW = SELECT_OVERVIEWS.where(GameRecord.id == bindparam("game_id"))
-SELECT_OWN_PICKS = SELECT_MEMBER_PICKS.where(
-    PickRecord.member_id.in_(bindparam("member_ids", expanding=True))
-)
 
 
 def load_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:
@@ -87,16 +99,6 @@ def load_overviews(context: Context, user_id: str, game_id: str | None) -> list[
     records = context.db.scalars(select_locked_games().where(GameRecord.id.in_(due_ids))).all()
     advance_locked_games(context, records)
     return _query_overviews(context, user_id, game_id)
-
-
-def load_own_picks(context: Context, overviews: list[GameOverview]) -> dict[str, dict[int, Pick]]:
-    """Return the caller's picks by member id, then gameweek."""
-    picks: dict[str, dict[int, Pick]] = defaultdict(dict)
-    member_ids = [each.member.id for each in overviews]
-    for member_id, *values in context.db.execute(SELECT_OWN_PICKS, {"member_ids": member_ids}):
-        pick = Pick(*values)
-        picks[member_id][pick.gameweek] = pick
-    return picks
 
 
 def _query_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:

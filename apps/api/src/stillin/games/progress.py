@@ -1,12 +1,12 @@
 """Runs the rules on stored games. Callers hold the row lock of each game that they pass in."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from itertools import groupby
 
 import structlog
 from sqlalchemy import ColumnElement, Select, func, select, update
 
-from stillin.games.loading import load_games_to_advance, load_whole_game
+from stillin.games.loading import load_games_to_advance, load_whole_games
 from stillin.games.models import GameRecord
 from stillin.games.saving import save_games
 from stillin.rules.calendar import Calendar
@@ -44,20 +44,21 @@ def advance_locked_games(context: Context, records: Sequence[GameRecord]) -> Non
 
 def change_game(context: Context, record: GameRecord, change: Change) -> Game:
     """Apply `change` to a locked game, run the rules again, and save the result."""
-    before, after = preview_change(context, record, change)
-    save_games(context, [(before, after)])
+    return change_games(context, {record: change})[0]
+
+
+def change_games(context: Context, changes: Mapping[GameRecord, Change]) -> list[Game]:
+    """Like `change_game` for several games, with the same number of queries."""
+    pairs = _preview_changes(context, changes)
+    save_games(context, pairs)
     context.db.flush()
     context.db.expire_all()
-    return after
+    return [after for _, after in pairs]
 
 
 def preview_change(context: Context, record: GameRecord, change: Change) -> tuple[Game, Game]:
     """Return the stored game and the game after `change`, without saving."""
-    context.db.flush()
-    calendar = get_calendar(context, record.season_id)
-    before = load_whole_game(context.db, record)
-    now = context.clock.now()
-    return before, apply_change(advance_game(before, calendar, now), calendar, now, change)
+    return _preview_changes(context, {record: change})[0]
 
 
 def catch_up_season(context: Context, calendar: Calendar, include_finished: bool) -> None:
@@ -77,6 +78,22 @@ def wake_games(context: Context, season_id: int, include_finished: bool) -> None
         .values(due_at=func.least(GameRecord.due_at, context.clock.now()))
         .execution_options(synchronize_session=False)
     )
+
+
+def _preview_changes(
+    context: Context, changes: Mapping[GameRecord, Change]
+) -> list[tuple[Game, Game]]:
+    context.db.flush()
+    season_ids = {record.season_id for record in changes}
+    calendars = {season_id: get_calendar(context, season_id) for season_id in season_ids}
+    games = load_whole_games(context.db, list(changes))
+    now = context.clock.now()
+    pairs = []
+    for before, (record, change) in zip(games, changes.items(), strict=True):
+        calendar = calendars[record.season_id]
+        advanced = advance_game(before, calendar, now)
+        pairs.append((before, apply_change(advanced, calendar, now, change)))
+    return pairs
 
 
 def _advance_batch(context: Context, records: Sequence[GameRecord], calendar: Calendar) -> None:

@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, ScalarSelect, case, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from stillin.db.expressions import inline_enum
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
@@ -14,9 +15,15 @@ IS_MEMBER_USER = UserRecord.id == MemberRecord.user_id
 
 MEMBER_COUNTS = (
     select(
-        func.count().filter(MemberRecord.status != MemberStatus.REMOVED).label("player_count"),
         func.count()
-        .filter(MemberRecord.status.in_([MemberStatus.ALIVE, MemberStatus.WINNER]))
+        .filter(MemberRecord.status != inline_enum(MemberStatus.REMOVED))
+        .label("player_count"),
+        func.count()
+        .filter(
+            MemberRecord.status.in_(
+                [inline_enum(MemberStatus.ALIVE), inline_enum(MemberStatus.WINNER)]
+            )
+        )
         .label("alive_count"),
     )
     .where(IS_GAME_MEMBER, MemberRecord.is_playing)
@@ -27,7 +34,7 @@ MEMBER_COUNTS = (
 ORGANISER = (
     select(MemberRecord.user_id, MEMBER_NAME.label("name"), MemberRecord.is_playing)
     .outerjoin(UserRecord, IS_MEMBER_USER)
-    .where(IS_GAME_MEMBER, MemberRecord.role == Role.ORGANISER)
+    .where(IS_GAME_MEMBER, MemberRecord.role == inline_enum(Role.ORGANISER))
     .correlate(GameRecord)
     .lateral("organiser")
 )
@@ -35,6 +42,9 @@ ORGANISER = (
 ROUND_TOTALS = (
     select(
         func.count().filter(~RoundRecord.is_void).label("played_count"),
+        func.min(RoundRecord.gameweek)
+        .filter(RoundRecord.settled_at.is_(None))
+        .label("first_unsettled_gameweek"),
         func.max(RoundRecord.gameweek).label("latest_gameweek"),
         func.max(RoundRecord.gameweek).filter(RoundRecord.is_void).label("latest_void_gameweek"),
         func.array_agg(RoundRecord.gameweek)
@@ -52,7 +62,7 @@ ROUND_TOTALS = (
 PICKED_COUNT: ScalarSelect[int] = (
     select(func.count())
     .where(PickRecord.game_id == GameRecord.id, PickRecord.gameweek == GameRecord.pick_gameweek)
-    .where(PickRecord.outcome != Outcome.VOID)
+    .where(PickRecord.outcome != inline_enum(Outcome.VOID))
     .correlate(GameRecord)
     .scalar_subquery()
 )
@@ -64,8 +74,10 @@ def select_winners(column: ColumnElement[str] | InstrumentedAttribute[str]) -> C
         select(column)
         .select_from(MemberRecord)
         .outerjoin(UserRecord, IS_MEMBER_USER)
-        .where(IS_GAME_MEMBER, MemberRecord.status == MemberStatus.WINNER)
+        .where(IS_GAME_MEMBER, MemberRecord.status == inline_enum(MemberStatus.WINNER))
         .order_by(MemberRecord.join_sequence)
         .correlate(GameRecord)
     )
-    return case((GameRecord.state == GameState.FINISHED, func.array(winners.scalar_subquery())))
+    return case(
+        (GameRecord.state == inline_enum(GameState.FINISHED), func.array(winners.scalar_subquery()))
+    )

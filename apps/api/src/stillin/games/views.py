@@ -5,7 +5,7 @@ from datetime import datetime
 
 from stillin.games.access import create_game_not_found_error
 from stillin.games.loading import get_rules
-from stillin.games.overviews import GameOverview, load_overviews, load_own_picks
+from stillin.games.overviews import GameOverview, load_overviews
 from stillin.games.schemas import (
     GameView,
     LatestRoundView,
@@ -17,22 +17,18 @@ from stillin.picks.schemas import OwnPickView
 from stillin.picks.views import create_own_pick_view
 from stillin.rounds.schemas import RoundState
 from stillin.rules.calendar import Calendar
-from stillin.rules.state import Pick
 from stillin.runtime import Context
 from stillin.seasons.views import is_gameweek_overdue
 
 
 def list_game_views(context: Context, user_id: str, game_id: str | None = None) -> list[GameView]:
-    overviews = load_overviews(context, user_id, game_id)
-    picks = load_own_picks(context, overviews)
     return [
         GameViewBuilder(
             each,
-            picks[each.member.id],
             context.calendars.get_calendar(context.db, each.game.season_id, each.season_revision),
             context.clock.now(),
         ).build_game()
-        for each in overviews
+        for each in load_overviews(context, user_id, game_id)
     ]
 
 
@@ -46,7 +42,6 @@ def get_game_view(context: Context, user_id: str, game_id: str) -> GameView:
 @dataclass(frozen=True)
 class GameViewBuilder:
     overview: GameOverview
-    picks: dict[int, Pick]
     calendar: Calendar
     now: datetime
 
@@ -140,7 +135,7 @@ class GameViewBuilder:
         )
 
     def _build_repick(self) -> RepickView | None:
-        for number, pick in sorted(self.picks.items()):
+        for number, pick in sorted(self.overview.picks.items()):
             closes_at = pick.repick_closes_at
             if closes_at and self.now < closes_at and (view := self._build_pick(number)):
                 return RepickView(
@@ -152,9 +147,14 @@ class GameViewBuilder:
         return None
 
     def _build_pick(self, number: int | None) -> OwnPickView | None:
-        if number not in self.picks:
+        if number not in self.overview.picks:
             return None
         member, rules = self.overview.member, get_rules(self.overview.game)
         return create_own_pick_view(
-            self.picks[number], member.id, member.lives_lost, rules, self.calendar, self.now
+            self.overview.picks[number],
+            member.id,
+            member.lives_lost,
+            rules,
+            self.calendar,
+            self.now,
         )

@@ -1,16 +1,15 @@
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import public
 from stillin.health.schemas import HealthReport, HealthStatus
 from stillin.health.service import check_health
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_runtime
 
-blueprint = APIBlueprint("health", __name__, enable_openapi=False)
+blueprint = JsonBlueprint("health", __name__, enable_openapi=False)
 
 
 @blueprint.get("/healthz")
 @public
-@blueprint.output(HealthReport)
+@blueprint.output_model(HealthReport)
 def get_health() -> tuple[HealthReport, int, dict[str, str]]:
     """Reply 503 only without a database: a stale job or feed is no reason to stop routing here."""
     report = check_health(get_runtime())

@@ -1,17 +1,16 @@
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
 from stillin.invites.schemas import InviteView
 from stillin.invites.service import find_invited_game, get_invite_view, join_game
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("invites", __name__)
+blueprint = JsonBlueprint("invites", __name__)
 
 
 @blueprint.get("/invites/<text:code>")
-@blueprint.output(InviteView)
+@blueprint.output_model(InviteView)
 def get_invite(code: str) -> InviteView:
     """Preview an invite. `code` can also be a URL-encoded link or invite message."""
     context, user_id = get_context(), get_user().id
@@ -19,7 +18,7 @@ def get_invite(code: str) -> InviteView:
 
 
 @blueprint.post("/invites/<text:code>/accept")
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def accept_invite(code: str) -> GameView:
     context, user_id = get_context(), get_user().id
     game_id = find_invited_game(context, user_id, code).id

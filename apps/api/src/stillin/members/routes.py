@@ -1,16 +1,15 @@
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.games.access import get_access, lock_access
 from stillin.members.schemas import MemberList
 from stillin.members.service import get_member_list, leave_open_game
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("members", __name__)
+blueprint = JsonBlueprint("members", __name__)
 
 
 @blueprint.get("/games/<id:game_id>/members")
-@blueprint.output(MemberList)
+@blueprint.output_model(MemberList)
 def list_members(game_id: str) -> MemberList:
     context = get_context()
     return get_member_list(context, get_access(context, game_id, get_user().id))

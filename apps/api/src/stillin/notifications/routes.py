@@ -1,5 +1,3 @@
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.notifications import inbox
 from stillin.notifications.schemas import (
@@ -8,21 +6,22 @@ from stillin.notifications.schemas import (
     NotificationQuery,
     UnreadCount,
 )
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("notifications", __name__)
+blueprint = JsonBlueprint("notifications", __name__)
 
 
 @blueprint.get("/notifications")
 @blueprint.input(NotificationQuery, location="query", arg_name="query")
-@blueprint.output(NotificationPage)
+@blueprint.output_model(NotificationPage)
 def list_notifications(query: NotificationQuery) -> NotificationPage:
     """List the user's notifications, newest first."""
     return inbox.load_page(get_context(), get_user(), query)
 
 
 @blueprint.post("/notifications/<id:notification_id>/read")
-@blueprint.output(UnreadCount)
+@blueprint.output_model(UnreadCount)
 def mark_notification_read(notification_id: str) -> UnreadCount:
     """Mark one notification as read."""
     return inbox.mark_read(get_context(), get_user().id, notification_id)
@@ -30,7 +29,7 @@ def mark_notification_read(notification_id: str) -> UnreadCount:
 
 @blueprint.post("/notifications/read")
 @blueprint.input(MarkReadRequest, arg_name="body")
-@blueprint.output(UnreadCount)
+@blueprint.output_model(UnreadCount)
 def mark_notifications_read(body: MarkReadRequest) -> UnreadCount:
     """Mark a notification and all older ones as read."""
     return inbox.mark_read_up_to(get_context(), get_user().id, int(body.up_to_id))

@@ -1,7 +1,5 @@
 """Routes that concern one member: status, note, entered picks, guests and claims."""
 
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.games.access import lock_access
 from stillin.games.schemas import GameView
@@ -17,16 +15,17 @@ from stillin.organiser.schemas import (
     OrganiserPicksInput,
 )
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
 MEMBER_PATH = "/games/<id:game_id>/members/<id:member_id>"
 
-blueprint = APIBlueprint("managed_members", __name__)
+blueprint = JsonBlueprint("managed_members", __name__)
 
 
 @blueprint.patch(MEMBER_PATH)
 @blueprint.input(MemberUpdate)
-@blueprint.output(MemberView)
+@blueprint.output_model(MemberView)
 def update_member(game_id: str, member_id: str, json_data: MemberUpdate) -> MemberView:
     context = get_context()
     access = lock_organiser_access(context, game_id, get_user().id)
@@ -36,7 +35,7 @@ def update_member(game_id: str, member_id: str, json_data: MemberUpdate) -> Memb
 
 @blueprint.post("/games/<id:game_id>/guests")
 @blueprint.input(GuestInput)
-@blueprint.output(MemberView, status_code=201)
+@blueprint.output_model(MemberView, status_code=201)
 def add_guest(game_id: str, json_data: GuestInput) -> MemberView:
     context = get_context()
     access = lock_organiser_access(context, game_id, get_user().id)
@@ -45,7 +44,7 @@ def add_guest(game_id: str, json_data: GuestInput) -> MemberView:
 
 
 @blueprint.get(f"{MEMBER_PATH}/picks/<int:gameweek>/options")
-@blueprint.output(TeamOptionList)
+@blueprint.output_model(TeamOptionList)
 def list_member_pick_options(game_id: str, member_id: str, gameweek: int) -> TeamOptionList:
     context = get_context()
     access = get_organiser_access(context, game_id, get_user().id)
@@ -54,7 +53,7 @@ def list_member_pick_options(game_id: str, member_id: str, gameweek: int) -> Tea
 
 @blueprint.put(f"{MEMBER_PATH}/picks/<int:gameweek>")
 @blueprint.input(PickInput)
-@blueprint.output(OwnPickView)
+@blueprint.output_model(OwnPickView)
 def put_member_pick(
     game_id: str, member_id: str, gameweek: int, json_data: PickInput
 ) -> OwnPickView:
@@ -66,7 +65,7 @@ def put_member_pick(
 
 @blueprint.put("/games/<id:game_id>/membership/organiser-picks")
 @blueprint.input(OrganiserPicksInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def put_organiser_picks(game_id: str, json_data: OrganiserPicksInput) -> GameView:
     """Set whether the organiser may enter the caller's picks."""
     context, user_id = get_context(), get_user().id
@@ -76,7 +75,7 @@ def put_organiser_picks(game_id: str, json_data: OrganiserPicksInput) -> GameVie
 
 
 @blueprint.post(f"{MEMBER_PATH}/claim-link")
-@blueprint.output(ClaimLinkView)
+@blueprint.output_model(ClaimLinkView)
 def create_claim_link(game_id: str, member_id: str) -> ClaimLinkView:
     context = get_context()
     access = lock_organiser_access(context, game_id, get_user().id)
@@ -92,13 +91,13 @@ def revoke_claim_link(game_id: str, member_id: str) -> None:
 
 
 @blueprint.get("/claims/<token>")
-@blueprint.output(ClaimView)
+@blueprint.output_model(ClaimView)
 def get_claim(token: str) -> ClaimView:
     return claims.get_claim_view(get_context(), token, get_user().id)
 
 
 @blueprint.post("/claims/<token>/accept")
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def accept_claim(token: str) -> GameView:
     context, user_id = get_context(), get_user().id
     return get_game_view(context, user_id, claims.claim_entry(context, token, user_id))

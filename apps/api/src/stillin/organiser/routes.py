@@ -2,7 +2,7 @@
 
 import io
 
-from apiflask import APIBlueprint, FileSchema
+from apiflask import FileSchema
 from flask import Response, send_file
 
 from stillin.auth.guard import get_user
@@ -22,22 +22,23 @@ from stillin.organiser.schemas import (
     RecapView,
     RematchInput,
 )
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("organiser", __name__)
+blueprint = JsonBlueprint("organiser", __name__)
 blueprint.register_blueprint(member_routes.blueprint)
 blueprint.register_blueprint(ruling_routes.blueprint)
 
 
 @blueprint.get("/games/<id:game_id>/console")
-@blueprint.output(ConsoleView)
+@blueprint.output_model(ConsoleView)
 def get_console(game_id: str) -> ConsoleView:
     context = get_context()
     return console.get_console_view(context, get_organiser_access(context, game_id, get_user().id))
 
 
 @blueprint.post("/games/<id:game_id>/reminders")
-@blueprint.output(ConsoleView)
+@blueprint.output_model(ConsoleView)
 def send_reminders(game_id: str) -> ConsoleView:
     """Remind every member who has not picked and has not been reminded this round."""
     context = get_context()
@@ -48,7 +49,7 @@ def send_reminders(game_id: str) -> ConsoleView:
 
 @blueprint.patch("/games/<id:game_id>")
 @blueprint.input(GameUpdate)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def update_game(game_id: str, json_data: GameUpdate) -> GameView:
     context, user_id = get_context(), get_user().id
     editing.save_game_update(context, lock_organiser_access(context, game_id, user_id), json_data)
@@ -57,7 +58,7 @@ def update_game(game_id: str, json_data: GameUpdate) -> GameView:
 
 @blueprint.post("/games/<id:game_id>/join-code/reset")
 @blueprint.input(JoinCodeReset)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def reset_join_code(game_id: str, json_data: JoinCodeReset) -> GameView:
     context, user_id = get_context(), get_user().id
     access = lock_organiser_access(context, game_id, user_id)
@@ -67,20 +68,20 @@ def reset_join_code(game_id: str, json_data: JoinCodeReset) -> GameView:
 
 @blueprint.put("/games/<id:game_id>/announcement")
 @blueprint.input(AnnouncementInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def put_announcement(game_id: str, json_data: AnnouncementInput) -> GameView:
     return _save_announcement(game_id, json_data.text)
 
 
 @blueprint.delete("/games/<id:game_id>/announcement")
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def delete_announcement(game_id: str) -> GameView:
     return _save_announcement(game_id, None)
 
 
 @blueprint.put("/games/<id:game_id>/organiser")
 @blueprint.input(HandoverInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
     context, user_id = get_context(), get_user().id
     transfer_game(context, lock_organiser_access(context, game_id, user_id), json_data.member_id)
@@ -89,7 +90,7 @@ def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
 
 @blueprint.post("/games/<id:game_id>/rematch")
 @blueprint.input(RematchInput)
-@blueprint.output(GameView, status_code=201)
+@blueprint.output_model(GameView, status_code=201)
 def create_rematch(game_id: str, json_data: RematchInput) -> GameView:
     """Play again. The reply is the new game."""
     context, user_id = get_context(), get_user().id
@@ -98,7 +99,7 @@ def create_rematch(game_id: str, json_data: RematchInput) -> GameView:
 
 
 @blueprint.post("/games/<id:game_id>/rematch/accept")
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def accept_rematch(game_id: str) -> GameView:
     """Join the rematch of a game that the caller was in. The reply is the new game."""
     context, user_id = get_context(), get_user().id
@@ -107,7 +108,7 @@ def accept_rematch(game_id: str) -> GameView:
 
 
 @blueprint.get("/games/<id:game_id>/rounds/<int:gameweek>/recap")
-@blueprint.output(RecapView)
+@blueprint.output_model(RecapView)
 def get_recap(game_id: str, gameweek: int) -> RecapView:
     context = get_context()
     return get_recap_view(context, get_access(context, game_id, get_user().id), gameweek)

@@ -1,7 +1,5 @@
 """Routes for rulings on rounds and on the game's end, and for previewing any ruling."""
 
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
@@ -16,14 +14,15 @@ from stillin.organiser.schemas import (
     RulingPreviewInput,
 )
 from stillin.rules.enums import Outcome
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("rulings", __name__)
+blueprint = JsonBlueprint("rulings", __name__)
 
 
 @blueprint.post("/games/<id:game_id>/preview")
 @blueprint.input(RulingPreviewInput)
-@blueprint.output(ConsequenceView)
+@blueprint.output_model(ConsequenceView)
 def preview_ruling(game_id: str, json_data: RulingPreviewInput) -> ConsequenceView:
     """Return what a ruling would do, or why it would be refused. Nothing is saved."""
     context = get_context()
@@ -33,7 +32,7 @@ def preview_ruling(game_id: str, json_data: RulingPreviewInput) -> ConsequenceVi
 
 @blueprint.put("/games/<id:game_id>/rounds/<int:gameweek>/overrides/<id:member_id>")
 @blueprint.input(OverrideInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def override_outcome(
     game_id: str, gameweek: int, member_id: str, json_data: OverrideInput
 ) -> GameView:
@@ -49,28 +48,28 @@ def override_outcome(
 
 @blueprint.post("/games/<id:game_id>/rounds/<int:gameweek>/correction")
 @blueprint.input(CorrectionInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def apply_correction(game_id: str, gameweek: int, json_data: CorrectionInput) -> GameView:
     return _apply_to_game(game_id, rulings.create_correction_ruling(gameweek, json_data.reason))
 
 
 @blueprint.post("/games/<id:game_id>/rounds/<int:gameweek>/void")
 @blueprint.input(ReasonInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def void_round(game_id: str, gameweek: int, json_data: ReasonInput) -> GameView:
     return _apply_to_game(game_id, rulings.create_void_ruling(gameweek, json_data.reason))
 
 
 @blueprint.post("/games/<id:game_id>/shared-win")
 @blueprint.input(ReasonInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def share_win(game_id: str, json_data: ReasonInput) -> GameView:
     return _apply_to_game(game_id, rulings.create_shared_win_ruling(json_data.reason))
 
 
 @blueprint.post("/games/<id:game_id>/cancel")
 @blueprint.input(ReasonInput)
-@blueprint.output(GameView)
+@blueprint.output_model(GameView)
 def cancel_game(game_id: str, json_data: ReasonInput) -> GameView:
     return _apply_to_game(game_id, rulings.create_cancellation_ruling(json_data.reason))
 

@@ -1,6 +1,12 @@
+from sqlalchemy import bindparam, select
+
 from stillin.errors import ApiError
 from stillin.games.access import Access
-from stillin.games.loading import load_game_for_member
+from stillin.games.loading import (
+    SELECT_PICKS_OF_MEMBER,
+    create_game_for_member,
+    load_game_for_member,
+)
 from stillin.games.saving import save_games
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.views import create_own_pick_view, list_option_views
@@ -8,6 +14,13 @@ from stillin.plans.models import PlanRecord
 from stillin.rules.picking import get_pick_window, place_pick
 from stillin.rules.state import Game
 from stillin.runtime import Context
+
+SELECT_PICKS_AND_PLAN = SELECT_PICKS_OF_MEMBER.add_columns(
+    select(PlanRecord.team_id)
+    .where(PlanRecord.member_id == bindparam("member_id"))
+    .where(PlanRecord.gameweek == bindparam("gameweek"))
+    .scalar_subquery()
+)
 
 
 def save_own_pick(
@@ -33,19 +46,25 @@ def save_own_pick(
 
 
 def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOptionList:
-    game = load_own_game(context, access)
+    _require_playing(access)
+    parameters = {"member_id": access.member.id, "gameweek": gameweek}
+    picks, planned_team_id = context.db.execute(SELECT_PICKS_AND_PLAN, parameters).one()
+    game = create_game_for_member(access.game, access.member, picks)
     calendar, now = access.calendar, context.clock.now()
     window = get_pick_window(game, game.get_member(access.member.id), calendar, gameweek, now)
-    plan = context.db.get(PlanRecord, (access.member.id, gameweek))
     return TeamOptionList(
         items=list_option_views(window.options, calendar.gameweeks[gameweek], calendar, now),
         closes_at=window.closes_at,
         is_repick=window.is_repick,
-        planned_team_id=plan.team_id if plan else None,
+        planned_team_id=planned_team_id,
     )
 
 
 def load_own_game(context: Context, access: Access) -> Game:
+    _require_playing(access)
+    return load_game_for_member(context.db, access.game, access.member)
+
+
+def _require_playing(access: Access) -> None:
     if not access.member.is_playing:
         raise ApiError(403, "not_playing", "The member does not play in this game.")
-    return load_game_for_member(context.db, access.game, access.member)

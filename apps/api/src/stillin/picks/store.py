@@ -3,8 +3,10 @@
 from dataclasses import fields
 from operator import attrgetter
 
-from sqlalchemy import select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, ScalarSelect, cast, func, literal_column, select
 
+from stillin.db.json_type import JsonText
 from stillin.picks.models import PickRecord
 from stillin.rules.state import Pick
 
@@ -14,7 +16,14 @@ PICK_COLUMNS = tuple(PickRecord.__table__.c[name] for name in PICK_FIELDS)
 
 get_pick_values = attrgetter(*PICK_FIELDS)
 
-SELECT_MEMBER_PICKS = select(PickRecord.member_id, *PICK_COLUMNS)
+PICKS_BY_GAMEWEEK = JsonText(TypeAdapter(dict[int, Pick]))
+
+
+def select_member_picks(*conditions: ColumnElement[bool]) -> ScalarSelect[dict[int, Pick]]:
+    """Select as one value, keyed by gameweek, the picks of the member that `conditions` match."""
+    picks = func.json_object_agg(PickRecord.gameweek, PickRecord.__table__.table_valued())
+    picks_or_empty = func.coalesce(picks, literal_column("'{}'"))
+    return select(cast(picks_or_empty, PICKS_BY_GAMEWEEK)).where(*conditions).scalar_subquery()
 
 
 def create_pick_row(game_id: str, member_id: str, pick: Pick) -> dict[str, object]:

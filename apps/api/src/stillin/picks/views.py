@@ -9,13 +9,11 @@ from stillin.seasons.views import create_fixture_view
 
 
 def get_pick_view_values(
-    pick: Pick, member_id: str, lives_lost: int, gameweek: Gameweek, rules: Rules
+    pick: Pick, lives_lost: int, gameweek: Gameweek, rules: Rules
 ) -> dict[str, object]:
-    """Return the fields of `PickView`, for the schemas that extend it."""
+    """Return the fields of `PickView` but for the ids, for the schemas that extend it."""
     outcome, verdict = get_provisional_result(pick, gameweek, lives_lost, rules)
     return {
-        "id": f"{member_id}-{pick.gameweek}",
-        "member_id": member_id,
         "gameweek": pick.gameweek,
         "team_id": pick.team_id,
         "fixture_id": pick.fixture_id,
@@ -33,11 +31,16 @@ def get_pick_view_values(
     }
 
 
+def format_pick_id(member_id: str, gameweek: int) -> str:
+    return f"{member_id}-{gameweek}"
+
+
 def create_own_pick_view(
     pick: Pick, member_id: str, lives_lost: int, rules: Rules, calendar: Calendar, now: datetime
 ) -> OwnPickView:
     gameweek = calendar.gameweeks[pick.gameweek]
-    values = get_pick_view_values(pick, member_id, lives_lost, gameweek, rules)
+    values = get_pick_view_values(pick, lives_lost, gameweek, rules)
+    values["id"], values["member_id"] = format_pick_id(member_id, pick.gameweek), member_id
     fixture = gameweek.fixtures_by_id[pick.fixture_id] if pick.fixture_id else None
     values["fixture"] = create_fixture_view(fixture, calendar, now) if fixture else None
     return OwnPickView.model_validate(values)

@@ -1,7 +1,5 @@
 """Every call reads or writes the caller's own plan only (rule 2.5)."""
 
-from apiflask import APIBlueprint
-
 from stillin.auth.guard import get_user
 from stillin.games.access import get_access, lock_access
 from stillin.plans.loading import load_plan_state
@@ -17,13 +15,14 @@ from stillin.plans.schemas import (
 from stillin.plans.service import fill_empty_weeks, remove_plan, save_plan, set_plan_fallback
 from stillin.plans.suggestion import build_suggestion
 from stillin.plans.views import create_member_plan_view
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("plans", __name__)
+blueprint = JsonBlueprint("plans", __name__)
 
 
 @blueprint.get("/games/<id:game_id>/plans")
-@blueprint.output(MemberPlan)
+@blueprint.output_model(MemberPlan)
 def get_member_plan(game_id: str) -> MemberPlan:
     """Get the caller's plan for every unlocked gameweek, with its clashes."""
     context = get_context()
@@ -33,7 +32,7 @@ def get_member_plan(game_id: str) -> MemberPlan:
 
 @blueprint.patch("/games/<id:game_id>/plans")
 @blueprint.input(PlanSettingsRequest, arg_name="body")
-@blueprint.output(MemberPlan)
+@blueprint.output_model(MemberPlan)
 def update_plan_settings(game_id: str, body: PlanSettingsRequest) -> MemberPlan:
     """Set whether the plan stands in for a missing pick at the lock."""
     context = get_context()
@@ -43,7 +42,7 @@ def update_plan_settings(game_id: str, body: PlanSettingsRequest) -> MemberPlan:
 
 @blueprint.put("/games/<id:game_id>/plans/<int:gameweek>")
 @blueprint.input(PlanRequest, arg_name="body")
-@blueprint.output(SavedPlan)
+@blueprint.output_model(SavedPlan)
 def put_plan(game_id: str, gameweek: int, body: PlanRequest) -> SavedPlan:
     """Plan a team for an unlocked gameweek. A clash is reported and does not prevent saving."""
     context = get_context()
@@ -51,7 +50,7 @@ def put_plan(game_id: str, gameweek: int, body: PlanRequest) -> SavedPlan:
 
 
 @blueprint.delete("/games/<id:game_id>/plans/<int:gameweek>")
-@blueprint.output(MemberPlan)
+@blueprint.output_model(MemberPlan)
 def delete_plan(game_id: str, gameweek: int) -> MemberPlan:
     """Clear the plan for an unlocked gameweek."""
     context = get_context()
@@ -60,7 +59,7 @@ def delete_plan(game_id: str, gameweek: int) -> MemberPlan:
 
 @blueprint.get("/games/<id:game_id>/plans/suggestion")
 @blueprint.input(SuggestionQuery, location="query")
-@blueprint.output(PlanSuggestion)
+@blueprint.output_model(PlanSuggestion)
 def get_plan_suggestion(game_id: str, query_data: SuggestionQuery) -> PlanSuggestion:
     """Propose the safest eligible team for each of the next empty gameweeks. Nothing is saved."""
     context = get_context()
@@ -70,7 +69,7 @@ def get_plan_suggestion(game_id: str, query_data: SuggestionQuery) -> PlanSugges
 
 @blueprint.post("/games/<id:game_id>/plans/suggestion/accept")
 @blueprint.input(AcceptSuggestionRequest, arg_name="body")
-@blueprint.output(MemberPlan)
+@blueprint.output_model(MemberPlan)
 def accept_plan_suggestion(game_id: str, body: AcceptSuggestionRequest) -> MemberPlan:
     """Save suggested weeks, all or none. A gameweek that already has a plan keeps it."""
     context = get_context()

@@ -1,8 +1,10 @@
 """One round, with the picks that the caller may see."""
 
-from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import repeat
+from operator import itemgetter
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from stillin.errors import ApiError
 from stillin.games.access import Access
@@ -11,7 +13,7 @@ from stillin.games.models import MemberRecord, RoundRecord
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
 from stillin.picks.store import PICK_COLUMNS
-from stillin.picks.views import get_pick_view_values
+from stillin.picks.views import format_pick_id, get_pick_view_values
 from stillin.rounds.history import get_round_state
 from stillin.rounds.schemas import RoundState, RoundView
 from stillin.rules.calendar import Gameweek
@@ -24,21 +26,39 @@ from stillin.runtime import Context
 from stillin.seasons.views import create_fixture_view, is_gameweek_overdue
 from stillin.users.models import UserRecord
 
-SELECT_ROUND_PICKS = (
+SELECT_ROUND = select(RoundRecord).where(
+    RoundRecord.game_id == bindparam("game_id"), RoundRecord.gameweek == bindparam("number")
+)
+GROUP_COLUMNS = (
+    MemberRecord.status,
+    MemberRecord.lives_lost,
+    MemberRecord.is_out_by_organiser,
+    *PICK_COLUMNS,
+)
+# One row for all members whose entries differ only in the member, so about one per team.
+SELECT_PICK_GROUPS = (
     select(
-        MemberRecord.id,
-        MEMBER_NAME,
-        MemberRecord.status,
-        MemberRecord.lives_lost,
-        MemberRecord.is_out_by_organiser,
-        *PICK_COLUMNS,
+        func.array_agg(MemberRecord.join_sequence),
+        func.array_agg(MemberRecord.id),
+        func.array_agg(MEMBER_NAME),
+        *GROUP_COLUMNS,
     )
     .select_from(PickRecord)
     .join(MemberRecord, MemberRecord.id == PickRecord.member_id)
     .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
     .where(PickRecord.game_id == bindparam("game_id"), PickRecord.gameweek == bindparam("number"))
-    .order_by(MemberRecord.join_sequence)
+    .group_by(*GROUP_COLUMNS)
 )
+
+Entry = dict[str, object]
+
+
+@dataclass(frozen=True, slots=True)
+class PickGroup:
+    pick: Pick
+    # The fields of `RoundPickView` that do not name the member.
+    values: Entry
+    replaced_values: list[Entry]
 
 
 def get_round_view(context: Context, access: Access, number: int) -> RoundView:
@@ -46,36 +66,22 @@ def get_round_view(context: Context, access: Access, number: int) -> RoundView:
     gameweek = calendar.gameweeks.get(number)
     if gameweek is None:
         raise ApiError(404, "round_not_found", f"The season has no gameweek {number}.")
-    record = context.db.get(RoundRecord, (access.game.id, number))
+    record = context.db.scalar(SELECT_ROUND, {"game_id": access.game.id, "number": number})
     has_pending_correction = record is not None and record.has_pending_correction
-    rules, viewer_id, is_organiser = get_rules(access.game), access.member.id, access.is_organiser
+    viewer_id, is_organiser = access.member.id, access.is_organiser
 
     entries, hidden_member_ids = [], []
-    rows = context.db.execute(SELECT_ROUND_PICKS, {"game_id": access.game.id, "number": number})
-    for member_id, name, status, lives_lost, is_out_by_organiser, *values in rows:
-        pick = Pick(*values)
-        is_own = member_id == viewer_id
+    members = _load_members(context, access, gameweek, has_pending_correction)
+    for _, member_id, name, group in members:
+        pick, is_own = group.pick, member_id == viewer_id
+        pick_id = format_pick_id(member_id, number)
+        naming = {"id": pick_id, "member_id": member_id, "display_name": name}
         if is_pick_visible(pick, gameweek, now, is_own=is_own, is_viewer_organiser=is_organiser):
-            is_corrected = has_pending_correction and is_affected(
-                Member(
-                    member_id, status, is_out_by_organiser=is_out_by_organiser, picks={number: pick}
-                ),
-                gameweek,
-            )
-            entries.append(
-                get_pick_view_values(pick, member_id, lives_lost, gameweek, rules)
-                | {
-                    "display_name": name,
-                    "is_replaced": False,
-                    "corrected_outcome": get_fixture_outcome(pick, gameweek)
-                    if is_corrected
-                    else None,
-                }
-            )
+            entries.append(group.values | naming)
         elif not pick.is_void:
             hidden_member_ids.append(member_id)
-        if pick.replaced_picks:
-            entries.extend(_generate_replaced_entries(pick, member_id, name, gameweek, rules))
+        for index, values in enumerate(group.replaced_values):
+            entries.append(values | naming | {"id": f"{pick_id}-{index}"})
 
     if record:
         state = get_round_state(record)
@@ -97,11 +103,30 @@ def get_round_view(context: Context, access: Access, number: int) -> RoundView:
     )
 
 
-def _generate_replaced_entries(
-    pick: Pick, member_id: str, name: str, gameweek: Gameweek, rules: Rules
-) -> Iterator[dict[str, object]]:
-    for index, replaced in enumerate(pick.replaced_picks or ()):
-        void_pick = Pick(
+def _load_members(
+    context: Context, access: Access, gameweek: Gameweek, has_pending_correction: bool
+) -> list[tuple[int, str, str, PickGroup]]:
+    """Return (join sequence, id, name, group) for each member with a pick, in join order."""
+    rules, number = get_rules(access.game), gameweek.number
+    members: list[tuple[int, str, str, PickGroup]] = []
+    rows = context.db.execute(SELECT_PICK_GROUPS, {"game_id": access.game.id, "number": number})
+    for sequences, member_ids, names, status, lives_lost, is_out, *pick_values in rows.all():
+        pick = Pick(*pick_values)
+        is_corrected = has_pending_correction and is_affected(
+            Member(member_ids[0], status, is_out_by_organiser=is_out, picks={number: pick}),
+            gameweek,
+        )
+        values = get_pick_view_values(pick, lives_lost, gameweek, rules)
+        values["is_replaced"] = False
+        values["corrected_outcome"] = get_fixture_outcome(pick, gameweek) if is_corrected else None
+        group = PickGroup(pick, values, _list_replaced_values(pick, gameweek, rules))
+        members.extend(zip(sequences, member_ids, names, repeat(group)))
+    return sorted(members, key=itemgetter(0))
+
+
+def _list_replaced_values(pick: Pick, gameweek: Gameweek, rules: Rules) -> list[Entry]:
+    void_picks = (
+        Pick(
             pick.gameweek,
             replaced.team_id,
             replaced.fixture_id,
@@ -109,10 +134,7 @@ def _generate_replaced_entries(
             outcome=Outcome.VOID,
             locked_at=pick.locked_at,
         )
-        values = get_pick_view_values(void_pick, member_id, 0, gameweek, rules)
-        yield values | {
-            "id": f"{values['id']}-{index}",
-            "display_name": name,
-            "is_replaced": True,
-            "corrected_outcome": None,
-        }
+        for replaced in pick.replaced_picks or ()
+    )
+    flags = {"is_replaced": True, "corrected_outcome": None}
+    return [get_pick_view_values(each, 0, gameweek, rules) | flags for each in void_picks]

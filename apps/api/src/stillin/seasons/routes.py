@@ -1,4 +1,3 @@
-from apiflask import APIBlueprint
 from sqlalchemy import select
 
 from stillin.seasons.models import TeamRecord
@@ -12,14 +11,15 @@ from stillin.seasons.schemas import (
 )
 from stillin.seasons.service import find_season, get_season_calendar
 from stillin.seasons.views import create_fixture_view, create_gameweek_view
+from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
 
-blueprint = APIBlueprint("seasons", __name__)
+blueprint = JsonBlueprint("seasons", __name__)
 
 
 @blueprint.get("/teams")
 @blueprint.input(SeasonQuery, location="query")
-@blueprint.output(TeamList)
+@blueprint.output_model(TeamList)
 def list_teams(query_data: SeasonQuery) -> TeamList:
     context = get_context()
     season = find_season(context, query_data.season_id)
@@ -30,7 +30,7 @@ def list_teams(query_data: SeasonQuery) -> TeamList:
 
 @blueprint.get("/gameweeks")
 @blueprint.input(SeasonQuery, location="query")
-@blueprint.output(GameweekList)
+@blueprint.output_model(GameweekList)
 def list_gameweeks(query_data: SeasonQuery) -> GameweekList:
     context = get_context()
     season = find_season(context, query_data.season_id)
@@ -43,7 +43,7 @@ def list_gameweeks(query_data: SeasonQuery) -> GameweekList:
 
 @blueprint.get("/fixtures")
 @blueprint.input(FixtureQuery, location="query")
-@blueprint.output(FixtureList)
+@blueprint.output_model(FixtureList)
 def list_fixtures(query_data: FixtureQuery) -> FixtureList:
     context = get_context()
     season = find_season(context, query_data.season_id)

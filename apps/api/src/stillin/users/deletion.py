@@ -3,14 +3,15 @@
 from collections.abc import Sequence
 from functools import partial
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import delete, select, union, update
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
 from stillin.auth.guard import create_unauthenticated_error
 from stillin.auth.sessions import end_user_sessions
 from stillin.auth.sign_in import delete_codes
 from stillin.games.models import GameRecord, MemberRecord
-from stillin.games.progress import advance_locked_games, change_game, select_locked_games
+from stillin.games.progress import advance_locked_games, change_games, select_locked_games
 from stillin.notifications.models import NotificationRecord
 from stillin.plans.models import PlanRecord
 from stillin.rules.departure import remove_deleted_member
@@ -35,8 +36,7 @@ def delete_account(context: Context, user_id: str, email: str) -> None:
     member_ids = [member.id for member in members]
     redact_games(context.db, user, game_ids, member_ids)
     context.db.execute(delete(PlanRecord).where(PlanRecord.member_id.in_(member_ids)))
-    for member in members:
-        _leave_game(context, member)
+    _leave_games(context, members)
 
     # The inbox and the usage events follow by ON DELETE CASCADE.
     context.db.delete(user)
@@ -73,39 +73,54 @@ def _lock_user_and_games(context: Context, user_id: str) -> tuple[UserRecord, Se
         savepoint.rollback()
 
 
-def _leave_game(context: Context, member: MemberRecord) -> None:
-    is_organiser = member.role is Role.ORGANISER
-    successor = _find_successor(context, member) if is_organiser else None
-    member.user_id = None
-    member.organiser_note = None
-    member.uses_plan_fallback = False
-    member.allows_organiser_picks = False
-    if successor is not None:
-        member.role = Role.PLAYER
-        # A unique index admits one organiser per game at any moment.
-        context.db.flush()
-        successor.role = Role.ORGANISER
-
-    change = partial(
-        remove_deleted_member,
-        member_id=member.id,
-        is_organiser=is_organiser,
-        successor_id=successor.id if successor else None,
+def _leave_games(context: Context, members: Sequence[MemberRecord]) -> None:
+    db = context.db
+    organised_game_ids = [each.game_id for each in members if each.role is Role.ORGANISER]
+    successor_ids = _find_successor_ids(context, organised_game_ids)
+    changes = {
+        member.game_id: partial(
+            remove_deleted_member,
+            member_id=member.id,
+            is_organiser=member.game_id in organised_game_ids,
+            successor_id=successor_ids.get(member.game_id),
+        )
+        for member in members
+    }
+    is_leaving = MemberRecord.id.in_([member.id for member in members])
+    db.execute(
+        update(MemberRecord)
+        .where(is_leaving)
+        .values(
+            user_id=None,
+            organiser_note=None,
+            uses_plan_fallback=False,
+            allows_organiser_picks=False,
+        )
     )
-    game = change_game(context, context.db.get_one(GameRecord, member.game_id), change)
-    if game.state is GameState.OPEN:
-        context.db.delete(member)
+    # Two statements, because a unique index admits one organiser per game at any moment.
+    for role, condition in (
+        (Role.PLAYER, is_leaving & MemberRecord.game_id.in_(list(successor_ids))),
+        (Role.ORGANISER, MemberRecord.id.in_(list(successor_ids.values()))),
+    ):
+        db.execute(update(MemberRecord).where(condition).values(role=role))
+
+    records = db.scalars(select(GameRecord).where(GameRecord.id.in_(list(changes))))
+    games = change_games(context, {record: changes[record.id] for record in records})
+    open_game_ids = [game.id for game in games if game.state is GameState.OPEN]
+    db.execute(delete(MemberRecord).where(is_leaving, MemberRecord.game_id.in_(open_game_ids)))
 
 
-def _find_successor(context: Context, organiser: MemberRecord) -> MemberRecord | None:
-    return context.db.scalar(
-        select(MemberRecord)
+def _find_successor_ids(context: Context, game_ids: Sequence[str]) -> dict[str, str]:
+    """Return, by game id, the member who takes over from the organiser."""
+    rows = context.db.execute(
+        select(MemberRecord.game_id, MemberRecord.id)
+        .ext(distinct_on(MemberRecord.game_id))
         .where(
-            MemberRecord.game_id == organiser.game_id,
-            MemberRecord.id != organiser.id,
+            MemberRecord.game_id.in_(game_ids),
+            MemberRecord.role != Role.ORGANISER,
             MemberRecord.user_id.is_not(None),
             MemberRecord.status != MemberStatus.REMOVED,
         )
-        .order_by(MemberRecord.join_sequence)
-        .limit(1)
+        .order_by(MemberRecord.game_id, MemberRecord.join_sequence)
     )
+    return dict(rows.all())

@@ -18,6 +18,7 @@ from stillin.users.models import UserRecord
 from stillin.users.redactor import Redactor, list_name_words
 
 HAS_FREE_TEXT = text("details ? 'text'")
+HAS_NOTE = MemberRecord.status_reason.is_not(None) | MemberRecord.organiser_note.is_not(None)
 GAME_NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(GameName)
 GENERIC_GAME_NAME = "Last Man Standing"
 
@@ -42,7 +43,9 @@ def redact_games(
         game.name = _redact_game_name(redactor, game.name)
         game.announcement = game.announcement and redactor.redact(game.announcement)
         game.end_note = game.end_note and redactor.redact(game.end_note)
-    for member in db.scalars(select(MemberRecord).where(MemberRecord.game_id.in_(game_ids))):
+    for member in db.scalars(
+        select(MemberRecord).where(MemberRecord.game_id.in_(game_ids), HAS_NOTE)
+    ):
         selected = word_redactor if member.id in member_ids else redactor
         member.status_reason = member.status_reason and selected.redact(member.status_reason)
         member.organiser_note = member.organiser_note and redactor.redact(member.organiser_note)
