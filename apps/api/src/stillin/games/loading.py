@@ -3,8 +3,8 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Integer, Select, Text, any_, bindparam, func, select, type_coerce
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.orm import Session
 
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
@@ -18,12 +18,17 @@ from stillin.rules.state import Game, Member, Pick, Plan, Round, Rules
 GAME_IDS = any_(bindparam("game_ids", type_=ARRAY(Text)))
 FROM_GAMEWEEK = bindparam("from_gameweek", type_=PickRecord.gameweek.type)
 
-EARLIER_TEAM_IDS = func.array(
-    select(PickRecord.team_id)
-    .where(PickRecord.member_id == MemberRecord.id, PickRecord.gameweek < FROM_GAMEWEEK)
+SELECT_EARLIER_TEAM_IDS: Select[str, Sequence[int]] = (
+    select(
+        PickRecord.member_id,
+        type_coerce(
+            func.array_agg(aggregate_order_by(PickRecord.team_id, PickRecord.gameweek)),
+            ARRAY(Integer),
+        ),
+    )
+    .where(PickRecord.game_id == GAME_IDS, PickRecord.gameweek < FROM_GAMEWEEK)
     .where(PickRecord.verdict.is_not(None), PickRecord.team_id.is_not(None))
-    .order_by(PickRecord.gameweek)
-    .scalar_subquery()
+    .group_by(PickRecord.member_id)
 )
 SELECT_MEMBERS = (
     select(
@@ -34,7 +39,6 @@ SELECT_MEMBERS = (
         MemberRecord.eliminated_gameweek,
         MemberRecord.is_out_by_organiser,
         MemberRecord.user_id.is_(None) & MemberRecord.guest_name.is_(None),
-        EARLIER_TEAM_IDS,
     )
     .where(MemberRecord.game_id == GAME_IDS, MemberRecord.is_playing)
     .order_by(MemberRecord.join_sequence)
@@ -147,18 +151,10 @@ def _load_games(
     plans: dict[str, dict[int, Plan]] = defaultdict(dict)
     for member_id, gameweek, team_id, fixture_id in db.execute(SELECT_FALLBACK_PLANS, parameters):
         plans[member_id][gameweek] = Plan(team_id, fixture_id)
+    earlier_team_ids = dict(db.execute(SELECT_EARLIER_TEAM_IDS, parameters).all())
     members = defaultdict(list)
-    for row in db.execute(SELECT_MEMBERS, parameters):
-        (
-            game_id,
-            member_id,
-            status,
-            lives_lost,
-            eliminated_gameweek,
-            is_out,
-            is_deleted,
-            team_ids,
-        ) = row
+    for row in db.execute(SELECT_MEMBERS, parameters).all():
+        game_id, member_id, status, lives_lost, eliminated_gameweek, is_out, is_deleted = row
         members[game_id].append(
             Member(
                 id=member_id,
@@ -167,7 +163,7 @@ def _load_games(
                 eliminated_gameweek=eliminated_gameweek,
                 is_out_by_organiser=is_out,
                 is_account_deleted=is_deleted,
-                earlier_team_ids=tuple(team_ids),
+                earlier_team_ids=tuple(earlier_team_ids.get(member_id, ())),
                 picks=picks[member_id],
                 fallback_plans=plans[member_id],
             )

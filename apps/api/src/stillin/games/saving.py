@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import asdict, dataclass, field
+from operator import attrgetter
 
 from sqlalchemy import select
 
@@ -12,7 +13,7 @@ from stillin.games.loading import GAME_IDS
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.notifications.writer import NewNotification, write_notifications
 from stillin.picks.models import PickRecord
-from stillin.picks.store import create_pick_row
+from stillin.picks.store import create_pick_row, create_progress_row, get_choice_values
 from stillin.realtime.events import GameEvent, publish_game_events
 from stillin.rules.enums import MemberStatus
 from stillin.rules.state import Game, Member
@@ -43,6 +44,7 @@ class ChangedRows:
     games: list[Row] = field(default_factory=list)
     members: list[Row] = field(default_factory=list)
     picks: list[Row] = field(default_factory=list)
+    progressed_picks: list[Row] = field(default_factory=list)
     deleted_picks: list[Row] = field(default_factory=list)
     rounds: list[Row] = field(default_factory=list)
     deleted_rounds: list[Row] = field(default_factory=list)
@@ -66,8 +68,11 @@ class ChangedRows:
     def _add_member(self, game_id: str, old: Member, new: Member) -> None:
         self.members.extend(_generate_changed_row(old, new, MEMBER_FIELDS))
         for number, pick in new.picks.items():
-            if pick != old.picks.get(number):
+            old_pick = old.picks.get(number)
+            if old_pick is None or get_choice_values(pick) != get_choice_values(old_pick):
                 self.picks.append(create_pick_row(game_id, new.id, pick))
+            elif pick != old_pick:
+                self.progressed_picks.append(create_progress_row(new.id, pick))
         for number in old.picks.keys() - new.picks.keys():
             self.deleted_picks.append({"member_id": new.id, "gameweek": number})
 
@@ -85,6 +90,7 @@ def save_games(context: Context, changes: Sequence[tuple[Game, Game]]) -> None:
     update_rows(db, MemberRecord, rows.members)
     delete_rows(db, PickRecord, rows.deleted_picks)
     upsert_rows(db, PickRecord, rows.picks)
+    update_rows(db, PickRecord, rows.progressed_picks)
     delete_rows(db, RoundRecord, rows.deleted_rounds)
     upsert_rows(db, RoundRecord, rows.rounds)
     _write_notices(context, [after for _, after in changes if after.notices])
@@ -107,9 +113,9 @@ def save_games(context: Context, changes: Sequence[tuple[Game, Game]]) -> None:
 
 
 def _generate_changed_row(before: object, after: object, names: tuple[str, ...]) -> Iterator[Row]:
-    row = {name: getattr(after, name) for name in names}
-    if any(value != getattr(before, name) for name, value in row.items()):
-        yield row
+    get_values = attrgetter(*names)
+    if get_values(after) != get_values(before):
+        yield dict(zip(names, get_values(after), strict=True))
 
 
 def _write_notices(context: Context, games: Sequence[Game]) -> None:

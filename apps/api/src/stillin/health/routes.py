@@ -1,15 +1,16 @@
+from apiflask import APIBlueprint
+
 from stillin.auth.guard import public
 from stillin.health.schemas import HealthReport, HealthStatus
 from stillin.health.service import check_health
-from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_runtime
 
-blueprint = JsonBlueprint("health", __name__, enable_openapi=False)
+blueprint = APIBlueprint("health", __name__, enable_openapi=False)
 
 
 @blueprint.get("/healthz")
 @public
-@blueprint.output_model(HealthReport)
+@blueprint.output(HealthReport)
 def get_health() -> tuple[HealthReport, int, dict[str, str]]:
     """Reply 503 only without a database: a stale job or feed is no reason to stop routing here."""
     report = check_health(get_runtime())

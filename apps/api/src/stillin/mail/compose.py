@@ -1,15 +1,35 @@
 from collections.abc import Mapping
 from datetime import datetime
+from email.headerregistry import BaseHeader, HeaderRegistry
 from email.message import EmailMessage
 from email.policy import default
 from email.utils import format_datetime, make_msgid
+from functools import cache, lru_cache
 from urllib.parse import urlsplit
 
 from stillin.settings import Settings
 from stillin.templating import render_template
 
+
+class CachingHeaderRegistry(HeaderRegistry):
+    """The standard registry defines a class and parses the value anew on each use of a header."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self._get_class = cache(super().__getitem__)
+        self._parse_header = lru_cache(maxsize=64)(super().__call__)
+
+    def __getitem__(self, name: str) -> type[BaseHeader]:
+        return self._get_class(name)
+
+    def __call__(self, name: str, value: str) -> BaseHeader:
+        return self._parse_header(name, value)
+
+
 # Seven-bit bodies pass through any relay. Refolding would turn a long URL into encoded words.
-MESSAGE_POLICY = default.clone(cte_type="7bit", refold_source="none")
+MESSAGE_POLICY = default.clone(
+    cte_type="7bit", refold_source="none", header_factory=CachingHeaderRegistry()
+)
 
 
 def compose_message(

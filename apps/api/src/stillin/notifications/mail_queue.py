@@ -7,7 +7,8 @@ connection while it waits for SMTP. The rows of a killed sender become due when 
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import BigInteger, any_, bindparam, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from stillin.notifications.models import NotificationRecord
 from stillin.rules.events import NoticeType
@@ -22,6 +23,12 @@ URGENT_TYPES = (
     NoticeType.ORGANISER_REMINDER,
     NoticeType.REPICK_NEEDED,
     NoticeType.PICK_CLEARED,
+)
+UPDATE_DUE_TIME = (
+    update(NotificationRecord)
+    .where(NotificationRecord.id == any_(bindparam("ids", type_=ARRAY(BigInteger))))
+    .values(mail_due_at=bindparam("due_at"))
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -48,11 +55,7 @@ def set_mail_due_time(
 ) -> None:
     """Schedule the rows for `due_at`. None takes them out of the queue."""
     if notification_ids:
-        context.db.execute(
-            update(NotificationRecord)
-            .where(NotificationRecord.id.in_(notification_ids))
-            .values(mail_due_at=due_at)
-        )
+        context.db.execute(UPDATE_DUE_TIME, {"ids": list(notification_ids), "due_at": due_at})
 
 
 def schedule_mail_retry(context: Context, notification_id: int) -> None:

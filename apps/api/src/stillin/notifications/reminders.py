@@ -16,6 +16,8 @@ def select_members_without_pick(
     """Select (member id, user id, game id, gameweek, lock time) for an unlocked pick gameweek."""
     has_pick = exists().where(
         PickRecord.member_id == MemberRecord.id,
+        # Redundant, but it lets PostgreSQL read a game's picks in one index scan.
+        PickRecord.game_id == GameRecord.id,
         PickRecord.gameweek == GameRecord.pick_gameweek,
         PickRecord.outcome.is_distinct_from(Outcome.VOID),
     )

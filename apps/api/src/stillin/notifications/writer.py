@@ -3,11 +3,21 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stillin.db.bulk import insert_rows
-from stillin.notifications.models import DETAILS_ADAPTER, NotificationRecord
+from pydantic_core import to_json
+from sqlalchemy import text
+
+from stillin.notifications.models import DETAILS_ADAPTER
 from stillin.realtime.events import publish_notification_events
 from stillin.rules.events import Details, NoticeType
 from stillin.runtime import Context
+
+# Many rows have the same details, so each distinct value is sent and parsed once.
+INSERT_NOTIFICATIONS = text("""
+    INSERT INTO notifications (user_id, game_id, type, details, created_at, mail_due_at)
+    SELECT item ->> 0, item ->> 1, item ->> 2,
+        CAST(:details AS jsonb) -> CAST(item -> 3 AS integer), :now, :now
+    FROM jsonb_array_elements(CAST(:items AS jsonb)) AS item
+""")
 
 
 @dataclass(frozen=True, slots=True)
@@ -19,17 +29,18 @@ class NewNotification:
 
 
 def write_notifications(context: Context, notifications: Sequence[NewNotification]) -> None:
-    now = context.clock.now()
-    rows = [
-        {
-            "user_id": notification.user_id,
-            "game_id": notification.game_id,
-            "type": notification.type,
-            "details": DETAILS_ADAPTER.dump_python(notification.details, exclude_defaults=True),
-            "created_at": now,
-            "mail_due_at": now,
-        }
-        for notification in notifications
+    if not notifications:
+        return
+    indexes: dict[Details, int] = {}
+    items = [
+        (each.user_id, each.game_id, str(each.type), indexes.setdefault(each.details, len(indexes)))
+        for each in notifications
     ]
-    insert_rows(context.db, NotificationRecord, rows)
+    details = [DETAILS_ADAPTER.dump_python(each, exclude_defaults=True) for each in indexes]
+    parameters = {
+        "items": to_json(items).decode(),
+        "details": to_json(details).decode(),
+        "now": context.clock.now(),
+    }
+    context.db.execute(INSERT_NOTIFICATIONS, parameters)
     publish_notification_events(context.db, {each.user_id for each in notifications})

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import datetime
+from functools import cache
 
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import Absence, GameState, MemberStatus, Outcome, PickSource, Verdict
@@ -104,18 +105,25 @@ def _generate_result_notices(
     is_latest = not any(each.has_result and each.gameweek > number for each in game.rounds)
     alive_count = sum(member.is_in_play for member in game.members) if is_latest else None
     deadline = _get_next_lock(game, calendar) if is_latest else None
+
+    # Members who picked the same team mostly get the same details.
+    @cache
+    def describe_result(pick: Pick, status: MemberStatus, lives_lost: int) -> Details:
+        return replace(
+            describe_pick(pick, calendar),
+            status=status if is_latest else None,
+            lives_left=game.rules.extra_lives - lives_lost,
+            alive_count=alive_count,
+            deadline=deadline,
+        )
+
     for member in members:
         lives_lost_later = sum(
             pick.verdict is Verdict.LIFE_LOST and pick.gameweek > number
             for pick in member.picks.values()
         )
-        details = replace(
-            describe_pick(member.picks[number], calendar),
-            status=member.status if is_latest else None,
-            lives_left=game.rules.extra_lives - member.lives_lost + lives_lost_later,
-            alive_count=alive_count,
-            deadline=deadline,
-        )
+        lives_lost = member.lives_lost - lives_lost_later
+        details = describe_result(member.picks[number], member.status, lives_lost)
         yield Notice(NoticeType.ROUND_RESULT, member.id, details)
 
 
