@@ -1,5 +1,7 @@
-from sqlalchemy import Integer, bindparam, delete, exists, func, or_, select
+from sqlalchemy import Integer, bindparam, delete, func, literal_column, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from stillin.db.expressions import inline_enum
 from stillin.games.access import Access
 from stillin.games.models import MemberRecord
 from stillin.members.names import MEMBER_NAME
@@ -11,21 +13,24 @@ from stillin.rules.errors import RuleViolationError
 from stillin.runtime import Context
 from stillin.users.models import UserRecord
 
-IS_COUNTED_PICK = (
-    (PickRecord.member_id == MemberRecord.id)
-    & PickRecord.team_id.is_not(None)
-    & (PickRecord.outcome != Outcome.VOID)
+IS_VISIBLE = PickRecord.locked_at.is_not(None) & (
+    PickRecord.repick_closes_at.is_(None) | PickRecord.is_postponed
 )
-VISIBLE_TEAM_IDS = func.array(
-    select(PickRecord.team_id)
-    .where(IS_COUNTED_PICK, PickRecord.locked_at.is_not(None))
-    .where(or_(PickRecord.repick_closes_at.is_(None), PickRecord.is_postponed))
-    .order_by(PickRecord.gameweek)
-    .scalar_subquery()
-)
-HAS_PICKED = exists().where(IS_COUNTED_PICK, PickRecord.gameweek == bindparam("pick_gameweek"))
-NEEDS_REPICK = exists().where(
-    IS_COUNTED_PICK, PickRecord.is_postponed, PickRecord.repick_closes_at.is_not(None)
+IS_AWAITING_REPICK = PickRecord.is_postponed & PickRecord.repick_closes_at.is_not(None)
+# One scan of the game's counted picks, with a row for each member who has any.
+PICK_TOTALS = (
+    select(
+        PickRecord.member_id,
+        func.bool_or(PickRecord.gameweek == bindparam("pick_gameweek")).label("has_picked"),
+        func.bool_or(IS_AWAITING_REPICK).label("needs_repick"),
+        func.array_agg(aggregate_order_by(PickRecord.team_id, PickRecord.gameweek))
+        .filter(IS_VISIBLE)
+        .label("team_ids"),
+    )
+    .where(PickRecord.game_id == bindparam("game_id"), PickRecord.team_id.is_not(None))
+    .where(PickRecord.outcome != inline_enum(Outcome.VOID))
+    .group_by(PickRecord.member_id)
+    .subquery()
 )
 SELECT_MEMBERS = (
     select(
@@ -39,12 +44,13 @@ SELECT_MEMBERS = (
         (bindparam("extra_lives", type_=Integer) - MemberRecord.lives_lost).label("lives_left"),
         MemberRecord.guest_name.is_not(None).label("is_guest"),
         MemberRecord.allows_organiser_picks,
-        HAS_PICKED.label("has_picked"),
-        NEEDS_REPICK.label("needs_repick"),
-        VISIBLE_TEAM_IDS.label("team_ids"),
+        PICK_TOTALS.c.has_picked.is_(True).label("has_picked"),
+        PICK_TOTALS.c.needs_repick.is_(True).label("needs_repick"),
+        func.coalesce(PICK_TOTALS.c.team_ids, literal_column("'{}'")).label("team_ids"),
         MemberRecord.organiser_note,
     )
     .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
+    .outerjoin(PICK_TOTALS, PICK_TOTALS.c.member_id == MemberRecord.id)
     .where(MemberRecord.game_id == bindparam("game_id"), MemberRecord.is_playing)
     .order_by(MemberRecord.join_sequence)
 )
