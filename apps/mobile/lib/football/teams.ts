@@ -2,6 +2,8 @@ import { useTeams } from "@stillin/api-client/season";
 import type { Team } from "@stillin/api-client/season";
 import { useCallback } from "react";
 
+import { compareNames } from "../compare-names";
+
 export type TeamLookup = (teamId: number) => Team;
 
 const PLACEHOLDER_NAME = "…";
@@ -16,5 +18,5 @@ export function useTeamLookup(seasonId?: number): TeamLookup {
 }
 
 export function compareTeamNames(first: Team, second: Team): number {
-  return first.name.localeCompare(second.name);
+  return compareNames(first.name, second.name);
 }

@@ -2,6 +2,7 @@ import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
 import type { Round, RoundPick } from "@stillin/api-client/rounds";
 
+import { compareNames } from "../compare-names";
 import { getCurrentOutcome } from "../football/pick-text";
 import { i18n } from "../i18n";
 import { formatWeekdayTime } from "../time/format";
@@ -44,7 +45,7 @@ export function groupRoundEntries(round: Round, members: Member[], viewerId: str
   const entries = [...visible, ...hidden].sort(
     (first, second) =>
       Number(second.memberId === viewerId) - Number(first.memberId === viewerId) ||
-      first.displayName.localeCompare(second.displayName),
+      compareNames(first.displayName, second.displayName),
   );
   return GROUP_ORDER.map((group) => ({
     group,

@@ -2,6 +2,8 @@ import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
 import type { RoundSummary } from "@stillin/api-client/rounds";
 
+import { compareNames } from "../compare-names";
+
 export interface PlayersLeftPoint {
   /** Null for the start of the game. */
   gameweek: number | null;
@@ -18,7 +20,7 @@ export function groupMembers(members: Member[], viewerId: Game["me"]["memberId"]
       (second.eliminatedGameweek ?? 0) - (first.eliminatedGameweek ?? 0) ||
       Number(second.id === viewerId) - Number(first.id === viewerId) ||
       Number(second.role === "organiser") - Number(first.role === "organiser") ||
-      first.displayName.localeCompare(second.displayName),
+      compareNames(first.displayName, second.displayName),
   );
   return STATUS_ORDER.map((status) => ({
     status,

@@ -1,5 +1,6 @@
 import type { Member } from "@stillin/api-client/members";
 
+import { compareNames } from "../compare-names";
 import { STATUS_ORDER } from "../game/standings";
 
 /** Characters that have no decomposition into a base letter and a mark. */
@@ -38,6 +39,6 @@ export function searchMembers(members: Member[], searchText: string): Member[] {
     .sort(
       (first, second) =>
         STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
-        first.displayName.localeCompare(second.displayName),
+        compareNames(first.displayName, second.displayName),
     );
 }
