@@ -5,8 +5,8 @@ import { nativeAdapters } from "@/lib/adapters/native";
 
 function getApiBaseUrl(): string {
   const url = process.env.EXPO_PUBLIC_API_URL;
-  if (!url)
-    throw new Error("EXPO_PUBLIC_API_URL must be set to the server's origin at build time.");
+  if (!url?.startsWith("https://"))
+    throw new Error("EXPO_PUBLIC_API_URL must be set to the server's https origin at build time.");
   return url;
 }
 

@@ -6,7 +6,11 @@ import { findHomeTab, signIn, stubSignIn } from "./auth/steps";
 import { waitUntilIdle } from "./support/actions";
 import { setLaunchHref } from "./support/device";
 
-jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn() }));
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
@@ -40,5 +44,7 @@ it("mounts the production entry with the native adapters and signs in", async ()
   await signIn();
 
   expect(await findHomeTab()).toBeOnTheScreen();
-  expect(setItemAsync).toHaveBeenCalledWith("session-token", "new-token");
+  expect(setItemAsync).toHaveBeenCalledWith("session-token", "new-token", {
+    keychainAccessible: 1,
+  });
 });

@@ -28,6 +28,7 @@ export { SectionHeading, SectionLabel, SplitRow } from "./layout/section";
 export { StickyFooter } from "./layout/sticky-footer";
 export { useIsCompact } from "./layout/use-is-compact";
 export { ConfirmDialog } from "./overlays/confirm-dialog";
+export { ScreenFocusContext } from "./overlays/modal-layer";
 export { Sheet } from "./overlays/sheet";
 export { Icon, IconCircle, type IconComponent } from "./primitives/icon";
 export { Strong, Text, type TextProps } from "./primitives/text";

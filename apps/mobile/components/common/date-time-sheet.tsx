@@ -39,6 +39,7 @@ export function DateTimeSheet({
       title={title}
       closeLabel={t("actions.cancel")}
       onClose={handleCancel}
+      isDraggable={false}
       footer={<Button label={t("actions.done")} onPress={handleConfirm} />}
     >
       {children(selection, setDraft)}

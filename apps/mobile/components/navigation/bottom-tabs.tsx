@@ -10,6 +10,8 @@ import { useTranslation } from "react-i18next";
 import type { ColorValue } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { renderScreenLayout } from "./screen-layout";
+
 const TAB_BAR_HEIGHT = 58;
 const MAX_BADGE_COUNT = 99;
 
@@ -33,6 +35,7 @@ export function BottomTabs() {
 
   return (
     <Tabs
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

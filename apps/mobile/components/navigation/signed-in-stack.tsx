@@ -4,12 +4,14 @@ import { useEffect } from "react";
 import { SessionServices } from "@/components/root/session-services";
 import { clearPendingHref } from "@/lib/session";
 
+import { renderScreenLayout } from "./screen-layout";
+
 /** Mounted for exactly as long as a user is signed in and has a display name. */
 export function SignedInStack() {
   useEffect(() => clearPendingHref(), []);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
       <SessionServices />
     </>
   );

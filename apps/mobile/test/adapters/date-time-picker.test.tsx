@@ -50,6 +50,13 @@ describe("Android", () => {
     expect(props.onConfirm).not.toHaveBeenCalled();
   });
 
+  it("cancels when a dialog fails to open", () => {
+    render(<AndroidDateTimePicker {...props} />);
+    getOpenDialog()?.onError?.(new Error("No current activity."));
+
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
+  });
+
   it("opens once, when isOpen becomes true", () => {
     render(<AndroidDateTimePicker {...props} isOpen={false} />);
     screen.rerender(<AndroidDateTimePicker {...props} />);

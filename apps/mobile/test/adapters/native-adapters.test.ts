@@ -8,6 +8,8 @@ import { captureRef } from "react-native-view-shot";
 
 import { nativeAdapters } from "@/lib/adapters/native";
 
+import { setAppState } from "../support/device";
+
 jest.mock("expo-haptics");
 jest.mock("expo-network");
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -104,6 +106,15 @@ describe("network", () => {
 
     expect(listener.mock.calls).toEqual([[false], [true]]);
     expect(remove).toHaveBeenCalledTimes(1);
+  });
+
+  it("reads the state again when the app returns to the foreground", async () => {
+    network.subscribe(listener);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+    await setAppState("active");
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
   });
 
   it("discards an initial state that arrives after a change", async () => {

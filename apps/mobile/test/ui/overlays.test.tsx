@@ -66,6 +66,20 @@ test("a dialog hides its sheet's controls from screen readers until it closes", 
   expect(screen.getByRole("button", { name: "Close" })).toBeOnTheScreen();
 });
 
+test("a second modal opens only after the first has closed", () => {
+  const createModals = (isSheetOpen: boolean) => (
+    <>
+      <Sheet {...sheetProps} isOpen={isSheetOpen} />
+      <ConfirmDialog {...dialogProps} />
+    </>
+  );
+  renderUi(createModals(true));
+  expect(screen.queryByText(dialogProps.title)).toBeNull();
+  screen.rerender(createModals(false));
+  act(() => jest.runOnlyPendingTimers());
+  expect(screen.getByText(dialogProps.title)).toBeOnTheScreen();
+});
+
 test("a loading dialog ignores the back button", () => {
   renderUi(<ConfirmDialog {...dialogProps} loading />);
   pressBackButton();

@@ -40,11 +40,17 @@ export function useRefreshControl(
   );
 }
 
-export function ScreenScroll({ onRefresh, children }: PropsWithChildren<ScreenScrollProps>) {
+export function ScreenScroll({
+  onRefresh,
+  hasKeyboardInsets,
+  children,
+}: PropsWithChildren<ScreenScrollProps & { hasKeyboardInsets?: boolean }>) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets={hasKeyboardInsets}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, padding]}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
 
@@ -29,9 +29,14 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // On iOS only the scroll view's own adjustment also scrolls a multi-line field into view.
+  const hasKeyboardInsets = Platform.OS === "ios" && variant === "scroll" && !footer;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!hasKeyboardInsets}
+      // The keyboard covers the bottom safe area, which the content already pads.
+      keyboardVerticalOffset={-bottomInset}
       testID={testID}
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
@@ -44,7 +49,9 @@ export function Screen({
         {header}
         <BottomInsetContext value={footer ? 0 : bottomInset}>
           {variant === "scroll" ? (
-            <ScreenScroll onRefresh={onRefresh}>{children}</ScreenScroll>
+            <ScreenScroll onRefresh={onRefresh} hasKeyboardInsets={hasKeyboardInsets}>
+              {children}
+            </ScreenScroll>
           ) : (
             <YStack flex={1}>{children}</YStack>
           )}

@@ -34,6 +34,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** A `ConfirmDialog` to show over the sheet. iOS cannot present sibling native modals. */
   dialog?: ReactNode;
+  /** Set to false for content with its own vertical drag, such as a wheel picker. */
+  isDraggable?: boolean;
   testID?: string;
 }
 
@@ -62,7 +64,7 @@ function SheetHeader({ title, subtitle, closeLabel, onClose, header }: SheetProp
 }
 
 function SheetPanel(props: PropsWithChildren<SheetProps>) {
-  const { isOpen, onClose, footer, testID, children } = props;
+  const { isOpen, onClose, footer, isDraggable = true, testID, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -88,6 +90,7 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose
+      enableContentPanningGesture={isDraggable}
       // Over-drag adds padding below the screen, into which a focus change can scroll the sheet.
       overDragResistanceFactor={0}
       onClose={() => {

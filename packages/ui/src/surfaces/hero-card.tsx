@@ -11,6 +11,8 @@ import type { ColorName } from "../theme/palettes";
 import { HeroTheme } from "../theme/scopes";
 
 const MARKINGS_WIDTH = 156;
+/** Longer than any card. The native renderers do not recompute a percentage after a resize. */
+const LINE_LENGTH = 4000;
 
 export function HeroCard({ testID, children }: PropsWithChildren<{ testID?: string }>) {
   return (
@@ -20,7 +22,7 @@ export function HeroCard({ testID, children }: PropsWithChildren<{ testID?: stri
         <View aria-hidden style={styles.markings}>
           <Svg width={MARKINGS_WIDTH} height="100%">
             <Circle cx={116} cy={50} r={113} {...PITCH_LINE_PROPS} />
-            <Line x1={116} x2={116} y1="0" y2="100%" {...PITCH_LINE_PROPS} />
+            <Line x1={116} x2={116} y1={0} y2={LINE_LENGTH} {...PITCH_LINE_PROPS} />
           </Svg>
         </View>
         <YStack gap="$3" padding={18}>

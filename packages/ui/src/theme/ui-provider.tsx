@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { TamaguiProvider } from "tamagui";
 
 import { ToastProvider } from "../feedback/toast";
+import { ModalQueueProvider } from "../overlays/modal-queue";
 import { tamaguiConfig } from "./config";
 import type { ColorScheme } from "./palettes";
 import { AppTheme, ColorSchemeContext } from "./scopes";
@@ -15,7 +16,9 @@ export function UiProvider({
     <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
       <ColorSchemeContext value={colorScheme}>
         <AppTheme>
-          <ToastProvider>{children}</ToastProvider>
+          <ToastProvider>
+            <ModalQueueProvider>{children}</ModalQueueProvider>
+          </ToastProvider>
         </AppTheme>
       </ColorSchemeContext>
     </TamaguiProvider>

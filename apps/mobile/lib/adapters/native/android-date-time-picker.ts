@@ -29,6 +29,7 @@ export function AndroidDateTimePicker({
             }),
           ),
         onDismiss: onCancel,
+        onError: onCancel,
       });
 
     DateTimePickerAndroid.open({
@@ -38,6 +39,8 @@ export function AndroidDateTimePicker({
       maximumDate,
       onValueChange: (_event, day) => openTimeDialog(day),
       onDismiss: onCancel,
+      // The library drops an error that has no handler, which would leave `isOpen` true.
+      onError: onCancel,
     });
   });
 

@@ -1,21 +1,34 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import type { NetworkState } from "expo-network";
+import { AppState } from "react-native";
 
 import type { NetworkAdapter } from "../types";
 
-// isInternetReachable is ignored: it is false on a local network that does reach the server.
 export const network: NetworkAdapter = {
   subscribe: (listener) => {
-    let isInitialStateNeeded = true;
-    const subscription = addNetworkStateListener((state) => {
-      isInitialStateNeeded = false;
-      listener(state.isConnected !== false);
-    });
-    void getNetworkStateAsync().then((state) => {
-      if (isInitialStateNeeded) listener(state.isConnected !== false);
-    });
+    let isReadPending = false;
+
+    function reportState({ isConnected }: NetworkState): void {
+      isReadPending = false;
+      // isInternetReachable is ignored: it is false on a local network that does reach the server.
+      listener(isConnected !== false);
+    }
+
+    async function readState(): Promise<void> {
+      isReadPending = true;
+      const state = await getNetworkStateAsync();
+      if (isReadPending) reportState(state);
+    }
+
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // Android reports no network to a restricted background app, and no event when that ends.
+      AppState.addEventListener("change", (status) => status === "active" && void readState()),
+    ];
+    void readState();
     return () => {
-      isInitialStateNeeded = false;
-      subscription.remove();
+      isReadPending = false;
+      subscriptions.forEach((subscription) => subscription.remove());
     };
   },
 };
