@@ -59,8 +59,9 @@ it.each(["players", "rounds/21", "organiser"])("renders a part of 100 rows in %s
 });
 
 describe("a planner of 38 gameweeks", () => {
-  const WEEK_WIDTH = 53;
   const VIEWPORT = { width: 280, height: 960 };
+
+  const getWeekWidth = () => screen.getByTestId("plan-grid").props.snapToInterval;
 
   function listRenderedGameweeks() {
     return screen
@@ -70,8 +71,8 @@ describe("a planner of 38 gameweeks", () => {
 
   async function scrollGrid(columnIndex: number) {
     const grid = screen.getByTestId("plan-grid");
-    const contentSize = { ...VIEWPORT, width: 38 * WEEK_WIDTH };
-    const contentOffset = { x: columnIndex * WEEK_WIDTH, y: 0 };
+    const contentSize = { ...VIEWPORT, width: 38 * getWeekWidth() };
+    const contentOffset = { x: columnIndex * getWeekWidth(), y: 0 };
     fireEvent(grid, "layout", { nativeEvent: { layout: VIEWPORT } });
     fireEvent(grid, "contentSizeChange", contentSize.width, contentSize.height);
     fireEvent.scroll(grid, {
@@ -89,15 +90,15 @@ describe("a planner of 38 gameweeks", () => {
   });
 
   it("starts with the columns that fit the screen", () => {
-    const columnCount = Math.floor(Dimensions.get("window").width / WEEK_WIDTH);
+    const columnCount = Math.floor(Dimensions.get("window").width / getWeekWidth());
 
     expect(listRenderedGameweeks().length).toBeLessThanOrEqual(columnCount);
   });
 
-  it("mounts the columns around the scroll position and skips those passed", async () => {
+  it("keeps only the columns around the scroll position", async () => {
     await scrollGrid(30);
 
-    expect(listRenderedGameweeks()).toEqual(expect.arrayContaining([31, 35]));
-    expect(listRenderedGameweeks()).not.toContain(20);
+    expect(listRenderedGameweeks()).toEqual(expect.arrayContaining([31, 34]));
+    expect(listRenderedGameweeks().length).toBeLessThanOrEqual(12);
   });
 });

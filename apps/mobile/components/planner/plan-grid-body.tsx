@@ -1,7 +1,7 @@
 import type { UpcomingFixture } from "@stillin/api-client/insights";
 import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
 import { COMPACT_FONT_SCALE, radius, Shirt, Text, XStack, YStack } from "@stillin/ui";
-import { memo, useCallback, useLayoutEffect, useRef } from "react";
+import { memo, useCallback, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
@@ -72,6 +72,7 @@ export function PlanGridBody(props: GridProps & { scrollOffset: SharedValue<numb
   const { scrollOffset, onCellPress, ...gridProps } = props;
   const { width } = useWindowDimensions();
   const { teamWidth, weekWidth } = useColumnWidths();
+  const [isMeasured, setIsMeasured] = useState(false);
   const handleScroll = useAnimatedScrollHandler(
     (event) => scrollOffset.set(event.contentOffset.x),
     [scrollOffset],
@@ -105,7 +106,9 @@ export function PlanGridBody(props: GridProps & { scrollOffset: SharedValue<numb
           <WeekColumn {...gridProps} week={item} onCellPress={handleCellPress} />
         )}
         getItemLayout={(_, index) => ({ index, length: weekWidth, offset: index * weekWidth })}
-        initialNumToRender={Math.floor((width - teamWidth) / weekWidth)}
+        // FlatList never unmounts its initial items, so they stop counting as such after layout.
+        initialNumToRender={isMeasured ? 0 : Math.floor((width - teamWidth) / weekWidth)}
+        onLayout={() => setIsMeasured(true)}
         maxToRenderPerBatch={3}
         windowSize={2}
         snapToInterval={weekWidth}
