@@ -1,6 +1,6 @@
 from stillin.audit.schemas import AuditPage, AuditQuery
 from stillin.audit.service import get_audit_page
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.games.access import get_access
 from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
@@ -13,4 +13,4 @@ blueprint = JsonBlueprint("audit", __name__)
 @blueprint.output_model(AuditPage)
 def list_audit_entries(game_id: str, query_data: AuditQuery) -> AuditPage:
     context = get_context()
-    return get_audit_page(context, get_access(context, game_id, get_user().id), query_data)
+    return get_audit_page(context, get_access(context, game_id, get_user_id()), query_data)

@@ -13,6 +13,7 @@ from stillin.web.request_context import get_context
 View = TypeVar("View", bound=Callable[..., object])
 
 public_views: set[Callable[..., object]] = set()
+user_views: set[Callable[..., object]] = set()
 
 
 def public(view: View) -> View:
@@ -21,14 +22,23 @@ def public(view: View) -> View:
     return view
 
 
+def preload_user(view: View) -> View:
+    """Read the user's row with the session, which saves `get_user` a query. Apply as `public`."""
+    user_views.add(view)
+    return view
+
+
 def require_session() -> None:
     if request.endpoint is None or request.method == "OPTIONS":
         return
-    if current_app.view_functions[request.endpoint] in public_views:
+    view = current_app.view_functions[request.endpoint]
+    if view in public_views:
         return
     authorization = request.authorization
     token = authorization.token if authorization and authorization.type == "bearer" else None
-    identity = authenticate_token(get_context(), token) if token else None
+    if not token:
+        raise create_unauthenticated_error()
+    identity = authenticate_token(get_context(), token, include_user=view in user_views)
     if identity is None:
         raise create_unauthenticated_error()
     g.identity = identity
@@ -43,5 +53,13 @@ def get_identity() -> Identity:
     return identity
 
 
+def get_user_id() -> str:
+    return get_identity().user_id
+
+
 def get_user() -> UserRecord:
-    return get_identity().user
+    identity = get_identity()
+    user = identity.user or get_context().db.get(UserRecord, identity.user_id)
+    if user is None:
+        raise create_unauthenticated_error()
+    return user

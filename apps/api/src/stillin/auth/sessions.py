@@ -19,17 +19,20 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 JWT_ALGORITHM = "HS256"
 
-SELECT_SESSION = (
-    select(SessionRecord.last_used_at, UserRecord)
-    .join(UserRecord, UserRecord.id == SessionRecord.user_id)
-    .where(SessionRecord.id == bindparam("session_id"))
+SELECT_SESSION = select(SessionRecord.last_used_at, SessionRecord.user_id).where(
+    SessionRecord.id == bindparam("session_id")
+)
+SELECT_SESSION_AND_USER = SELECT_SESSION.add_columns(UserRecord).join(
+    UserRecord, UserRecord.id == SessionRecord.user_id
 )
 
 
 @dataclass(frozen=True)
 class Identity:
     session_id: str
-    user: UserRecord
+    user_id: str
+    # None unless it was asked for.
+    user: UserRecord | None
 
 
 def create_session_token(context: Context, user_id: str) -> str:
@@ -44,7 +47,9 @@ def encode_session_token(settings: Settings, session_id: str) -> str:
     return jwt.encode({"sid": session_id}, _load_key(settings.secret_key), JWT_ALGORITHM)
 
 
-def authenticate_token(context: Context, token: str) -> Identity | None:
+def authenticate_token(
+    context: Context, token: str, *, include_user: bool = False
+) -> Identity | None:
     """Return who `token` belongs to, or None if it is invalid or its session has ended."""
     try:
         claims = jwt.decode(
@@ -56,10 +61,15 @@ def authenticate_token(context: Context, token: str) -> Identity | None:
     except jwt.InvalidTokenError:
         return None
     session_id = claims["sid"]
-    row = context.db.execute(SELECT_SESSION, {"session_id": session_id}).first()
+    parameters = {"session_id": session_id}
+    row = (
+        context.db.execute(SELECT_SESSION_AND_USER, parameters).first()
+        if include_user
+        else context.db.connection().execute(SELECT_SESSION, parameters).first()
+    )
     if row is None:
         return None
-    last_used_at, user = row
+    last_used_at, user_id = row[0], row[1]
     now = context.clock.now()
     if now - last_used_at >= SESSION_IDLE_TIMEOUT:
         return None
@@ -67,13 +77,13 @@ def authenticate_token(context: Context, token: str) -> Identity | None:
         context.db.execute(
             update(SessionRecord).where(SessionRecord.id == session_id).values(last_used_at=now)
         )
-    return Identity(session_id, user)
+    return Identity(session_id, user_id, row.UserRecord if include_user else None)
 
 
 def end_session(context: Context, identity: Identity) -> None:
     context.db.execute(delete(SessionRecord).where(SessionRecord.id == identity.session_id))
     context.db.execute(
-        update(UserRecord).where(UserRecord.id == identity.user.id).values(push_token=None)
+        update(UserRecord).where(UserRecord.id == identity.user_id).values(push_token=None)
     )
     publish_session_end(context.db, identity.session_id)
 

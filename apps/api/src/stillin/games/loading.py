@@ -101,7 +101,11 @@ def load_games_to_advance(
 
 def load_game_for_member(db: Session, record: GameRecord, member_record: MemberRecord) -> Game:
     """Load a game with one member and no rounds, which is all that picking needs."""
-    picks = db.execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id}).scalar_one()
+    picks = (
+        db.connection()
+        .execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id})
+        .scalar_one()
+    )
     return create_game_for_member(record, member_record, picks)
 
 

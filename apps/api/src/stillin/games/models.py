@@ -74,6 +74,8 @@ class MemberRecord(Base):
             unique=True,
             postgresql_where=text("role = 'organiser'"),
         ),
+        # Counts a game's players without reading their rows.
+        Index(None, "game_id", "status", postgresql_where=text("is_playing")),
         CheckConstraint("user_id IS NULL OR guest_name IS NULL", name="guest_has_no_user"),
     )
 

@@ -1,4 +1,4 @@
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
 from stillin.invites.schemas import InviteView
@@ -13,14 +13,14 @@ blueprint = JsonBlueprint("invites", __name__)
 @blueprint.output_model(InviteView)
 def get_invite(code: str) -> InviteView:
     """Preview an invite. `code` can also be a URL-encoded link or invite message."""
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     return get_invite_view(context, user_id, find_invited_game(context, user_id, code))
 
 
 @blueprint.post("/invites/<text:code>/accept")
 @blueprint.output_model(GameView)
 def accept_invite(code: str) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     game_id = find_invited_game(context, user_id, code).id
     join_game(context, user_id, game_id)
     return get_game_view(context, user_id, game_id)

@@ -1,4 +1,4 @@
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user, get_user_id, preload_user
 from stillin.notifications import inbox
 from stillin.notifications.schemas import (
     MarkReadRequest,
@@ -13,6 +13,7 @@ blueprint = JsonBlueprint("notifications", __name__)
 
 
 @blueprint.get("/notifications")
+@preload_user
 @blueprint.input(NotificationQuery, location="query", arg_name="query")
 @blueprint.output_model(NotificationPage)
 def list_notifications(query: NotificationQuery) -> NotificationPage:
@@ -24,7 +25,7 @@ def list_notifications(query: NotificationQuery) -> NotificationPage:
 @blueprint.output_model(UnreadCount)
 def mark_notification_read(notification_id: str) -> UnreadCount:
     """Mark one notification as read."""
-    return inbox.mark_read(get_context(), get_user().id, notification_id)
+    return inbox.mark_read(get_context(), get_user_id(), notification_id)
 
 
 @blueprint.post("/notifications/read")
@@ -32,4 +33,4 @@ def mark_notification_read(notification_id: str) -> UnreadCount:
 @blueprint.output_model(UnreadCount)
 def mark_notifications_read(body: MarkReadRequest) -> UnreadCount:
     """Mark a notification and all older ones as read."""
-    return inbox.mark_read_up_to(get_context(), get_user().id, int(body.up_to_id))
+    return inbox.mark_read_up_to(get_context(), get_user_id(), int(body.up_to_id))

@@ -5,7 +5,7 @@ import io
 from apiflask import FileSchema
 from flask import Response, send_file
 
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.games.access import get_access
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
@@ -34,7 +34,7 @@ blueprint.register_blueprint(ruling_routes.blueprint)
 @blueprint.output_model(ConsoleView)
 def get_console(game_id: str) -> ConsoleView:
     context = get_context()
-    return console.get_console_view(context, get_organiser_access(context, game_id, get_user().id))
+    return console.get_console_view(context, get_organiser_access(context, game_id, get_user_id()))
 
 
 @blueprint.post("/games/<id:game_id>/reminders")
@@ -42,7 +42,7 @@ def get_console(game_id: str) -> ConsoleView:
 def send_reminders(game_id: str) -> ConsoleView:
     """Remind every member who has not picked and has not been reminded this round."""
     context = get_context()
-    access = lock_organiser_access(context, game_id, get_user().id)
+    access = lock_organiser_access(context, game_id, get_user_id())
     console.remind_unpicked_members(context, access)
     return console.get_console_view(context, access)
 
@@ -51,7 +51,7 @@ def send_reminders(game_id: str) -> ConsoleView:
 @blueprint.input(GameUpdate)
 @blueprint.output_model(GameView)
 def update_game(game_id: str, json_data: GameUpdate) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     editing.save_game_update(context, lock_organiser_access(context, game_id, user_id), json_data)
     return get_game_view(context, user_id, game_id)
 
@@ -60,7 +60,7 @@ def update_game(game_id: str, json_data: GameUpdate) -> GameView:
 @blueprint.input(JoinCodeReset)
 @blueprint.output_model(GameView)
 def reset_join_code(game_id: str, json_data: JoinCodeReset) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     access = lock_organiser_access(context, game_id, user_id)
     editing.replace_join_code(context, access, json_data.join_code)
     return get_game_view(context, user_id, game_id)
@@ -83,7 +83,7 @@ def delete_announcement(game_id: str) -> GameView:
 @blueprint.input(HandoverInput)
 @blueprint.output_model(GameView)
 def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     transfer_game(context, lock_organiser_access(context, game_id, user_id), json_data.member_id)
     return get_game_view(context, user_id, game_id)
 
@@ -93,7 +93,7 @@ def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
 @blueprint.output_model(GameView, status_code=201)
 def create_rematch(game_id: str, json_data: RematchInput) -> GameView:
     """Play again. The reply is the new game."""
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     rematch_id = rematch.create_rematch_game(context, game_id, user_id, json_data)
     return get_game_view(context, user_id, rematch_id)
 
@@ -102,7 +102,7 @@ def create_rematch(game_id: str, json_data: RematchInput) -> GameView:
 @blueprint.output_model(GameView)
 def accept_rematch(game_id: str) -> GameView:
     """Join the rematch of a game that the caller was in. The reply is the new game."""
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     rematch_id = rematch.join_rematch_game(context, get_access(context, game_id, user_id), user_id)
     return get_game_view(context, user_id, rematch_id)
 
@@ -111,7 +111,7 @@ def accept_rematch(game_id: str) -> GameView:
 @blueprint.output_model(RecapView)
 def get_recap(game_id: str, gameweek: int) -> RecapView:
     context = get_context()
-    return get_recap_view(context, get_access(context, game_id, get_user().id), gameweek)
+    return get_recap_view(context, get_access(context, game_id, get_user_id()), gameweek)
 
 
 @blueprint.get("/games/<id:game_id>/export")
@@ -119,7 +119,7 @@ def get_recap(game_id: str, gameweek: int) -> RecapView:
 def export_game(game_id: str) -> Response:
     context = get_context()
     # The lock keeps the member list and the picks, which are separate queries, consistent.
-    access = lock_organiser_access(context, game_id, get_user().id)
+    access = lock_organiser_access(context, game_id, get_user_id())
     return send_file(
         io.BytesIO(export.generate_csv(context, access)),
         mimetype="text/csv",
@@ -129,6 +129,6 @@ def export_game(game_id: str) -> Response:
 
 
 def _save_announcement(game_id: str, text: str | None) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     editing.save_announcement(context, lock_organiser_access(context, game_id, user_id), text)
     return get_game_view(context, user_id, game_id)

@@ -1,6 +1,6 @@
 """Routes for rulings on rounds and on the game's end, and for previewing any ruling."""
 
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
 from stillin.organiser import rulings
@@ -26,7 +26,7 @@ blueprint = JsonBlueprint("rulings", __name__)
 def preview_ruling(game_id: str, json_data: RulingPreviewInput) -> ConsequenceView:
     """Return what a ruling would do, or why it would be refused. Nothing is saved."""
     context = get_context()
-    access = lock_organiser_access(context, game_id, get_user().id)
+    access = lock_organiser_access(context, game_id, get_user_id())
     return get_consequence_view(context, access, json_data)
 
 
@@ -36,7 +36,7 @@ def preview_ruling(game_id: str, json_data: RulingPreviewInput) -> ConsequenceVi
 def override_outcome(
     game_id: str, gameweek: int, member_id: str, json_data: OverrideInput
 ) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     access = lock_organiser_access(context, game_id, user_id)
     member, outcome = get_player(context, access, member_id), Outcome(json_data.outcome)
     ruling = rulings.create_override_ruling(
@@ -75,6 +75,6 @@ def cancel_game(game_id: str, json_data: ReasonInput) -> GameView:
 
 
 def _apply_to_game(game_id: str, ruling: rulings.Ruling) -> GameView:
-    context, user_id = get_context(), get_user().id
+    context, user_id = get_context(), get_user_id()
     rulings.apply_ruling(context, lock_organiser_access(context, game_id, user_id), ruling)
     return get_game_view(context, user_id, game_id)

@@ -1,4 +1,4 @@
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.games.access import get_access, lock_access
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.service import list_own_options, save_own_pick
@@ -13,11 +13,11 @@ blueprint = JsonBlueprint("picks", __name__)
 @blueprint.output_model(OwnPickView)
 def put_pick(game_id: str, gameweek: int, json_data: PickInput) -> OwnPickView:
     context = get_context()
-    return save_own_pick(context, lock_access(context, game_id, get_user().id), gameweek, json_data)
+    return save_own_pick(context, lock_access(context, game_id, get_user_id()), gameweek, json_data)
 
 
 @blueprint.get("/games/<id:game_id>/picks/<int:gameweek>/options")
 @blueprint.output_model(TeamOptionList)
 def list_pick_options(game_id: str, gameweek: int) -> TeamOptionList:
     context = get_context()
-    return list_own_options(context, get_access(context, game_id, get_user().id), gameweek)
+    return list_own_options(context, get_access(context, game_id, get_user_id()), gameweek)

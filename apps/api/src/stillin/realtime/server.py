@@ -91,9 +91,9 @@ def _join_user_rooms(token: str) -> None:
         identity = authenticate_token(context, token)
     if identity is None:
         raise exceptions.ConnectionRefusedError("unauthenticated")
-    session["user_id"] = identity.user.id
+    session["user_id"] = identity.user_id
     join_room(get_session_room(identity.session_id))
-    join_room(get_user_room(identity.user.id))
+    join_room(get_user_room(identity.user_id))
 
 
 def _set_game_rooms(requested_game_ids: list[str]) -> list[str]:

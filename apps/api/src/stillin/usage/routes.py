@@ -1,7 +1,7 @@
 import click
 from apiflask import APIBlueprint
 
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user_id
 from stillin.usage.schemas import UsageEventBatch
 from stillin.usage.service import RETENTION_DAYS, store_usage_events, summarise_usage
 from stillin.users.service import lock_user
@@ -19,7 +19,7 @@ def create_usage_events(body: UsageEventBatch) -> str:
     Events are discarded while `shareUsage` is off, and beyond the user's daily limit.
     """
     context = get_context()
-    store_usage_events(context, lock_user(context, get_user().id), body.events)
+    store_usage_events(context, lock_user(context, get_user_id()), body.events)
     return ""
 
 

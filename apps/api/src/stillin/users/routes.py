@@ -1,4 +1,4 @@
-from stillin.auth.guard import get_user
+from stillin.auth.guard import get_user, get_user_id, preload_user
 from stillin.users.deletion import delete_account
 from stillin.users.schemas import User, UserUpdate
 from stillin.users.service import update_user
@@ -9,6 +9,7 @@ blueprint = JsonBlueprint("users", __name__)
 
 
 @blueprint.get("/me")
+@preload_user
 @blueprint.output_model(User)
 def get_me() -> User:
     return User.model_validate(get_user())
@@ -18,7 +19,7 @@ def get_me() -> User:
 @blueprint.input(UserUpdate, arg_name="body")
 @blueprint.output_model(User)
 def update_me(body: UserUpdate) -> User:
-    return User.model_validate(update_user(get_context(), get_user().id, body))
+    return User.model_validate(update_user(get_context(), get_user_id(), body))
 
 
 @blueprint.delete("/me")
