@@ -14,7 +14,7 @@ from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from stillin.db.base import generate_id
 from stillin.feed.source import FeedDocuments
-from stillin.games.access import get_access, lock_access
+from stillin.games.access import lock_access
 from stillin.games.creation import create_game_record
 from stillin.games.models import MemberRecord
 from stillin.games.schemas import GameInput
@@ -117,8 +117,7 @@ class ReplayServer:
 
     def get_round(self, player: Player, gameweek: int) -> RoundView:
         with self.runtime.begin() as context:
-            access = get_access(context, player.game_id, player.user_id)
-            return get_round_view(context, access, gameweek)
+            return get_round_view(context, player.game_id, player.user_id, gameweek)
 
 
 @contextmanager

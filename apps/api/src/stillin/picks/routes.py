@@ -1,5 +1,5 @@
 from stillin.auth.guard import get_user_id
-from stillin.games.access import get_access, lock_access
+from stillin.games.access import lock_access
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.service import list_own_options, save_own_pick
 from stillin.web.json_blueprint import JsonBlueprint
@@ -19,5 +19,4 @@ def put_pick(game_id: str, gameweek: int, json_data: PickInput) -> OwnPickView:
 @blueprint.get("/games/<id:game_id>/picks/<int:gameweek>/options")
 @blueprint.output_model(TeamOptionList)
 def list_pick_options(game_id: str, gameweek: int) -> TeamOptionList:
-    context = get_context()
-    return list_own_options(context, get_access(context, game_id, get_user_id()), gameweek)
+    return list_own_options(get_context(), game_id, get_user_id(), gameweek)

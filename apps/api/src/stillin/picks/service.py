@@ -1,25 +1,29 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam
 
 from stillin.errors import ApiError
-from stillin.games.access import Access
+from stillin.games.access import SELECT_ACCESS, Access, get_access_with
 from stillin.games.loading import (
-    SELECT_PICKS_OF_MEMBER,
     create_game_for_member,
     load_game_for_member,
 )
+from stillin.games.models import GameRecord, MemberRecord
 from stillin.games.saving import save_games
+from stillin.picks.models import PickRecord
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
+from stillin.picks.store import select_member_picks
 from stillin.picks.views import create_own_pick_view, list_option_views
 from stillin.plans.models import PlanRecord
 from stillin.rules.picking import get_pick_window, place_pick
-from stillin.rules.state import Game
+from stillin.rules.state import Game, Pick
 from stillin.runtime import Context
 
-SELECT_PICKS_AND_PLAN = SELECT_PICKS_OF_MEMBER.add_columns(
-    select(PlanRecord.team_id)
-    .where(PlanRecord.member_id == bindparam("member_id"))
-    .where(PlanRecord.gameweek == bindparam("gameweek"))
-    .scalar_subquery()
+SELECT_ACCESS_PICKS_AND_PLAN: Select[
+    GameRecord, MemberRecord, int, dict[int, Pick], PlanRecord | None
+] = SELECT_ACCESS.add_columns(
+    select_member_picks(PickRecord.member_id == MemberRecord.id), PlanRecord
+).outerjoin(
+    PlanRecord,
+    (PlanRecord.member_id == MemberRecord.id) & (PlanRecord.gameweek == bindparam("gameweek")),
 )
 
 
@@ -45,10 +49,10 @@ def save_own_pick(
     )
 
 
-def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOptionList:
+def list_own_options(context: Context, game_id: str, user_id: str, gameweek: int) -> TeamOptionList:
+    parameters = {"game_id": game_id, "user_id": user_id, "gameweek": gameweek}
+    access, (picks, plan) = get_access_with(context, SELECT_ACCESS_PICKS_AND_PLAN, parameters)
     _require_playing(access)
-    parameters = {"member_id": access.member.id, "gameweek": gameweek}
-    picks, planned_team_id = context.db.execute(SELECT_PICKS_AND_PLAN, parameters).one()
     game = create_game_for_member(access.game, access.member, picks)
     calendar, now = access.calendar, context.clock.now()
     window = get_pick_window(game, game.get_member(access.member.id), calendar, gameweek, now)
@@ -56,7 +60,7 @@ def list_own_options(context: Context, access: Access, gameweek: int) -> TeamOpt
         items=list_option_views(window.options, calendar.gameweeks[gameweek], calendar, now),
         closes_at=window.closes_at,
         is_repick=window.is_repick,
-        planned_team_id=planned_team_id,
+        planned_team_id=plan.team_id if plan else None,
     )
 
 

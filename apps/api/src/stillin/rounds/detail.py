@@ -4,12 +4,12 @@ from dataclasses import dataclass
 from itertools import repeat
 from operator import itemgetter
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from stillin.errors import ApiError
-from stillin.games.access import Access
+from stillin.games.access import SELECT_ACCESS, Access, get_access_with
 from stillin.games.loading import get_rules
-from stillin.games.models import MemberRecord, RoundRecord
+from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
 from stillin.picks.store import PICK_COLUMNS
@@ -26,8 +26,11 @@ from stillin.runtime import Context
 from stillin.seasons.views import create_fixture_view, is_gameweek_overdue
 from stillin.users.models import UserRecord
 
-SELECT_ROUND = select(RoundRecord).where(
-    RoundRecord.game_id == bindparam("game_id"), RoundRecord.gameweek == bindparam("number")
+SELECT_ACCESS_AND_ROUND: Select[GameRecord, MemberRecord, int, RoundRecord | None] = (
+    SELECT_ACCESS.add_columns(RoundRecord).outerjoin(
+        RoundRecord,
+        (RoundRecord.game_id == GameRecord.id) & (RoundRecord.gameweek == bindparam("number")),
+    )
 )
 GROUP_COLUMNS = (
     MemberRecord.status,
@@ -61,12 +64,13 @@ class PickGroup:
     replaced_values: list[Entry]
 
 
-def get_round_view(context: Context, access: Access, number: int) -> RoundView:
+def get_round_view(context: Context, game_id: str, user_id: str, number: int) -> RoundView:
+    parameters = {"game_id": game_id, "user_id": user_id, "number": number}
+    access, (record,) = get_access_with(context, SELECT_ACCESS_AND_ROUND, parameters)
     calendar, now = access.calendar, context.clock.now()
     gameweek = calendar.gameweeks.get(number)
     if gameweek is None:
         raise ApiError(404, "round_not_found", f"The season has no gameweek {number}.")
-    record = context.db.scalar(SELECT_ROUND, {"game_id": access.game.id, "number": number})
     has_pending_correction = record is not None and record.has_pending_correction
     viewer_id, is_organiser = access.member.id, access.is_organiser
 
@@ -109,7 +113,9 @@ def _load_members(
     """Return (join sequence, id, name, group) for each member with a pick, in join order."""
     rules, number = get_rules(access.game), gameweek.number
     members: list[tuple[int, str, str, PickGroup]] = []
-    rows = context.db.execute(SELECT_PICK_GROUPS, {"game_id": access.game.id, "number": number})
+    rows = context.db.connection().execute(
+        SELECT_PICK_GROUPS, {"game_id": access.game.id, "number": number}
+    )
     for sequences, member_ids, names, status, lives_lost, is_out, *pick_values in rows.all():
         pick = Pick(*pick_values)
         is_corrected = has_pending_correction and is_affected(

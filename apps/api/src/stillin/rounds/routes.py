@@ -19,5 +19,4 @@ def list_rounds(game_id: str) -> RoundList:
 @blueprint.get("/games/<id:game_id>/rounds/<int:gameweek>")
 @blueprint.output_model(RoundView)
 def get_round(game_id: str, gameweek: int) -> RoundView:
-    context = get_context()
-    return get_round_view(context, get_access(context, game_id, get_user_id()), gameweek)
+    return get_round_view(get_context(), game_id, get_user_id(), gameweek)
