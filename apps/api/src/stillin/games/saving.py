@@ -32,9 +32,11 @@ GAME_FIELDS = (
 )
 MEMBER_FIELDS = ("id", "status", "lives_lost", "eliminated_gameweek", "is_out_by_organiser")
 
-SELECT_RECIPIENTS = select(
-    MemberRecord.game_id, MemberRecord.id, MemberRecord.user_id, MemberRecord.status
-).where(MemberRecord.game_id == GAME_IDS, MemberRecord.user_id.is_not(None))
+SELECT_RECIPIENTS = (
+    select(MemberRecord.game_id, MemberRecord.id, MemberRecord.user_id, MemberRecord.status)
+    .where(MemberRecord.game_id == GAME_IDS, MemberRecord.user_id.is_not(None))
+    .order_by(MemberRecord.join_sequence)
+)
 
 Row = dict[str, object]
 

@@ -45,9 +45,9 @@ def _remind_games(context: Context, game_ids: Sequence[str], lead_hours: int) ->
         .with_for_update(skip_locked=True)
     ).all()
     members = context.db.execute(
-        select_members_without_pick(now).where(
-            GameRecord.id.in_(locked_game_ids), _is_due(now, lead_hours)
-        )
+        select_members_without_pick(now)
+        .where(GameRecord.id.in_(locked_game_ids), _is_due(now, lead_hours))
+        .order_by(MemberRecord.join_sequence)
     ).all()
     reminders = [
         {"member_id": each.id, "gameweek": each.number, "lead_hours": lead_hours, "sent_at": now}
