@@ -58,6 +58,17 @@ def test_5_2_live_score_shows_as_it_stands_and_changes_no_status(create_game, se
     assert game.get_statuses()["Ann"] == "alive"
 
 
+def test_5_2_nobody_is_provisionally_out_when_everyone_is_losing(create_game, season, feed):
+    game = create_game("Ann", "Bob")
+    game.save_picks(1, Ann=A, Bob=A)
+    fixture = feed.get_fixture(1, A)
+    fixture.score = (0, 1)
+
+    season.advance_to(fixture.kickoff + timedelta(minutes=30))
+
+    assert [each["provisionalVerdict"] for each in game.get_round(1)["picks"]] == ["allOut"] * 2
+
+
 def test_5_3_reinstated_members_keep_their_used_teams(create_game, season):
     game = create_game("Ann", "Bob")
     game.save_picks(1, Ann=F, Bob=E)

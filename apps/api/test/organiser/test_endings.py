@@ -163,5 +163,15 @@ def test_cancelled_rematch_can_be_replaced(game, console, finished_game, request
     assert request_rematch().json["id"] != first_id
 
 
+def test_cancelled_rematch_is_not_offered(game, finished_game, request_rematch):
+    bob, rematch_id = game.users["Bob"], request_rematch().json["id"]
+    assert bob.get_json(f"{game.path}/rematch")["invite"]["refusal"] is None
+
+    game.organiser.request_json("POST", f"/games/{rematch_id}/cancel", {"reason": REASON})
+
+    assert bob.get_json(f"{game.path}/rematch") == {"invite": None}
+    assert not any(item["joinCode"] for item in bob.get_json("/notifications")["items"])
+
+
 def test_live_game_has_no_rematch(first_round, request_rematch):
     assert get_refusal(request_rematch()) == (409, "game_not_over")

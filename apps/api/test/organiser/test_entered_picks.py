@@ -57,6 +57,17 @@ def test_organiser_can_change_an_entered_pick_until_the_lock(console, season, cl
     assert get_refusal(console.enter_pick("Grandad", 1, C)) == (409, "pick_locked")
 
 
+def test_member_history_holds_entered_picks_and_no_hidden_ones(game, console, first_round):
+    console.allow_picks("Bob")
+    console.enter_pick("Bob", 2, A)
+    path = f"/members/{console.get_member_id('Bob')}/picks"
+    assert [pick["teamId"] for pick in console.request_json("GET", path)["items"]] == [A, B]
+
+    game.save_picks(2, Bob=C)
+
+    assert [pick["teamId"] for pick in console.request_json("GET", path)["items"]] == [B]
+
+
 def test_options_are_those_of_the_member(console, first_round):
     console.allow_picks("Bob")
 

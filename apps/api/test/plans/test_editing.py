@@ -46,6 +46,10 @@ def test_a_used_team_is_saved_with_a_clash(game, season, plan):
 
     assert plan.save(3, A)["clashes"] == [{"kind": "used", "otherGameweek": 1}]
     assert plan.get_view()["usedTeams"] == [{"teamId": A, "gameweek": 1}]
+    assert plan.get_view()["teamUses"] == [
+        {"teamId": A, "gameweek": 1, "cycleIndex": 0, "clashKind": "used"},
+        {"teamId": A, "gameweek": 3, "cycleIndex": 0, "clashKind": "duplicate"},
+    ]
 
 
 def test_an_unlocked_pick_takes_precedence_over_the_plan_for_its_week(game, plan):

@@ -13,6 +13,7 @@ from stillin.members.names import FORMER_PLAYER_NAME, MEMBER_NAME
 from stillin.notifications.models import NotificationRecord
 from stillin.notifications.wording.catalogue import WORDING_BY_TYPE
 from stillin.notifications.wording.phrases import NoticeFacts, NoticeText
+from stillin.rules.enums import GameState
 from stillin.rules.events import Details, NoticeType
 from stillin.seasons.models import TeamRecord
 from stillin.users.models import UserRecord
@@ -35,6 +36,7 @@ SELECT_NOTIFICATIONS = (
         RematchRecord,
         and_(
             RematchRecord.id == GameRecord.rematch_game_id,
+            RematchRecord.state == GameState.OPEN,
             NotificationRecord.type == NoticeType.REMATCH_INVITE,
         ),
     )

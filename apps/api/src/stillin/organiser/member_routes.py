@@ -11,6 +11,7 @@ from stillin.organiser.schemas import (
     ClaimLinkView,
     ClaimView,
     GuestInput,
+    MemberPickList,
     MemberUpdate,
     OrganiserPicksInput,
 )
@@ -41,6 +42,14 @@ def add_guest(game_id: str, json_data: GuestInput) -> MemberView:
     access = lock_organiser_access(context, game_id, get_user_id())
     member_id = members.create_guest(context, access, json_data.display_name)
     return get_member_view(context, access, member_id)
+
+
+@blueprint.get(f"{MEMBER_PATH}/picks")
+@blueprint.output(MemberPickList)
+def list_member_picks(game_id: str, member_id: str) -> MemberPickList:
+    context = get_context()
+    access = get_organiser_access(context, game_id, get_user().id)
+    return picks.list_visible_picks(context, access, member_id)
 
 
 @blueprint.get(f"{MEMBER_PATH}/picks/<int:gameweek>/options")

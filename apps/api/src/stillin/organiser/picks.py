@@ -7,6 +7,7 @@ from stillin.games.loading import load_game_for_member
 from stillin.games.models import MemberRecord
 from stillin.games.saving import save_games
 from stillin.organiser.access import get_player
+from stillin.organiser.schemas import MemberPickList
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.views import create_own_pick_view, list_option_views
 from stillin.realtime.events import GameEvent, publish_game_events
@@ -15,7 +16,23 @@ from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
 from stillin.rules.picking import get_pick_window, place_pick
 from stillin.rules.state import Game
+from stillin.rules.visibility import is_pick_visible
 from stillin.runtime import Context
+
+
+def list_visible_picks(context: Context, access: Access, member_id: str) -> MemberPickList:
+    game = load_game_for_member(context.db, access.game, get_player(context, access, member_id))
+    member, calendar, now = game.get_member(member_id), access.calendar, context.clock.now()
+    is_own = member_id == access.member.id
+    return MemberPickList(
+        items=[
+            create_own_pick_view(pick, member_id, member.lives_lost, game.rules, calendar, now)
+            for number, pick in sorted(member.picks.items(), reverse=True)
+            if is_pick_visible(
+                pick, calendar.gameweeks[number], now, is_own=is_own, is_viewer_organiser=True
+            )
+        ]
+    )
 
 
 def list_member_options(
@@ -29,6 +46,7 @@ def list_member_options(
         closes_at=window.closes_at,
         is_repick=window.is_repick,
         planned_team_id=None,
+        planned_fixture_id=None,
     )
 
 

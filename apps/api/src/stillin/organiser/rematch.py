@@ -14,7 +14,7 @@ from stillin.games.schemas import GameInput
 from stillin.invites.service import get_invite_view, join_game
 from stillin.organiser.access import lock_organiser_access
 from stillin.organiser.actions import record_action
-from stillin.organiser.schemas import RematchInput
+from stillin.organiser.schemas import RematchInput, RematchView
 from stillin.rules.enums import GameState, MemberStatus
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, NoticeType
@@ -27,6 +27,11 @@ def find_rematch(context: Context, game: GameRecord) -> GameRecord | None:
     """Return the game's rematch, unless that was cancelled."""
     rematch = context.db.get(GameRecord, game.rematch_game_id) if game.rematch_game_id else None
     return None if rematch is None or rematch.state is GameState.CANCELLED else rematch
+
+
+def get_rematch_view(context: Context, access: Access, user_id: str) -> RematchView:
+    rematch = find_rematch(context, access.game)
+    return RematchView(invite=get_invite_view(context, user_id, rematch) if rematch else None)
 
 
 def create_rematch_game(context: Context, game_id: str, user_id: str, request: RematchInput) -> str:

@@ -21,6 +21,7 @@ from stillin.organiser.schemas import (
     JoinCodeReset,
     RecapView,
     RematchInput,
+    RematchView,
 )
 from stillin.web.json_blueprint import JsonBlueprint
 from stillin.web.request_context import get_context
@@ -86,6 +87,13 @@ def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
     context, user_id = get_context(), get_user_id()
     transfer_game(context, lock_organiser_access(context, game_id, user_id), json_data.member_id)
     return get_game_view(context, user_id, game_id)
+
+
+@blueprint.get("/games/<id:game_id>/rematch")
+@blueprint.output(RematchView)
+def get_rematch(game_id: str) -> RematchView:
+    context, user_id = get_context(), get_user().id
+    return rematch.get_rematch_view(context, get_access(context, game_id, user_id), user_id)
 
 
 @blueprint.post("/games/<id:game_id>/rematch")

@@ -5,6 +5,8 @@ from typing import Annotated, Literal
 from pydantic import Field, StrictBool
 
 from stillin.games.schemas import ExtraLives, GameName
+from stillin.invites.schemas import InviteView
+from stillin.picks.schemas import OwnPickView
 from stillin.rules.enums import (
     Absence,
     AllOutRule,
@@ -216,3 +218,13 @@ class RecapView(ResponseSchema):
     winners: list[NamedMember] = Field(description="Empty unless this was the last round.")
     next_gameweek: int | None
     next_lock_at: datetime | None
+
+
+class RematchView(ResponseSchema):
+    invite: InviteView | None = Field(description="Null with no rematch, or a cancelled one.")
+
+
+class MemberPickList(ResponseSchema):
+    """The member's picks that the organiser may see, newest first."""
+
+    items: list[OwnPickView]

@@ -50,3 +50,4 @@ class TeamOptionList(ResponseSchema):
     closes_at: datetime
     is_repick: bool
     planned_team_id: int | None
+    planned_fixture_id: int | None

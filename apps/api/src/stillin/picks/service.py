@@ -61,6 +61,7 @@ def list_own_options(context: Context, game_id: str, user_id: str, gameweek: int
         closes_at=window.closes_at,
         is_repick=window.is_repick,
         planned_team_id=plan.team_id if plan else None,
+        planned_fixture_id=plan.fixture_id if plan else None,
     )
 
 

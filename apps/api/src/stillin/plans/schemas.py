@@ -74,6 +74,13 @@ class PlannerUsedTeam(ResponseSchema):
     gameweek: int
 
 
+class PlannerTeamUse(PlannerUsedTeam):
+    cycle_index: int
+    clash_kind: ClashKind = Field(
+        description="The clash of a plan for this team in another gameweek of the cycle."
+    )
+
+
 class MemberPlan(ResponseSchema):
     season_id: int
     can_plan: bool = Field(description="False unless the member is alive in a live game.")
@@ -81,6 +88,7 @@ class MemberPlan(ResponseSchema):
     has_planned: bool = Field(description="Whether any plan is stored, locked gameweeks included.")
     cycle_index: int = Field(description="The cycle that `usedTeams` belongs to.")
     used_teams: list[PlannerUsedTeam] = Field(description="From this cycle's locked picks.")
+    team_uses: list[PlannerTeamUse] = Field(description="The picks and plans that can clash.")
     items: list[PlannerWeek] = Field(description="Every unlocked gameweek. Empty unless `canPlan`.")
 
 

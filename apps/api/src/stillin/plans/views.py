@@ -1,7 +1,14 @@
 from collections.abc import Sequence
 
 from stillin.plans.loading import PlanState
-from stillin.plans.schemas import MemberPlan, PlanClash, PlannerUsedTeam, PlannerWeek, TeamChoice
+from stillin.plans.schemas import (
+    MemberPlan,
+    PlanClash,
+    PlannerTeamUse,
+    PlannerUsedTeam,
+    PlannerWeek,
+    TeamChoice,
+)
 from stillin.rules.calendar import Calendar
 from stillin.rules.eligibility import CYCLE_LENGTH
 from stillin.rules.plans import (
@@ -10,6 +17,7 @@ from stillin.rules.plans import (
     ProjectedWeek,
     list_clashes,
     list_current_cycle_picks,
+    list_team_uses,
     project_weeks,
 )
 from stillin.rules.state import Plan
@@ -17,6 +25,7 @@ from stillin.rules.state import Plan
 
 def create_member_plan_view(state: PlanState) -> MemberPlan:
     planner = state.create_planner()
+    projection = project_weeks(planner)
     return MemberPlan(
         season_id=state.access.calendar.season_id,
         can_plan=state.can_plan,
@@ -27,7 +36,10 @@ def create_member_plan_view(state: PlanState) -> MemberPlan:
             PlannerUsedTeam(team_id=team_id, gameweek=gameweek)
             for gameweek, team_id in list_current_cycle_picks(planner)
         ],
-        items=list_week_views(planner, project_weeks(planner), state.access.calendar),
+        team_uses=[
+            PlannerTeamUse.model_validate(use) for use in list_team_uses(planner, projection)
+        ],
+        items=list_week_views(planner, projection, state.access.calendar),
     )
 
 

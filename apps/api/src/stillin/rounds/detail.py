@@ -18,7 +18,7 @@ from stillin.rounds.history import get_round_state
 from stillin.rounds.schemas import RoundState, RoundView
 from stillin.rules.calendar import Gameweek
 from stillin.rules.corrections import is_affected
-from stillin.rules.enums import Outcome
+from stillin.rules.enums import Outcome, Verdict
 from stillin.rules.settlement import get_fixture_outcome
 from stillin.rules.state import Member, Pick, Rules
 from stillin.rules.visibility import is_pick_visible
@@ -87,6 +87,8 @@ def get_round_view(context: Context, game_id: str, user_id: str, number: int) ->
         for index, values in enumerate(group.replaced_values):
             entries.append(values | naming | {"id": f"{pick_id}-{index}"})
 
+    if not hidden_member_ids:
+        _mark_provisional_all_out(entries)
     if record:
         state = get_round_state(record)
     else:
@@ -105,6 +107,14 @@ def get_round_view(context: Context, game_id: str, user_id: str, number: int) ->
             "hidden_member_ids": hidden_member_ids,
         }
     )
+
+
+def _mark_provisional_all_out(entries: list[Entry]) -> None:
+    """If every counted entry is provisionally out, the everyone-out rule applies instead."""
+    counted = [entry for entry in entries if entry["outcome"] is not Outcome.VOID]
+    if all(entry["provisional_verdict"] is Verdict.OUT for entry in counted):
+        for entry in counted:
+            entry["provisional_verdict"] = Verdict.ALL_OUT
 
 
 def _load_members(

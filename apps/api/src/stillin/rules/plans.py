@@ -23,6 +23,16 @@ class Clash:
 
 
 @dataclass(frozen=True, slots=True)
+class TeamUse:
+    """A pick or a plan. Planning its team for another gameweek of the cycle gives `clash_kind`."""
+
+    team_id: int
+    gameweek: int
+    cycle_index: int
+    clash_kind: ClashKind
+
+
+@dataclass(frozen=True, slots=True)
 class Candidate:
     """A team's playable fixture in one gameweek."""
 
@@ -107,18 +117,31 @@ def project_weeks(planner: Planner) -> list[ProjectedWeek]:
     return projection
 
 
+def list_team_uses(planner: Planner, projection: Sequence[ProjectedWeek]) -> list[TeamUse]:
+    """Return this cycle's locked picks, then the choice of each unlocked week that has one."""
+    cycle_index = len(planner.counted_picks) // CYCLE_LENGTH
+    uses = [
+        TeamUse(team_id, number, cycle_index, ClashKind.USED)
+        for number, team_id in list_current_cycle_picks(planner)
+    ]
+    for each in projection:
+        if choice := each.week.choice:
+            kind = ClashKind.USED if each.week.picked else ClashKind.DUPLICATE
+            uses.append(TeamUse(choice.team_id, each.week.gameweek, each.cycle_index, kind))
+    return uses
+
+
 def list_clashes(planner: Planner, projection: Sequence[ProjectedWeek], index: int) -> list[Clash]:
     """Return the clashes of the plan in week `index`. A week with a saved pick has none."""
     week, cycle_index = projection[index].week, projection[index].cycle_index
     if week.planned is None or week.picked:
         return []
-    team_id = week.planned.team_id
-    cycle_picks = planner.counted_picks[cycle_index * CYCLE_LENGTH :]
-    clashes = [Clash(ClashKind.USED, number) for number, used in cycle_picks if used == team_id]
-    for other in (each.week for each in projection if each.cycle_index == cycle_index):
-        if other is not week and other.choice and other.choice.team_id == team_id:
-            kind = ClashKind.USED if other.picked else ClashKind.DUPLICATE
-            clashes.append(Clash(kind, other.gameweek))
+    clashes = [
+        Clash(use.clash_kind, use.gameweek)
+        for use in list_team_uses(planner, projection)
+        if (use.team_id, use.cycle_index) == (week.planned.team_id, cycle_index)
+        and use.gameweek != week.gameweek
+    ]
     if week.find_candidate(week.planned) is None:
         clashes.append(Clash(ClashKind.NO_FIXTURE))
     return clashes
