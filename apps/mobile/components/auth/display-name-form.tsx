@@ -12,7 +12,9 @@ export function useDisplayNameForm(displayName: string, onSaved?: () => void) {
     resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName },
   });
-  const submitValues = handleSubmit((values) => updateMe.mutate(values, { onSuccess: onSaved }));
+  const submitValues = handleSubmit((values) => {
+    if (!updateMe.isPending) updateMe.mutate(values, { onSuccess: onSaved });
+  });
   return {
     control,
     isSaving: updateMe.isPending,

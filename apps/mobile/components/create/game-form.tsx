@@ -58,7 +58,10 @@ export function GameForm({
     resolver: zodResolver(createGameFormSchema(upcoming)),
     defaultValues: initialValues,
   });
-  const { errors, isDirty, isSubmitting } = formState;
+  const { errors, isDirty, isSubmitting, isSubmitted } = formState;
+  const scheduleError = getFieldErrorMessage(errors.startGameweek ?? errors.joinDeadline);
+  // The schedule's rows take no focus, so their error can be scrolled out of view on submission.
+  const footerError = errors.root?.message ?? (isSubmitted && scheduleError && t("schedule.check"));
   const [startGameweek, joinDeadline] = useWatch({
     control,
     name: ["startGameweek", "joinDeadline"],
@@ -95,7 +98,7 @@ export function GameForm({
       header={<BackHeader title={title} />}
       footer={
         <>
-          {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
+          {footerError ? <Banner tone="danger" message={footerError} /> : null}
           <Button
             label={submitLabel}
             loading={isSubmitting || savedGame !== null}
@@ -116,7 +119,7 @@ export function GameForm({
       <ScheduleFields
         upcoming={upcoming}
         schedule={{ startGameweek, joinDeadline }}
-        error={getFieldErrorMessage(errors.startGameweek ?? errors.joinDeadline)}
+        error={scheduleError}
         onChange={changeSchedule}
       >
         {fixedRules === undefined && (

@@ -1,5 +1,5 @@
 import { isAccessDenied } from "@stillin/api-client";
-import { useGame } from "@stillin/api-client/games";
+import { hasGameAccess, useGame } from "@stillin/api-client/games";
 import { Screen, Skeleton, SkeletonRows } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,7 @@ export function GameHub({ gameId }: { gameId: string }) {
   const { t } = useTranslation("game");
   const query = useGame(gameId);
   const visibleGame = isAccessDenied(query.error) ? undefined : query.data;
-  const hasActions = visibleGame && visibleGame.me.status !== "removed";
+  const hasActions = visibleGame && hasGameAccess(visibleGame);
 
   return (
     <Screen

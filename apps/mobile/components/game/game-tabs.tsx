@@ -1,3 +1,4 @@
+import { hasGameAccess } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import { SegmentedControl, YStack } from "@stillin/ui";
 import { Tabs } from "expo-router/js-tabs";
@@ -17,7 +18,7 @@ export function GameTabs({ game, banner }: { game: Game; banner: ReactNode }) {
       screenOptions={{ headerShown: false, tabBarPosition: "top" }}
       tabBar={({ state, navigation }) => (
         <YStack gap="$3" paddingHorizontal="$4" paddingBottom="$3">
-          {game.me.status !== "removed" && (
+          {hasGameAccess(game) && (
             <SegmentedControl<string>
               label={t("tabs.label")}
               options={options}

@@ -2,21 +2,26 @@ import type { Game } from "@stillin/api-client/games";
 import { Badge, Strong, Text } from "@stillin/ui";
 import type { IconComponent, Tone } from "@stillin/ui";
 import Check from "lucide-react-native/icons/check";
+import Eye from "lucide-react-native/icons/eye";
 import Shield from "lucide-react-native/icons/shield";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
+import { isPlayer } from "@/lib/game/pick-window";
+
 const STATUS_STYLES = {
   open: { tone: "info", icon: UserPlus },
   organising: { tone: "neutral", icon: Shield },
+  following: { tone: "neutral", icon: Eye },
   out: { tone: "danger", icon: X },
   alive: { tone: "success", icon: Check },
 } satisfies Record<string, { tone: Tone; icon: IconComponent }>;
 
-function getStatus({ state, me }: Game): keyof typeof STATUS_STYLES {
+function getStatus(game: Game): keyof typeof STATUS_STYLES {
+  const { state, me } = game;
   if (state === "open") return "open";
-  if (!me.isPlaying) return "organising";
+  if (!isPlayer(game)) return me.role === "organiser" ? "organising" : "following";
   return me.status === "eliminated" ? "out" : "alive";
 }
 

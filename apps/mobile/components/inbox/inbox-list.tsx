@@ -1,13 +1,14 @@
 import { useGames } from "@stillin/api-client/games";
 import { useMarkNotificationRead } from "@stillin/api-client/notifications";
 import type { InboxNotification, useInbox } from "@stillin/api-client/notifications";
-import { Button, EmptyState, ScreenScroll } from "@stillin/ui";
+import { Button, EmptyState, ScreenScroll, YStack } from "@stillin/ui";
 import { startOfDay } from "date-fns/startOfDay";
 import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import { useTranslation } from "react-i18next";
 
 import { SectionedList } from "@/components/common/sectioned-list";
+import { JoinRematchButton } from "@/components/rematch/join-rematch-button";
 import { groupByDay } from "@/lib/notifications/inbox-days";
 import { getNotificationHref } from "@/lib/notifications/notification-href";
 import { getPickDeadlines } from "@/lib/notifications/pick-deadlines";
@@ -34,6 +35,10 @@ export function InboxList({ items, query }: InboxListProps) {
     router.push(getNotificationHref(notification, isPickNeeded));
   }
 
+  function isOpenInvite({ joinCode }: InboxNotification): boolean {
+    return joinCode !== null && !games?.some((game) => game.joinCode === joinCode);
+  }
+
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
@@ -50,7 +55,14 @@ export function InboxList({ items, query }: InboxListProps) {
     <SectionedList
       sections={groupByDay(items, today)}
       renderRow={(row) => (
-        <NotificationRow notification={row} onPress={() => openNotification(row)} />
+        <>
+          <NotificationRow notification={row} onPress={() => openNotification(row)} />
+          {isOpenInvite(row) && (
+            <YStack paddingHorizontal={14} paddingBottom="$3">
+              <JoinRematchButton key={row.id} gameId={row.gameId} />
+            </YStack>
+          )}
+        </>
       )}
       footer={
         query.hasNextPage && (

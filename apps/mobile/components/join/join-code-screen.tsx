@@ -23,6 +23,7 @@ export function JoinCodeScreen() {
   }
 
   function submitCode(value: string) {
+    if (findInvite.isPending) return;
     if (value.length < JOIN_CODE_LENGTH) {
       setError(t("entry.incomplete"));
       return;

@@ -1,7 +1,6 @@
 import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
-import { useRound } from "@stillin/api-client/rounds";
-import type { RoundPick } from "@stillin/api-client/rounds";
+import type { OwnPick } from "@stillin/api-client/picks";
 import { ListGroup, ListRow, Shirt, Text } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
@@ -13,43 +12,48 @@ import type { PickEntry } from "@/lib/organiser/pick-entry";
 interface PickEntryRowProps {
   game: Game;
   entry: PickEntry;
-  onPress: (entry: PickEntry, pick?: RoundPick) => void;
+  onPress: (entry: PickEntry) => void;
 }
 
 function PickEntryRow({ game, entry, onPress }: PickEntryRowProps) {
   const { t } = useTranslation("organiser");
-  const { member, gameweek, isRepick } = entry;
+  const { member, gameweek, isRepick, enteredPick } = entry;
   const getTeam = useTeamLookup(game.seasonId);
-  const { data: round } = useRound(game.id, gameweek);
-  const pick = round?.picks.find((each) => each.memberId === member.id && each.outcome !== "void");
-  const team = !isRepick && pick?.teamId ? getTeam(pick.teamId) : null;
+  const team = enteredPick?.teamId ? getTeam(enteredPick.teamId) : null;
   const leading = <Shirt shirt={team?.shirt ?? null} />;
 
-  if (round?.hiddenMemberIds.includes(member.id)) {
+  if (!isRepick && member.hasPicked && !team) {
     const title = t("pickEntry.gameweek", { gameweek });
     return <ListRow leading={leading} title={title} subtitle={t("pickEntry.ownPick")} />;
   }
   const missingKind = isRepick ? "repick" : "pick";
+  const changeKind = isRepick ? "changeRepick" : "change";
   return (
     <ListRow
       leading={leading}
-      title={t(`pickEntry.${team ? "change" : missingKind}`)}
+      title={t(`pickEntry.${team ? changeKind : missingKind}`)}
       subtitle={
         team
           ? t("pickEntry.entered", { gameweek, team: team.name })
           : t(isRepick ? "pickEntry.postponed" : "pickEntry.gameweek", { gameweek })
       }
       hasChevron
-      onPress={() => onPress(entry, team ? pick : undefined)}
+      onPress={() => onPress(entry)}
     />
   );
 }
 
+interface MemberPicksProps {
+  game: Game;
+  member: Member;
+  picks: OwnPick[];
+}
+
 /** The picks that the organiser can enter on the member's behalf. */
-export function MemberPicks({ game, member }: { game: Game; member: Member }) {
+export function MemberPicks({ game, member, picks }: MemberPicksProps) {
   const { t } = useTranslation("organiser");
   const { sheet, openSheet } = usePickEntrySheet(game);
-  const entries = listPickEntries(game, member);
+  const entries = listPickEntries(game, member, picks);
   const isWaiting = game.nextRound !== null && member.status === "alive" && !member.hasPicked;
   return (
     <>

@@ -1,6 +1,6 @@
 import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
-import { useRound } from "@stillin/api-client/rounds";
+import type { OwnPick } from "@stillin/api-client/picks";
 import { Button, ListGroup, ListRow, SectionLabel, Shirt } from "@stillin/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,36 +11,24 @@ import { useTeamLookup } from "@/lib/football/teams";
 import { OverrideSheet } from "./override-sheet";
 import type { OverrideTarget } from "./override-sheet";
 
-/** Each row requests its round, so a long game's rows are added a page at a time. */
 const PAGE_SIZE = 4;
 
 interface MemberRoundProps {
   game: Game;
   member: Member;
-  gameweek: number;
+  pick: OwnPick;
   onOverride: (target: OverrideTarget) => void;
 }
 
-function MemberRoundRow({ game, member, gameweek, onOverride }: MemberRoundProps) {
-  const { t } = useTranslation(["organiser", "common"]);
+function MemberRoundRow({ game, member, pick, onOverride }: MemberRoundProps) {
+  const { t } = useTranslation("organiser");
   const getTeam = useTeamLookup(game.seasonId);
-  const { data: round, isError } = useRound(game.id, gameweek);
-  const title = t("override.gameweek", { gameweek });
-  const pick = [...(round?.picks ?? []), ...(round?.absences ?? [])].find(
-    ({ memberId, verdict, isReplaced }) => memberId === member.id && verdict && !isReplaced,
-  );
-
-  if (!round || !pick) {
-    const pendingText = t(isError ? "common:loadFailed" : "common:loading");
-    const subtitle = round ? t("override.notPlayed") : pendingText;
-    return <ListRow leading={<Shirt shirt={null} isGreyed />} title={title} subtitle={subtitle} />;
-  }
-  const fixture = round.fixtures.find(({ id }) => id === pick.fixtureId);
-  const result = describePickResult(pick, fixture, getTeam);
+  const { gameweek } = pick;
+  const result = describePickResult(pick, pick.fixture, getTeam);
   return (
     <ListRow
       leading={<Shirt shirt={pick.teamId === null ? null : getTeam(pick.teamId).shirt} />}
-      title={title}
+      title={t("override.gameweek", { gameweek })}
       subtitle={result}
       trailing={
         member.status !== "removed" && (
@@ -49,7 +37,7 @@ function MemberRoundRow({ game, member, gameweek, onOverride }: MemberRoundProps
             variant="secondary"
             label={t("override.action")}
             aria-label={t("override.actionLabel", { gameweek })}
-            onPress={() => onOverride({ pick, result })}
+            onPress={() => onOverride({ pick, result, displayName: member.displayName })}
           />
         )
       }
@@ -60,34 +48,35 @@ function MemberRoundRow({ game, member, gameweek, onOverride }: MemberRoundProps
 interface MemberRoundsProps {
   game: Game;
   member: Member;
+  picks: OwnPick[];
   /** The gameweeks of the settled rounds. */
   gameweeks: number[];
 }
 
-export function MemberRounds({ game, member, gameweeks }: MemberRoundsProps) {
+export function MemberRounds({ game, member, picks, gameweeks }: MemberRoundsProps) {
   const { t } = useTranslation("organiser");
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [target, setTarget] = useState<OverrideTarget | null>(null);
-  const playedGameweeks = gameweeks
-    .filter((gameweek) => gameweek <= (member.eliminatedGameweek ?? Infinity))
-    .sort((a, b) => b - a);
-  if (playedGameweeks.length === 0) return null;
+  const playedPicks = picks.filter(
+    ({ gameweek, verdict }) => verdict && gameweeks.includes(gameweek),
+  );
+  if (playedPicks.length === 0) return null;
 
   return (
     <>
       <SectionLabel>{t("override.rounds")}</SectionLabel>
       <ListGroup>
-        {playedGameweeks.slice(0, rowCount).map((gameweek) => (
+        {playedPicks.slice(0, rowCount).map((pick) => (
           <MemberRoundRow
-            key={gameweek}
+            key={pick.id}
             game={game}
             member={member}
-            gameweek={gameweek}
+            pick={pick}
             onOverride={setTarget}
           />
         ))}
       </ListGroup>
-      {playedGameweeks.length > rowCount && (
+      {playedPicks.length > rowCount && (
         <Button
           size="small"
           variant="ghost"

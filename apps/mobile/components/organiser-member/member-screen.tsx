@@ -1,6 +1,7 @@
 import { invalidateGame } from "@stillin/api-client";
 import { useGame } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
+import { useMemberPicks } from "@stillin/api-client/picks";
 import type { RulingStatus } from "@stillin/api-client/rulings";
 import {
   Avatar,
@@ -9,6 +10,7 @@ import {
   Screen,
   ScreenScroll,
   SegmentedControl,
+  SkeletonRows,
   Text,
   XStack,
   YStack,
@@ -18,6 +20,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
 import { StaleDataBanner } from "@/components/common/stale-data-banner";
 import { ConsoleData } from "@/components/organiser/console-data";
 import type { ConsoleProps } from "@/components/organiser/console-data";
@@ -85,14 +88,26 @@ function StatusSwitch({ game, overview, member }: MemberProps) {
 function MemberDetails(props: MemberProps) {
   const { game, overview, member } = props;
   const gameQuery = useGame(game.id);
+  const picksQuery = useMemberPicks(game.id, member.id);
   return (
     <ScreenScroll onRefresh={() => invalidateGame(game.id)}>
       <StaleDataBanner query={gameQuery} />
       <MemberHeading {...props} />
       <StatusSwitch {...props} />
       <NoteForm gameId={game.id} member={member} />
-      <MemberPicks game={game} member={member} />
-      <MemberRounds game={game} member={member} gameweeks={overview.overridableGameweeks} />
+      <QueryState query={picksQuery} hasBanner={false} skeleton={<SkeletonRows count={2} />}>
+        {(picks) => (
+          <>
+            <MemberPicks game={game} member={member} picks={picks} />
+            <MemberRounds
+              game={game}
+              member={member}
+              picks={picks}
+              gameweeks={overview.overridableGameweeks}
+            />
+          </>
+        )}
+      </QueryState>
       <MemberActions
         game={game}
         member={member}

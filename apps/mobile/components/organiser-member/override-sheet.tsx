@@ -1,5 +1,5 @@
 import type { Game } from "@stillin/api-client/games";
-import type { RoundPick } from "@stillin/api-client/rounds";
+import type { OwnPick } from "@stillin/api-client/picks";
 import type { RulingOutcome } from "@stillin/api-client/rulings";
 import { useTeams } from "@stillin/api-client/season";
 import type { Team } from "@stillin/api-client/season";
@@ -58,7 +58,8 @@ function TeamGrid({ teams, selectedId, onSelect }: TeamGridProps) {
 }
 
 export interface OverrideTarget {
-  pick: RoundPick;
+  pick: OwnPick;
+  displayName: string;
   /** The pick's current result, in words. */
   result: string;
 }
@@ -67,11 +68,12 @@ export interface OverrideTarget {
 export function OverrideSheet({
   game,
   pick,
+  displayName,
   result,
   onClose,
 }: OverrideTarget & { game: Game; onClose: () => void }) {
   const { t } = useTranslation(["organiser", "common"]);
-  const { memberId, gameweek, displayName } = pick;
+  const { memberId, gameweek } = pick;
   const teamsQuery = useTeams(game.seasonId);
   const [outcome, setOutcome] = useState<RulingOutcome>("win");
   const [selectedId, setSelectedId] = useState(pick.teamId);

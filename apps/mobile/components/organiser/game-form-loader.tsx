@@ -17,13 +17,13 @@ interface GameFormLoaderProps {
 
 /** Renders `children` once the game has loaded, if the user is its organiser. */
 export function GameFormLoader({ gameId, title, children }: GameFormLoaderProps) {
-  const { t } = useTranslation("organiser");
+  const { t } = useTranslation("errors");
   const query = useGame(gameId);
   if (query.data?.me.role === "organiser") return children(query.data);
   return (
     <Screen header={<BackHeader title={title} />}>
       <QueryState query={query}>
-        {() => <EmptyState icon={Shield} title={t("errors.organiser_only")} />}
+        {() => <EmptyState icon={Shield} title={t("organiser_only")} />}
       </QueryState>
     </Screen>
   );

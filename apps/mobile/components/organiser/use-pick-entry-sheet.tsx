@@ -1,5 +1,4 @@
 import type { Game } from "@stillin/api-client/games";
-import type { RoundPick } from "@stillin/api-client/rounds";
 import { useState } from "react";
 
 import { PickSheet } from "@/components/pick/pick-sheet";
@@ -7,11 +6,11 @@ import type { PickEntry } from "@/lib/organiser/pick-entry";
 
 /** The Pick sheet for a member. Its target is fixed at opening, so a lock cannot redirect it. */
 export function usePickEntrySheet(game: Game) {
-  const [target, setTarget] = useState<{ entry: PickEntry; pick?: RoundPick } | null>(null);
+  const [target, setTarget] = useState<PickEntry | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(entry: PickEntry, pick?: RoundPick) {
-    setTarget({ entry, pick });
+  function openSheet(entry: PickEntry) {
+    setTarget(entry);
     setIsOpen(true);
   }
 
@@ -19,9 +18,9 @@ export function usePickEntrySheet(game: Game) {
     <PickSheet
       isOpen={isOpen}
       game={game}
-      gameweek={target.entry.gameweek}
-      member={target.entry.member}
-      currentPick={target.pick}
+      gameweek={target.gameweek}
+      member={target.member}
+      currentPick={target.enteredPick}
       onClose={() => setIsOpen(false)}
     />
   );

@@ -56,7 +56,9 @@ export function PickSheet({
   const sortOrder = userSortOrder ?? (insights.hasWinChances ? "winChance" : "name");
   const defaultSelections = [
     currentPick?.teamId ? { teamId: currentPick.teamId, fixtureId: currentPick.fixtureId } : null,
-    options?.plannedTeamId ? { teamId: options.plannedTeamId } : null,
+    options?.plannedTeamId
+      ? { teamId: options.plannedTeamId, fixtureId: options.plannedFixtureId }
+      : null,
   ];
   // If the user's own choice becomes unavailable, no other team takes its place on the button.
   const selection = resolveSelection(

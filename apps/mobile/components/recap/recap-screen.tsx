@@ -1,8 +1,10 @@
+import { hasErrorCode, isAccessDenied } from "@stillin/api-client";
 import { useGame } from "@stillin/api-client/games";
 import { useRecap } from "@stillin/api-client/recaps";
 import type { Recap } from "@stillin/api-client/recaps";
 import { useTeams } from "@stillin/api-client/season";
-import { Button, Screen, Skeleton, space, useColors } from "@stillin/ui";
+import { Button, EmptyState, Screen, Skeleton, space, useColors } from "@stillin/ui";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Share from "lucide-react-native/icons/share";
 import { useRef } from "react";
 import type { RefObject } from "react";
@@ -51,12 +53,27 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
   const getTeam = useTeamLookup(seasonId);
   const colors = useColors();
   const cardRef = useRef<View>(null);
-  const footer = query.data && teamsQuery.data && (
+  const header = <BackHeader title={t("title")} />;
+
+  // A cached recap must not be shown or shared once its round has been voided.
+  if (hasErrorCode(query.error, "round_not_settled")) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={CalendarOff}
+          title={t("noRecap")}
+          message={t("errors.round_not_settled")}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = !isAccessDenied(query.error) && query.data && teamsQuery.data && (
     <ShareButtons recap={query.data} getTeam={getTeam} cardRef={cardRef} />
   );
 
   return (
-    <Screen header={<BackHeader title={t("title")} />} footer={footer} onRefresh={query.refetch}>
+    <Screen header={header} footer={footer} onRefresh={query.refetch}>
       <QueryState query={query} namespace="recap" skeleton={SKELETON}>
         {(recap) => (
           <QueryState query={teamsQuery} hasBanner={false} skeleton={SKELETON}>

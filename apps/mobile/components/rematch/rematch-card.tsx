@@ -1,40 +1,29 @@
-import { isGameOver, useGames } from "@stillin/api-client/games";
+import { isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
-import { useJoinRematch } from "@stillin/api-client/rematches";
-import { Banner, Button, Card, IconCircle, Text, useToast, XStack, YStack } from "@stillin/ui";
+import type { Invite } from "@stillin/api-client/invites";
+import { useRematchInvite } from "@stillin/api-client/rematches";
+import { Button, Card, IconCircle, Text, XStack, YStack } from "@stillin/ui";
 import { router } from "expo-router";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/lib/error-messages";
 import { openOverHome } from "@/lib/navigation";
+import { useHasPassed } from "@/lib/time/clock";
 
-/** `rematch` is the new game, if the user is a member of it. */
-function getRematchState(game: Game, rematch: Game | undefined) {
-  if (rematch && rematch.state !== "cancelled") return "member";
-  if (game.rematchGameId !== null && !rematch) return "invite";
-  return game.me.role === "organiser" ? "offer" : null;
+import { JoinRematchButton } from "./join-rematch-button";
+
+function getRematchState(game: Game, invite: Invite | null, hasDeadlinePassed: boolean) {
+  if (invite === null) return game.me.role === "organiser" ? "offer" : null;
+  if (invite.refusal === "already_member") return "member";
+  return invite.refusal === null && !hasDeadlinePassed ? "invite" : null;
 }
 
 function RematchPrompt({ game }: { game: Game }) {
   const { t } = useTranslation("organiser");
-  const { showToast } = useToast();
-  const joinRematch = useJoinRematch(game.id);
-  const rematch = useGames().data?.find(({ id }) => id === game.rematchGameId);
-  const state = getRematchState(game, rematch);
+  const invite = useRematchInvite(game.id).data;
+  const hasDeadlinePassed = useHasPassed(invite?.joinDeadline);
+  const state = invite === undefined ? null : getRematchState(game, invite, hasDeadlinePassed);
   if (state === null) return null;
-
-  const actions = {
-    offer: () => router.push(`/games/${game.id}/organiser/play-again`),
-    member: () => openOverHome(`/games/${game.rematchGameId}`),
-    invite: () =>
-      joinRematch.mutate(undefined, {
-        onSuccess: ({ id, name }) => {
-          showToast(t("rematch.joined", { name }));
-          openOverHome(`/games/${id}`);
-        },
-      }),
-  };
 
   return (
     <Card>
@@ -47,16 +36,22 @@ function RematchPrompt({ game }: { game: Game }) {
           <Text variant="caption">{t(`rematch.${state}.body`, { name: game.organiserName })}</Text>
         </YStack>
       </XStack>
-      {joinRematch.isError && (
-        <Banner tone="danger" message={getErrorMessage(joinRematch.error, "organiser")} />
+      {state === "invite" && <JoinRematchButton gameId={game.id} />}
+      {state === "offer" && (
+        <Button
+          size="small"
+          label={t("rematch.offer.action")}
+          onPress={() => router.push(`/games/${game.id}/organiser/play-again`)}
+        />
       )}
-      <Button
-        size="small"
-        variant={state === "member" ? "secondary" : "primary"}
-        label={t(`rematch.${state}.action`)}
-        loading={joinRematch.isPending}
-        onPress={actions[state]}
-      />
+      {state === "member" && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("rematch.member.action")}
+          onPress={() => openOverHome(`/games/${invite?.gameId}`)}
+        />
+      )}
     </Card>
   );
 }

@@ -15,7 +15,7 @@ import { EntryRow } from "./entry-row";
 import { PendingCorrection } from "./pending-correction";
 import { RoundHero } from "./round-hero";
 
-const VERDICT_GROUPS = new Set<EntryGroup>(["out", "lifeLost", "through"]);
+const VERDICT_GROUPS = new Set<EntryGroup>(["out", "lifeLost", "allOut", "through"]);
 
 export function RoundDetail({ round, game }: { round: Round; game: Game }) {
   const { t } = useTranslation("history");

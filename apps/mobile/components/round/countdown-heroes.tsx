@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import { getNextWindow } from "@/lib/game/pick-window";
+import { getNextWindow, isPlayer } from "@/lib/game/pick-window";
 import { useHasPassed } from "@/lib/time/clock";
 import { formatRelativeDateTime } from "@/lib/time/format";
 
@@ -62,18 +62,19 @@ export function OpenHero({ game, onPick }: Omit<PickPanelProps, "pickWindow">) {
           <PickPanel game={game} pickWindow={pickWindow} onPick={onPick} />
         </>
       )}
-      {!game.me.isPlaying && <Text variant="callout">{t("organiser.notPlaying")}</Text>}
+      {!isPlayer(game) && <Text variant="callout">{t(`nonPlayer.${game.me.role}.detail`)}</Text>}
     </HeroCard>
   );
 }
 
-export function OrganiserHero({ game }: { game: Game }) {
+/** For an organiser who does not play, also after they have handed the game over. */
+export function NonPlayerHero({ game }: { game: Game }) {
   const { t } = useTranslation("game");
-  const { nextRound } = game;
+  const { nextRound, me } = game;
 
   return (
     <HeroCard>
-      <RoundHeader game={game} title={t("header.organising")} />
+      <RoundHeader game={game} title={t(`nonPlayer.${me.role}.title`)} />
       {nextRound && (
         <HeroCountdown
           target={nextRound.lockAt}
@@ -84,11 +85,13 @@ export function OrganiserHero({ game }: { game: Game }) {
         />
       )}
       <AliveDots aliveCount={game.aliveCount} totalCount={game.playerCount} />
-      <Text variant="callout">{t("organiser.notPlaying")}</Text>
-      <Button
-        label={t("organiser.action")}
-        onPress={() => router.push(`/games/${game.id}/organiser`)}
-      />
+      <Text variant="callout">{t(`nonPlayer.${me.role}.detail`)}</Text>
+      {me.role === "organiser" && (
+        <Button
+          label={t("nonPlayer.organiser.action")}
+          onPress={() => router.push(`/games/${game.id}/organiser`)}
+        />
+      )}
     </HeroCard>
   );
 }

@@ -1,5 +1,6 @@
 import type { Game } from "@stillin/api-client/games";
 import type { OwnPick } from "@stillin/api-client/picks";
+import { useRound } from "@stillin/api-client/rounds";
 import type { Fixture, Team } from "@stillin/api-client/season";
 import {
   Badge,
@@ -22,6 +23,7 @@ import { useTranslation } from "react-i18next";
 import { formatScoreOrTime, getFixtureMark } from "@/lib/football/fixture-text";
 import { describePickSource } from "@/lib/football/pick-text";
 import { useTeamLookup } from "@/lib/football/teams";
+import { getProvisionalVerdict } from "@/lib/game/hero-state";
 import type { LatestRound } from "@/lib/game/hero-state";
 import { describeOwnPick } from "@/lib/game/status-text";
 
@@ -78,7 +80,7 @@ function Scoreboard({
 function ProvisionalStatus({ game, pick }: { game: Game; pick: OwnPick }) {
   const { t } = useTranslation("game");
   const getTeam = useTeamLookup(game.seasonId);
-  const verdict = pick.provisionalVerdict;
+  const verdict = getProvisionalVerdict(game, pick, useRound(game.id, pick.gameweek).data);
   if (!verdict)
     return <HeroStatus variant="neutral" icon={Clock} label={describeOwnPick(pick, getTeam)} />;
 

@@ -1,6 +1,6 @@
 import type { HeroState } from "@/lib/game/hero-state";
 
-import { OpenHero, OrganiserHero, PickHero } from "./countdown-heroes";
+import { NonPlayerHero, OpenHero, PickHero } from "./countdown-heroes";
 import { LockedHero } from "./locked-hero";
 import type { PickPanelProps } from "./pick-panel";
 import { EndHero, OutHero, ResultHero, WaitingHero } from "./result-heroes";
@@ -19,8 +19,8 @@ export function RoundHero({ game, hero, onPick }: RoundHeroProps) {
       return <LockedHero game={game} round={hero.round} />;
     case "result":
       return <ResultHero game={game} round={hero.round} result={hero.result} onPick={onPick} />;
-    case "organiser":
-      return <OrganiserHero game={game} />;
+    case "nonPlayer":
+      return <NonPlayerHero game={game} />;
     case "out":
       return <OutHero game={game} />;
     case "waiting":

@@ -1,7 +1,7 @@
 import { hasGameAccess, isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 
-import { canPlay, getPrimaryWindow } from "./pick-window";
+import { canPlay, getPrimaryWindow, isPlayer } from "./pick-window";
 
 interface HomeSections {
   hero: Game | null;
@@ -18,7 +18,7 @@ function getPriority(game: Game): number {
   const pickWindow = getPrimaryWindow(game);
   if (pickWindow?.needsPick) return pickWindow.isRepick ? 0 : 1;
   if (canPlay(game)) return 2;
-  return game.me.isPlaying ? 4 : 3;
+  return isPlayer(game) ? 4 : 3;
 }
 
 function getDeadline(game: Game): number {

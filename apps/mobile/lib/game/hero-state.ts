@@ -1,8 +1,11 @@
 import type { Schemas } from "@stillin/api-client";
+import { hasGameAccess } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
+import type { OwnPick } from "@stillin/api-client/picks";
+import type { Round } from "@stillin/api-client/rounds";
 
 import { isLockNear } from "./deadlines";
-import { getNextWindow, getRepickWindow } from "./pick-window";
+import { getNextWindow, getRepickWindow, isPlayer } from "./pick-window";
 import type { PickWindow } from "./pick-window";
 
 export type LatestRound = Schemas["LatestRoundView"];
@@ -10,13 +13,14 @@ export type ResultKind = "through" | "bye" | "lifeLost" | "allOut" | "reinstated
 export type EndKind = "winner" | "sharedWin" | "finished" | "cancelled" | "removed";
 
 export type HeroState =
-  | { kind: EndKind | "open" | "organiser" | "out" | "waiting" }
+  | { kind: EndKind | "open" | "nonPlayer" | "out" | "waiting" }
   | { kind: "pick"; pickWindow: PickWindow }
   | { kind: "locked"; round: LatestRound }
   | { kind: "result"; round: LatestRound; result: ResultKind };
 
-export function getEndKind({ state, me, winnerIds }: Game): EndKind | null {
-  if (me.status === "removed") return "removed";
+export function getEndKind(game: Game): EndKind | null {
+  const { state, me, winnerIds } = game;
+  if (!hasGameAccess(game)) return "removed";
   if (state === "cancelled") return "cancelled";
   if (state !== "finished") return null;
   if (me.status !== "winner") return "finished";
@@ -29,6 +33,17 @@ export function getResultKind({ state, myPick }: LatestRound): ResultKind | null
   if (myPick?.absence === "bye") return "bye";
   if (!myPick?.verdict) return null;
   return myPick.verdict === "out" ? "reinstated" : myPick.verdict;
+}
+
+/** How the member stands in the locked round of `pick`. Null while that is unknown. */
+export function getProvisionalVerdict(game: Game, pick: OwnPick, round: Round | undefined) {
+  // The member may yet go out in an earlier round.
+  if (game.unsettledGameweeks.some((gameweek) => gameweek < pick.gameweek)) return null;
+  // Only the whole round tells whether the everyone-out rule applies.
+  const isAllOut =
+    round &&
+    [...round.picks, ...round.absences].some((each) => each.provisionalVerdict === "allOut");
+  return isAllOut && pick.provisionalVerdict === "out" ? "allOut" : pick.provisionalVerdict;
 }
 
 function getAliveState(game: Game, now: number): HeroState {
@@ -56,7 +71,7 @@ export function getHeroState(game: Game, now: number): HeroState {
   if (endKind) return { kind: endKind };
   if (game.me.isPlaying && game.me.status === "eliminated") return { kind: "out" };
   if (game.state === "open") return { kind: "open" };
-  return game.me.isPlaying ? getAliveState(game, now) : { kind: "organiser" };
+  return isPlayer(game) ? getAliveState(game, now) : { kind: "nonPlayer" };
 }
 
 /** The gameweek in play: the locked one until it settles, then the one that takes picks. */

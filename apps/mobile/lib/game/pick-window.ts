@@ -11,6 +11,11 @@ export interface PickWindow {
   needsPick: boolean;
 }
 
+/** False for a present or former organiser who opted out of play, and for a removed member. */
+export function isPlayer({ me }: Game): boolean {
+  return me.isPlaying && me.status !== "removed";
+}
+
 export function canPlay(game: Game): boolean {
   return !isGameOver(game) && game.me.isPlaying && game.me.status === "alive";
 }

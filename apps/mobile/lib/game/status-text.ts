@@ -56,13 +56,14 @@ export function describeEnd(game: Game, kind: EndKind): string {
   if (kind === "winner" && game.endReason === "lastStanding") {
     return i18n.t("game:end.outlasted", { count: game.playerCount - 1 });
   }
-  const reason =
-    kind === "cancelled" && game.endReason === "organiser"
-      ? "cancelledByOrganiser"
-      : game.endReason;
+  const { endReason } = game;
+  const isCancellation =
+    kind === "cancelled" && (endReason === "organiser" || endReason === "seasonEnd");
   return joinSentences(
     kind === "sharedWin" ? `${describeWinners(game)}.` : null,
-    reason && i18n.t(`game:end.reason.${reason}`),
+    isCancellation
+      ? i18n.t(`game:end.cancellation.${endReason}`)
+      : endReason && i18n.t(`game:end.reason.${endReason}`),
     quoteReason(game.endNote),
   );
 }

@@ -12,27 +12,12 @@ export interface PlanOption {
   clashes: PlanClash[];
 }
 
-/**
- * Previews the cycle clashes that the server will report once `teamId` is planned for `week`.
- * It is only a warning: the server accepts a plan whatever its clashes.
- */
-export function previewCycleClashes(
-  plan: MemberPlan,
-  week: PlannerWeek,
-  teamId: number,
-): PlanClash[] {
-  const lockedPicks = week.cycleIndex === plan.cycleIndex ? plan.usedTeams : [];
-  const usedClashes = lockedPicks
-    .filter((pick) => pick.teamId === teamId)
-    .map(({ gameweek }): PlanClash => ({ kind: "used", otherGameweek: gameweek }));
-  const futureClashes = plan.items
-    .filter((other) => other.gameweek !== week.gameweek && other.cycleIndex === week.cycleIndex)
-    .filter((other) => (other.pick ?? other.plan)?.teamId === teamId)
-    .map(({ gameweek, pick }): PlanClash => ({
-      kind: pick ? "used" : "duplicate",
-      otherGameweek: gameweek,
-    }));
-  return [...usedClashes, ...futureClashes];
+/** The clashes that the server lists for `teamId` in the other gameweeks of the cycle of `week`. */
+export function listCycleClashes(plan: MemberPlan, week: PlannerWeek, teamId: number): PlanClash[] {
+  return plan.teamUses
+    .filter((use) => use.teamId === teamId && use.cycleIndex === week.cycleIndex)
+    .filter(({ gameweek }) => gameweek !== week.gameweek)
+    .map(({ clashKind, gameweek }) => ({ kind: clashKind, otherGameweek: gameweek }));
 }
 
 /** One option per fixture of the team in `week`, in kickoff order, or one without a fixture. */
@@ -42,7 +27,7 @@ export function listTeamOptions(
   teamId: number,
   fixtures: UpcomingFixture[],
 ): PlanOption[] {
-  const clashes = previewCycleClashes(plan, week, teamId);
+  const clashes = listCycleClashes(plan, week, teamId);
   const options = filterTeamFixtures(fixtures, teamId)
     .filter(({ gameweek }) => gameweek === week.gameweek)
     .map((fixture) => ({

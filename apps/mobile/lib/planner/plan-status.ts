@@ -1,15 +1,18 @@
+import { isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
+
+import { isPlayer } from "../game/pick-window";
 
 const OFFER_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
 
 export type UnavailableReason = "ended" | "notPlaying" | "eliminated" | "noGameweeks";
 
 /** Returns null if the member can plan in `game`. */
-export function getUnavailableReason({ state, me }: Game): UnavailableReason | null {
-  if (state === "finished" || state === "cancelled") return "ended";
-  if (!me.isPlaying) return "notPlaying";
-  return me.status === "alive" ? null : "eliminated";
+export function getUnavailableReason(game: Game): UnavailableReason | null {
+  if (isGameOver(game)) return "ended";
+  if (!isPlayer(game)) return "notPlaying";
+  return game.me.status === "alive" ? null : "eliminated";
 }
 
 /** The playable week after `round`, if it is unplanned and locks within a week of `round`. */

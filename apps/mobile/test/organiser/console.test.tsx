@@ -9,7 +9,7 @@ import {
   stubConsole,
   ZOE,
 } from "../support/builders/organiser";
-import { buildRound, buildRoundPick, buildTeamOptions } from "../support/builders/round";
+import { buildOwnPick, buildTeamOptions } from "../support/builders/round";
 import { LOCK_AT, TEAM_IDS } from "../support/builders/season";
 import { renderApp } from "../support/render-app";
 import { server } from "../support/stub-server";
@@ -209,8 +209,8 @@ describe("a member's page", () => {
   test("overrides a round with a named team", async () => {
     const overridePath = "/games/{game_id}/rounds/{gameweek}/overrides/{member_id}";
     server.reply("put", overridePath, stubConsole());
-    const pick = buildRoundPick({ memberId: "zoe", gameweek: 20, outcome: "loss", verdict: "out" });
-    server.reply("get", "/games/{game_id}/rounds/{gameweek}", buildRound({ picks: [pick] }));
+    const pick = buildOwnPick({ memberId: "zoe", gameweek: 20, outcome: "loss", verdict: "out" });
+    server.reply("get", "/games/{game_id}/members/{member_id}/picks", { items: [pick] });
     await renderApp(`${CONSOLE_HREF}/members/zoe`);
     await pressButton("Override gameweek 20");
     await pressControl("radio", "Chelsea");

@@ -16,6 +16,7 @@ import {
   GRANDAD,
   ZOE,
 } from "../support/builders/organiser";
+import { buildOwnPick } from "../support/builders/round";
 import { getTestTeam } from "../support/builders/season";
 
 describe("searchMembers", () => {
@@ -102,6 +103,15 @@ describe("pick entry", () => {
   test("requires a guest or the member's permission", () => {
     expect(listPickEntries(game, DAN)).toEqual([]);
     expect(listPickEntries(game, { ...DAN, allowsOrganiserPicks: true })).toHaveLength(1);
+  });
+
+  test("offers to change an entered repick until its window closes", () => {
+    const enteredPick = buildOwnPick({ gameweek: 20, repickClosesAt: "2027-01-15T16:30:00Z" });
+    expect(listPickEntries(game, GRANDAD, [enteredPick])[0]).toMatchObject({
+      gameweek: 20,
+      isRepick: true,
+      enteredPick,
+    });
   });
 
   test("lists a guest's repick even when their next pick exists", () => {

@@ -4,9 +4,12 @@ import { screen } from "@testing-library/react-native";
 import { pressButton } from "../support/actions";
 import { buildGame, buildMember, stubGame } from "../support/builders/game";
 import type { GameOverrides } from "../support/builders/game";
+import { buildInvite } from "../support/builders/invite";
+import { buildNotification, stubInbox } from "../support/builders/notification";
 import { buildRecap } from "../support/builders/organiser";
 import { buildRoundSummary } from "../support/builders/round";
 import { TEAM_IDS } from "../support/builders/season";
+import { setAppState } from "../support/device";
 import { renderApp } from "../support/render-app";
 import { server } from "../support/stub-server";
 
@@ -64,6 +67,18 @@ test("the recap is shared as an image or as text", async () => {
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining("Zoë: Arsenal drew 1–1"));
 });
 
+test("a cached recap is withdrawn once its round is void", async () => {
+  const recapPath = "/games/{game_id}/rounds/{gameweek}/recap";
+  stubGame();
+  server.reply("get", recapPath, buildRecap());
+  await renderApp("/games/game-1/recap/20");
+  server.fail("get", recapPath, 409, "round_not_settled");
+  await setAppState("background");
+  await setAppState("active");
+  expect(await screen.findByText("No recap for this round")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Share image" })).toBeNull();
+});
+
 describe("the Winner screen", () => {
   test("opens automatically once for a winner", async () => {
     const detail = "You outlasted 23 players over 1 round of Office League.";
@@ -95,6 +110,7 @@ describe("playing again", () => {
 
   test("the organiser creates the new game from This round", async () => {
     stubFinishedGame({ me: { role: "organiser", status: "eliminated" } });
+    server.reply("get", "/games/{game_id}/rematch", { invite: null });
     server.reply("post", "/games/{game_id}/rematch", rematch);
     await renderApp("/games/game-1");
     await pressButton("Play again");
@@ -104,8 +120,29 @@ describe("playing again", () => {
     ]);
   });
 
+  test("the invite goes once joining has closed", async () => {
+    stubFinishedGame({ rematchGameId: "game-2", me: { status: "eliminated" } });
+    server.reply("get", "/games/{game_id}/rematch", {
+      invite: buildInvite({ refusal: "deadline_passed" }),
+    });
+    await renderApp("/games/game-1");
+    expect(server.getRequests("get", "/games/{game_id}/rematch")).not.toEqual([]);
+    expect(screen.queryByRole("button", { name: "Join the new game" })).toBeNull();
+  });
+
+  test("one tap in the inbox joins the new game", async () => {
+    stubFinishedGame({ rematchGameId: "game-2", me: { status: "eliminated" } });
+    stubInbox([buildNotification({ type: "rematchInvite", joinCode: "W3D8HN" })]);
+    server.reply("post", "/games/{game_id}/rematch/accept", rematch);
+    server.reply("get", "/games/{game_id}", rematch);
+    await renderApp("/inbox");
+    await pressButton("Join the new game");
+    expect(screen.getByRole("heading", { name: "Spring Cup" })).toBeOnTheScreen();
+  });
+
   test("one tap joins the new game and opens it", async () => {
     stubFinishedGame({ rematchGameId: "game-2", me: { status: "eliminated" } });
+    server.reply("get", "/games/{game_id}/rematch", { invite: buildInvite() });
     server.reply("post", "/games/{game_id}/rematch/accept", rematch);
     await renderApp("/games/game-1");
     server.reply("get", "/games/{game_id}", rematch);

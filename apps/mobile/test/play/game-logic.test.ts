@@ -2,7 +2,7 @@ import { describeScheduleChange } from "@/lib/football/fixture-text";
 import { describePickResult, getOutcomeBadge } from "@/lib/football/pick-text";
 import { applyDeadlines } from "@/lib/game/deadlines";
 import { splitGames } from "@/lib/game/game-order";
-import { getHeroState } from "@/lib/game/hero-state";
+import { getHeroState, getProvisionalVerdict } from "@/lib/game/hero-state";
 import { describeLockChange } from "@/lib/game/lock-change";
 import { countVerdicts, groupPicks } from "@/lib/game/pick-groups";
 import { describeElimination, describeEnd, describeWinners } from "@/lib/game/status-text";
@@ -91,6 +91,13 @@ describe("the end of a game", () => {
     expect(describeWinners(buildFinishedGame(names))).toBe(expectedText);
   });
 
+  test.each([
+    ["Last one standing. Everyone else has left the game.", "winner", { playerCount: 1 }],
+    ["The season had no gameweek left to start in.", "cancelled", { endReason: "seasonEnd" }],
+  ] as const)("describeEnd returns %j", (expectedText, kind, overrides) => {
+    expect(describeEnd(buildFinishedGame(["Sam"], overrides), kind)).toBe(expectedText);
+  });
+
   test("a cancellation quotes the organiser's reason", () => {
     const game = buildGame({ state: "cancelled", endReason: "organiser", endNote: "Wrong rules" });
     expect(describeEnd(game, "cancelled")).toBe(
@@ -128,6 +135,20 @@ describe("getHeroState", () => {
   test("an expired repick window is not offered", () => {
     const now = Date.parse("2027-01-16T16:30:00Z");
     expect(getHeroState(applyDeadlines(buildRepickGame(), now), now).kind).toBe("locked");
+  });
+});
+
+describe("getProvisionalVerdict", () => {
+  const pick = buildOwnPick({ provisionalVerdict: "out" });
+
+  test("applies the everyone-out rule", () => {
+    const round = buildRound({ picks: [buildRoundPick({ provisionalVerdict: "allOut" })] });
+    expect(getProvisionalVerdict(buildLockedGame(), pick, round)).toBe("allOut");
+  });
+
+  test("is unknown while an earlier round is unsettled", () => {
+    const game = buildLockedGame({}, { unsettledGameweeks: [20, 21] });
+    expect(getProvisionalVerdict(game, pick, buildRound())).toBeNull();
   });
 });
 

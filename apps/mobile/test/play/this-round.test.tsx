@@ -267,3 +267,17 @@ describe("Home", () => {
     expect(screen.getByText("5 of 24 alive")).toBeOnTheScreen();
   });
 });
+
+test("an organiser who removed themself still runs the game", async () => {
+  stubGame(buildGame({ me: { role: "organiser", status: "removed" } }));
+  await renderApp(GAME_HREF);
+  expect(screen.getByRole("button", { name: "Manage game" })).toBeOnTheScreen();
+  expect(screen.getByRole("tab", { name: "Players" })).toBeOnTheScreen();
+});
+
+test("a non-playing organiser only follows the game after a handover", async () => {
+  stubGame(buildGame({ me: { role: "player", isPlaying: false } }));
+  await renderApp(GAME_HREF);
+  expect(screen.getByText("You're following this game, not playing in it.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Manage game" })).toBeNull();
+});

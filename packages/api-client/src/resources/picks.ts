@@ -55,6 +55,17 @@ export function usePickOptions(target: PickTarget, { enabled = true } = {}) {
   });
 }
 
+/** The picks of `memberId` that the organiser may see, newest first. */
+export function useMemberPicks(gameId: string, memberId: string) {
+  const path = { game_id: gameId, member_id: memberId };
+  return useQuery({
+    queryKey: [...queryKeys.game(gameId), "member-picks", memberId],
+    queryFn: async () =>
+      (await api.get("/games/{game_id}/members/{member_id}/picks", { path })).items,
+    refetchOnMount: "always",
+  });
+}
+
 /** The cache changes only after the server has saved the pick. */
 export function useSavePick(target: PickTarget) {
   return useMutation({

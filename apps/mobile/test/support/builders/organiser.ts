@@ -95,6 +95,7 @@ interface ConsoleStub {
 export function stubConsole({ game, overview, members = [DAN, ZOE, GRANDAD] }: ConsoleStub = {}) {
   server.reply("get", "/games/{game_id}/console", buildOverview(overview));
   server.reply("get", "/games/{game_id}/members", { items: members });
+  server.reply("get", "/games/{game_id}/members/{member_id}/picks", { items: [] });
   server.reply("post", "/games/{game_id}/preview", buildConsequence());
   return stubGame(buildGame({ ...game, me: { role: "organiser", ...game?.me } }));
 }

@@ -25,6 +25,11 @@ export function buildMemberPlan(overrides: Partial<MemberPlan> = {}): MemberPlan
     usesPlanFallback: false,
     cycleIndex: 0,
     usedTeams: [],
+    teamUses: (overrides.usedTeams ?? []).map((each) => ({
+      ...each,
+      cycleIndex: 0,
+      clashKind: "used",
+    })),
     items: [buildPlannerWeek(21), buildPlannerWeek(22)],
     ...overrides,
   };

@@ -75,6 +75,7 @@ export function buildTeamOptions(overrides: Partial<TeamOptionList> = {}): TeamO
     closesAt: LOCK_AT,
     isRepick: false,
     plannedTeamId: null,
+    plannedFixtureId: null,
     ...overrides,
   };
 }
