@@ -48,7 +48,7 @@ def add_guest(game_id: str, json_data: GuestInput) -> MemberView:
 @blueprint.output(MemberPickList)
 def list_member_picks(game_id: str, member_id: str) -> MemberPickList:
     context = get_context()
-    access = get_organiser_access(context, game_id, get_user().id)
+    access = get_organiser_access(context, game_id, get_user_id())
     return picks.list_visible_picks(context, access, member_id)
 
 
