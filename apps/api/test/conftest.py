@@ -4,12 +4,14 @@ from datetime import UTC, datetime
 from unittest.mock import patch
 
 import pytest
+from sqlalchemy import event
 
 from dev.database import DEFAULT_DATABASE_URL, create_temporary_database, delete_all_rows
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.feed_builder import FeedBuilder
 from stillin.app import create_app
+from stillin.db.engine import create_database_engine
 from stillin.jobs.advance_games import advance_games
 from stillin.jobs.import_fixtures import import_fixtures
 from stillin.settings import Settings
@@ -73,14 +75,34 @@ def feed():
     return FeedBuilder(FIRST_KICKOFF, team_count=6)
 
 
-@pytest.fixture
-def app(settings, clock, mailer, feed):
-    app = create_app(settings, clock, mailer, feed)
-    app.testing = True
-    engine = get_runtime(app).engine
-    delete_all_rows(engine)
-    yield app
+@pytest.fixture(scope="session")
+def engine(database_url):
+    """One engine for every test's app, so that connections and compiled SQL are reused."""
+    engine = create_database_engine(database_url)
+    yield engine
     engine.dispose()
+
+
+@pytest.fixture
+def statements(engine):
+    """The SQL statements that the test has executed."""
+    executed = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        executed.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield executed
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def app(settings, clock, mailer, feed, engine):
+    with patch("stillin.runtime.create_database_engine", return_value=engine):
+        app = create_app(settings, clock, mailer, feed)
+    app.testing = True
+    delete_all_rows(engine)
+    return app
 
 
 @pytest.fixture

@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import delete, event, update
+from sqlalchemy import delete, update
 
 from stillin.games.models import GameRecord
 from stillin.rules.events import NoticeType
@@ -124,11 +124,10 @@ def test_invalid_query_is_refused(create_user, query):
     assert get_refusal(response) == (422, "invalid_input")
 
 
-def test_query_count_does_not_grow_with_the_items(game, runtime):
+def test_query_count_does_not_grow_with_the_items(game, statements):
     member_ids = tuple(member["id"] for member in game.get_members().values())
     write_notice(game, "Ann", *["Bob"] * 20, member_ids=member_ids, team_id=A)
-    statements = []
-    event.listen(runtime.engine, "before_cursor_execute", lambda *args: statements.append(args))
+    statements.clear()
 
     list_items(game.users["Ann"])
     single_item_count = len(statements)
