@@ -1,5 +1,7 @@
 from sqlalchemy import URL, Engine, create_engine, make_url
 
+from stillin.db.pool import FairQueuePool
+
 POOL_SIZE = 15
 
 
@@ -13,6 +15,7 @@ def create_database_engine(database_url: str) -> Engine:
         parse_database_url(database_url),
         # Just-in-time compilation costs more than any of the server's statements takes to run.
         connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        poolclass=FairQueuePool,
         # An overflow connection would be closed after each use, with its prepared statements.
         pool_size=POOL_SIZE,
         max_overflow=0,

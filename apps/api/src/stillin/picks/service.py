@@ -13,6 +13,7 @@ from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.store import select_member_picks
 from stillin.picks.views import create_own_pick_view, list_option_views
 from stillin.plans.models import PlanRecord
+from stillin.rules.errors import RuleViolationError
 from stillin.rules.picking import get_pick_window, place_pick
 from stillin.rules.state import Game, Pick
 from stillin.runtime import Context
@@ -33,15 +34,21 @@ def save_own_pick(
     """Save the caller's pick. `access` holds the game's lock, so the lock time cannot be raced."""
     before = load_own_game(context, access)
     member, now = access.member, context.clock.now()
-    after = place_pick(
-        before,
-        access.calendar,
-        now,
-        member_id=member.id,
-        gameweek=gameweek,
-        team_id=choice.team_id,
-        fixture_id=choice.fixture_id,
-    )
+    try:
+        after = place_pick(
+            before,
+            access.calendar,
+            now,
+            member_id=member.id,
+            gameweek=gameweek,
+            team_id=choice.team_id,
+            fixture_id=choice.fixture_id,
+        )
+    except RuleViolationError:
+        # Keeps the round that `lock_access` may have locked. Otherwise every late pick would
+        # repeat that work, and their row locks would make the worker skip the game.
+        context.db.commit()
+        raise
     save_games(context, [(before, after)])
     pick = after.get_member(member.id).picks[gameweek]
     return create_own_pick_view(
