@@ -1,5 +1,7 @@
 """Chooses the production adapters, for the web, worker and command-line entry points."""
 
+import gc
+
 from apiflask import APIFlask
 
 from stillin.app import create_app
@@ -11,6 +13,8 @@ from stillin.settings import load_settings
 
 
 def create_production_app() -> APIFlask:
+    # Full collections then skip the imported modules, which are most of the heap and never freed.
+    gc.freeze()
     configure_logging()
     settings = load_settings()
     return create_app(settings, SystemClock(), SmtpMailer(settings), LiveFixtureSource(settings))

@@ -13,8 +13,11 @@ from stillin.rules.state import Game, Member, Pick, Round
 
 def list_notices(before: Game, after: Game, calendar: Calendar) -> list[Notice]:
     notices: list[Notice] = []
+    # A result is reported through picks, and a game is mostly loaded without its earlier ones.
+    picked_numbers = {number for member in after.members for number in member.picks}
     for current in after.rounds:
-        notices.extend(_generate_round_notices(before, after, current, calendar))
+        if current.is_void or current.gameweek in picked_numbers:
+            notices.extend(_generate_round_notices(before, after, current, calendar))
     if game_notice := _find_game_notice(before, after, calendar):
         notices.append(game_notice)
     if before.is_live and after.is_live and before.start_gameweek == after.start_gameweek:
