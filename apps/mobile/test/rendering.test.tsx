@@ -6,7 +6,7 @@ import { buildGame, buildMember, stubGame } from "./support/builders/game";
 import { stubInsights } from "./support/builders/insights";
 import { stubConsole } from "./support/builders/organiser";
 import { buildMemberPlan, buildPlannerWeek } from "./support/builders/plan";
-import { buildRound, buildRoundPick } from "./support/builders/round";
+import { buildRound, buildRoundPick, buildTeamOptions } from "./support/builders/round";
 import { advanceTime } from "./support/device";
 import { renderApp } from "./support/render-app";
 import { server } from "./support/stub-server";
@@ -47,6 +47,17 @@ it.each(["/", "/games/game-1"])("re-renders only the countdown on a tick at %s",
     .filter(([element, props]) => previousProps.get(element) !== props)
     .map(([, props]) => props.role);
   expect(new Set(changedRoles)).toEqual(new Set(["timer"]));
+});
+
+it("re-renders only the selected team's row in the Pick sheet", async () => {
+  stubGame();
+  server.reply("get", "/games/{game_id}/picks/{gameweek}/options", buildTeamOptions());
+  await renderApp("/games/game-1?pick=1");
+  const previousProps = screen.getByRole("radio", { name: /^Hull/ }).props;
+  fireEvent.press(screen.getByRole("radio", { name: /^Arsenal/ }));
+
+  expect(screen.getByRole("radio", { name: /^Arsenal/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /^Hull/ }).props).toBe(previousProps);
 });
 
 it.each(["players", "rounds/21", "organiser"])("renders a part of 100 rows in %s", async (path) => {

@@ -1,11 +1,13 @@
 import type { TeamOptionList } from "@stillin/api-client/picks";
 import { Banner, ListGroup, SectionLabel, YStack } from "@stillin/ui";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TeamLookup } from "@/lib/football/teams";
 import type { PickInsights } from "@/lib/pick/pick-insights";
 import { listTeamChoices } from "@/lib/pick/team-choices";
 import type { Selection, SortOrder, TeamChoice } from "@/lib/pick/team-choices";
+import { useStableCallback } from "@/lib/use-stable-callback";
 
 import { AvailableTeamRow, FixtureChoiceRow, UnavailableTeamRow } from "./team-rows";
 
@@ -19,6 +21,51 @@ interface TeamListProps {
   onSelect: (selection: Selection) => void;
 }
 
+interface AvailableTeamProps extends Pick<TeamListProps, "insights" | "getTeam" | "onSelect"> {
+  choice: TeamChoice;
+  /** Undefined unless this team is selected. */
+  selectedFixtureId: Selection["fixtureId"];
+  hasKickoff: boolean;
+  tag: string | undefined;
+}
+
+/** Memoised, so that a selection or a save re-renders at most two of the 20 teams. */
+const AvailableTeam = memo(function AvailableTeam(props: AvailableTeamProps) {
+  const { choice, selectedFixtureId, hasKickoff, tag, insights, getTeam, onSelect } = props;
+  const { t } = useTranslation("pick");
+  const { teamId, fixtures } = choice;
+  const isSelected = selectedFixtureId !== undefined;
+  const fixture = fixtures.find(({ id }) => id === selectedFixtureId) ?? choice.fixture;
+  const rowProps = { choice: { ...choice, fixture }, getTeam, insights };
+  return (
+    <YStack>
+      <AvailableTeamRow
+        {...rowProps}
+        isSelected={isSelected}
+        hasKickoff={hasKickoff}
+        tag={tag}
+        onPress={() => onSelect({ teamId, fixtureId: fixture?.id })}
+      />
+      {isSelected && fixtures.length > 1 && (
+        <YStack gap="$2" padding="$3" backgroundColor="$sunken">
+          <SectionLabel>{t("chooseFixture")}</SectionLabel>
+          <ListGroup role="radiogroup" aria-label={t("chooseFixture")}>
+            {fixtures.map((each) => (
+              <FixtureChoiceRow
+                key={each.id}
+                {...rowProps}
+                fixture={each}
+                isSelected={each === fixture}
+                onPress={() => onSelect({ teamId, fixtureId: each.id })}
+              />
+            ))}
+          </ListGroup>
+        </YStack>
+      )}
+    </YStack>
+  );
+});
+
 export function TeamList({
   options,
   sortOrder,
@@ -29,12 +76,11 @@ export function TeamList({
   onSelect,
 }: TeamListProps) {
   const { t } = useTranslation("pick");
-  const { available, unavailable } = listTeamChoices(
-    options.items,
-    sortOrder,
-    getTeam,
-    insights.getWinChance,
+  const { available, unavailable } = useMemo(
+    () => listTeamChoices(options.items, sortOrder, getTeam, insights.getWinChance),
+    [options.items, sortOrder, getTeam, insights],
   );
+  const handleSelect = useStableCallback(onSelect);
 
   function getTag(teamId: number): string | undefined {
     if (teamId === pickedTeamId) return t("currentPick");
@@ -42,37 +88,17 @@ export function TeamList({
   }
 
   function renderChoice(choice: TeamChoice) {
-    const { teamId, fixtures } = choice;
-    const isSelected = teamId === selection?.teamId;
-    const fixture =
-      (isSelected && fixtures.find(({ id }) => id === selection.fixtureId)) || choice.fixture;
-    const rowProps = { choice: { ...choice, fixture }, getTeam, insights };
     return (
-      <YStack key={teamId}>
-        <AvailableTeamRow
-          {...rowProps}
-          isSelected={isSelected}
-          hasKickoff={sortOrder === "kickoff"}
-          tag={getTag(teamId)}
-          onPress={() => onSelect({ teamId, fixtureId: fixture?.id })}
-        />
-        {isSelected && fixtures.length > 1 && (
-          <YStack gap="$2" padding="$3" backgroundColor="$sunken">
-            <SectionLabel>{t("chooseFixture")}</SectionLabel>
-            <ListGroup role="radiogroup" aria-label={t("chooseFixture")}>
-              {fixtures.map((each) => (
-                <FixtureChoiceRow
-                  key={each.id}
-                  {...rowProps}
-                  fixture={each}
-                  isSelected={each === fixture}
-                  onPress={() => onSelect({ teamId, fixtureId: each.id })}
-                />
-              ))}
-            </ListGroup>
-          </YStack>
-        )}
-      </YStack>
+      <AvailableTeam
+        key={choice.teamId}
+        choice={choice}
+        selectedFixtureId={choice.teamId === selection?.teamId ? selection.fixtureId : undefined}
+        hasKickoff={sortOrder === "kickoff"}
+        tag={getTag(choice.teamId)}
+        insights={insights}
+        getTeam={getTeam}
+        onSelect={handleSelect}
+      />
     );
   }
 

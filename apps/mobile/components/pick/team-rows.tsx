@@ -1,5 +1,6 @@
 import type { Fixture } from "@stillin/api-client/season";
 import { Badge, ListRow, RadioMark, Shirt, Text, useIsCompact, YStack } from "@stillin/ui";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeOpponent } from "@/lib/football/fixture-text";
@@ -101,7 +102,7 @@ export function FixtureChoiceRow({
   );
 }
 
-export function UnavailableTeamRow({
+export const UnavailableTeamRow = memo(function UnavailableTeamRow({
   choice: { team, fixture, ineligibility },
   getTeam,
 }: RowProps) {
@@ -126,4 +127,4 @@ export function UnavailableTeamRow({
       />
     </YStack>
   );
-}
+});

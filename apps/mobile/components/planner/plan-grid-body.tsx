@@ -1,7 +1,7 @@
 import type { UpcomingFixture } from "@stillin/api-client/insights";
 import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
 import { COMPACT_FONT_SCALE, radius, Shirt, Text, XStack, YStack } from "@stillin/ui";
-import { memo, useCallback, useLayoutEffect, useRef, useState } from "react";
+import { memo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { useTeamLookup } from "@/lib/football/teams";
 import { buildGridCell } from "@/lib/planner/plan-grid";
 import type { GridCell, GridRow } from "@/lib/planner/plan-grid";
 import { describeGridCell } from "@/lib/planner/plan-grid-text";
+import { useStableCallback } from "@/lib/use-stable-callback";
 
 import { GRID_PADDING, ROW_HEIGHT, useColumnWidths } from "./grid-metrics";
 import { PlanGridCell } from "./plan-grid-cell";
@@ -79,11 +80,7 @@ export function PlanGridBody(props: GridProps & { scrollOffset: SharedValue<numb
   );
 
   // A stable callback keeps the columns memoised while the editor or a request changes state.
-  const onCellPressRef = useRef(onCellPress);
-  useLayoutEffect(() => {
-    onCellPressRef.current = onCellPress;
-  });
-  const handleCellPress = useCallback((cell: GridCell) => onCellPressRef.current(cell), []);
+  const handleCellPress = useStableCallback(onCellPress);
 
   return (
     <XStack
