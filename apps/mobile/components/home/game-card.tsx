@@ -2,6 +2,7 @@ import type { Game } from "@stillin/api-client/games";
 import {
   AliveDots,
   Card,
+  Divider,
   IconCircle,
   SectionHeading,
   Shirt,
@@ -12,6 +13,7 @@ import {
 } from "@stillin/ui";
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
+import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 
 import { describePickResult } from "@/lib/football/pick-text";
@@ -30,6 +32,8 @@ interface CardSummary {
   title?: string;
   teamId?: number | null;
   needsPick?: boolean;
+  /** Set if the summary is about a locked round, and not about the next deadline. */
+  lockedGameweek?: number;
 }
 
 function getSummary(game: Game, getTeam: TeamLookup): CardSummary {
@@ -47,6 +51,7 @@ function getSummary(game: Game, getTeam: TeamLookup): CardSummary {
     return {
       title: describePickResult(lockedPick, lockedPick.fixture, getTeam),
       teamId: lockedPick.teamId,
+      lockedGameweek: lockedPick.gameweek,
     };
   }
   const teamId = pickWindow?.pick?.teamId;
@@ -84,7 +89,7 @@ function DeadlineLine({ game }: { game: Game }) {
 export function GameCard({ game }: { game: Game }) {
   const { t } = useTranslation("game");
   const getTeam = useTeamLookup(game.seasonId);
-  const { title, teamId, needsPick } = getSummary(game, getTeam);
+  const { title, teamId, needsPick, lockedGameweek } = getSummary(game, getTeam);
 
   return (
     <Card onPress={() => router.push(`/games/${game.id}`)}>
@@ -93,9 +98,14 @@ export function GameCard({ game }: { game: Game }) {
         <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH}>
           {teamId ? <Shirt shirt={getTeam(teamId).shirt} /> : null}
           {needsPick && <IconCircle icon={Clock} tone="warning" />}
+          {lockedGameweek && !teamId ? <IconCircle icon={Lock} tone="neutral" /> : null}
           <YStack flex={1}>
             {title && <Text variant="strong">{title}</Text>}
-            <DeadlineLine game={game} />
+            {lockedGameweek ? (
+              <Text variant="caption">{t("header.gameweek", { gameweek: lockedGameweek })}</Text>
+            ) : (
+              <DeadlineLine game={game} />
+            )}
           </YStack>
         </XStack>
         <PlayerCount game={game} variant="caption" />
@@ -107,6 +117,12 @@ export function GameCard({ game }: { game: Game }) {
       ) : (
         <AliveDots aliveCount={game.aliveCount} totalCount={game.playerCount} />
       )}
+      {lockedGameweek && game.nextRound ? (
+        <>
+          <Divider />
+          <DeadlineLine game={game} />
+        </>
+      ) : null}
     </Card>
   );
 }

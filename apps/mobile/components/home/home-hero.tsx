@@ -14,23 +14,23 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useTranslation } from "react-i18next";
 
 import { useTeamLookup } from "@/lib/football/teams";
+import { getHeroState } from "@/lib/game/hero-state";
 import { getPrimaryWindow } from "@/lib/game/pick-window";
+import type { PickWindow } from "@/lib/game/pick-window";
 import { describeOwnPick } from "@/lib/game/status-text";
 import { usePickInsights } from "@/lib/pick/pick-insights";
 import { formatWeekdayTime } from "@/lib/time/format";
 
 import { Countdown } from "../common/countdown";
 import { OfflineHint, PickButton } from "../pick/pick-button";
+import { ProvisionalStatus, Scoreboard } from "../round/locked-hero";
 import { PlayerCount, StatusBadge } from "./game-facts";
 
-export function HomeHero({ game }: { game: Game }) {
+const MIN_FACTS_WIDTH = 96;
+
+function DeadlineSummary({ game, pickWindow }: { game: Game; pickWindow: PickWindow }) {
   const { t } = useTranslation(["home", "game"]);
   const getTeam = useTeamLookup(game.seasonId);
-  // Loaded here so that the Pick sheet opens in its final order.
-  usePickInsights(game.seasonId);
-  const pickWindow = getPrimaryWindow(game);
-  if (!pickWindow) return null;
-
   const { gameweek, closesAt, isRepick, needsPick, pick } = pickWindow;
   const lockedPick =
     game.latestRound?.state === "locked" && !isRepick ? game.latestRound.myPick : null;
@@ -45,6 +45,31 @@ export function HomeHero({ game }: { game: Game }) {
     pick?.teamId &&
       (needsPick ? t("pickPostponed") : t("yourPick", { team: getTeam(pick.teamId).name })),
   ].filter(Boolean);
+
+  return (
+    <>
+      <YStack>
+        <Text variant="label">{t(isRepick ? "repickClosesIn" : "picksLockIn", { gameweek })}</Text>
+        <Countdown target={closesAt} />
+        {details.length > 0 && <Text color="$muted">{details.join("\n")}</Text>}
+      </YStack>
+      <AliveDots aliveCount={game.aliveCount} totalCount={game.playerCount} />
+    </>
+  );
+}
+
+/** Leads with the member's match while This round does, and otherwise with the next deadline. */
+export function HomeHero({ game, now }: { game: Game; now: number }) {
+  const { t } = useTranslation("home");
+  // Loaded here so that the Pick sheet opens in its final order.
+  usePickInsights(game.seasonId);
+  const pickWindow = getPrimaryWindow(game);
+  if (!pickWindow) return null;
+
+  const { gameweek, closesAt, needsPick } = pickWindow;
+  const state = getHeroState(game, now);
+  const lockedPick = state.kind === "locked" ? state.round.myPick : null;
+  const fixture = lockedPick?.fixture;
   const openGame = () => router.push(`/games/${game.id}`);
 
   return (
@@ -56,22 +81,33 @@ export function HomeHero({ game }: { game: Game }) {
             title={game.name}
             trailing={<StatusBadge game={game} isOnHero />}
           />
-          <YStack>
-            <Text variant="label">
-              {t(isRepick ? "repickClosesIn" : "picksLockIn", { gameweek })}
-            </Text>
-            <Countdown target={closesAt} />
-            {details.length > 0 && <Text color="$muted">{details.join("\n")}</Text>}
-          </YStack>
-          <AliveDots aliveCount={game.aliveCount} totalCount={game.playerCount} />
+          {fixture ? (
+            <>
+              <Scoreboard game={game} fixture={fixture} teamId={lockedPick.teamId} />
+              <ProvisionalStatus game={game} pick={lockedPick} />
+            </>
+          ) : (
+            <DeadlineSummary game={game} pickWindow={pickWindow} />
+          )}
         </YStack>
       </Touchable>
       <SplitRow>
-        <PlayerCount game={game} variant="body" />
+        <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_FACTS_WIDTH}>
+          <PlayerCount game={game} variant="body" />
+          {fixture && (
+            <Countdown
+              target={closesAt}
+              isCompact
+              variant="caption"
+              formatText={(duration) => t("locksIn", { gameweek, duration })}
+            />
+          )}
+        </YStack>
         {needsPick ? (
           <PickButton
             pickWindow={pickWindow}
             size="small"
+            variant={fixture ? "secondary" : "primary"}
             trailingIcon={ArrowRight}
             onPress={() => router.push(`/games/${game.id}?pick=1`)}
           />

@@ -1,15 +1,6 @@
 import { useGames } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
-import {
-  Badge,
-  Button,
-  EmptyState,
-  Header,
-  Screen,
-  ShirtTrio,
-  Skeleton,
-  XStack,
-} from "@stillin/ui";
+import { Button, EmptyState, Header, Screen, ShirtTrio, Skeleton, XStack } from "@stillin/ui";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Ticket from "lucide-react-native/icons/ticket";
@@ -19,6 +10,7 @@ import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
 import { splitGames } from "@/lib/game/game-order";
 
 import { QueryState } from "../common/query-state";
+import { SampleBadge } from "../football/sample-badge";
 import { PermissionCard } from "../notifications/permission-card";
 import { FinishedGames } from "./finished-games";
 import { GameCard } from "./game-card";
@@ -67,7 +59,7 @@ function GameSections({ games }: { games: Game[] }) {
           onPress={openJoinGame}
         />
       </XStack>
-      {hero && <HomeHero game={hero} />}
+      {hero && <HomeHero game={hero} now={now} />}
       <PermissionCard />
       {ongoing.map((game) => (
         <GameCard key={game.id} game={game} />
@@ -80,11 +72,7 @@ function GameSections({ games }: { games: Game[] }) {
 export function HomeScreen() {
   const { t } = useTranslation("home");
   const query = useGames();
-  const sampleBadge = query.data?.some((game) => game.isSampleSeason) && (
-    <XStack paddingRight={11}>
-      <Badge label={t("sampleFixtures")} />
-    </XStack>
-  );
+  const sampleBadge = query.data?.some((game) => game.isSampleSeason) && <SampleBadge />;
 
   return (
     <Screen

@@ -32,7 +32,8 @@ function ForecastBar({ forecast, homeTeam, awayTeam }: ForecastBarProps) {
   const { homeWinProbability: home, drawProbability: draw, awayWinProbability: away } = forecast;
   const chances = {
     home: formatProbability(home),
-    draw: formatProbability(draw),
+    // The remainder of the other two, so that the rounded figures total 100.
+    draw: formatProbability(1 - (Math.round(home * 100) + Math.round(away * 100)) / 100),
     away: formatProbability(away),
   };
   return (

@@ -17,6 +17,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import Check from "lucide-react-native/icons/check";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { formatNameList } from "@/lib/name-list";
 import { useShare } from "@/lib/share";
@@ -25,14 +26,17 @@ import { useErrorToast } from "@/lib/use-error-toast";
 
 const MAX_NAME_COUNT = 6;
 
+const MIN_TITLE_WIDTH = 110;
+
 interface PickProgressProps {
   game: Game;
   progress: PickProgress;
 }
 
 export function HeroTitle({ title, detail }: { title: string; detail: string | null }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <YStack gap={2} flexShrink={1}>
+    <YStack gap={2} flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH * fontScale}>
       <Text role="heading" variant="subtitle">
         {title}
       </Text>

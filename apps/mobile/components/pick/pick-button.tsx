@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PickWindow } from "@/lib/game/pick-window";
 
-type PickButtonProps = Omit<ComponentProps<typeof Button>, "label" | "variant"> & {
+type PickButtonProps = Omit<ComponentProps<typeof Button>, "label"> & {
   pickWindow: PickWindow;
 };
 
@@ -20,9 +20,9 @@ export function PickButton({ pickWindow, ...buttonProps }: PickButtonProps) {
   const isConnected = useIsConnected();
   return (
     <Button
+      variant={pickWindow.needsPick ? "primary" : "secondary"}
       {...buttonProps}
       label={t(`actions.${getAction(pickWindow)}`)}
-      variant={pickWindow.needsPick ? "primary" : "secondary"}
       disabled={!isConnected}
     />
   );

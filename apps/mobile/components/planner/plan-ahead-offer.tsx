@@ -2,7 +2,7 @@ import { useIsConnected } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
 import { usePlan } from "@stillin/api-client/plans";
 import type { MemberPlan } from "@stillin/api-client/plans";
-import { Banner } from "@stillin/ui";
+import { IconCircle, ListGroup, ListRow } from "@stillin/ui";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useTranslation } from "react-i18next";
 
@@ -16,7 +16,7 @@ interface OfferProps {
   round: NonNullable<Game["nextRound"]>;
 }
 
-function OfferBanner({ game, round, plan }: OfferProps & { plan: MemberPlan }) {
+function OfferRow({ game, round, plan }: OfferProps & { plan: MemberPlan }) {
   const { t } = useTranslation("planner");
   const isConnected = useIsConnected();
   const { openEditor, editor } = usePlanEditor(game, plan);
@@ -25,14 +25,15 @@ function OfferBanner({ game, round, plan }: OfferProps & { plan: MemberPlan }) {
   return (
     <>
       {week && isConnected && (
-        <Banner
-          icon={CalendarPlus}
-          message={t("offer.message", {
-            gameweek: week.gameweek,
-            time: formatDateTime(week.lockAt),
-          })}
-          action={{ label: t("offer.action"), onPress: () => openEditor(week.gameweek) }}
-        />
+        <ListGroup>
+          <ListRow
+            title={t("offer.title", { gameweek: week.gameweek })}
+            subtitle={t("editor.subtitle", { time: formatDateTime(week.lockAt) })}
+            leading={<IconCircle icon={CalendarPlus} tone="info" />}
+            hasChevron
+            onPress={() => openEditor(week.gameweek)}
+          />
+        </ListGroup>
       )}
       {editor}
     </>
@@ -41,7 +42,7 @@ function OfferBanner({ game, round, plan }: OfferProps & { plan: MemberPlan }) {
 
 function OfferLoader(props: OfferProps) {
   const plan = usePlan(props.game.id).data;
-  return plan ? <OfferBanner {...props} plan={plan} /> : null;
+  return plan ? <OfferRow {...props} plan={plan} /> : null;
 }
 
 /** Once the member has picked, offers to plan the next gameweek if it locks within a week. */

@@ -90,7 +90,7 @@ export function PlanCard({ game, plan, onEditWeek }: PlanCardProps) {
   return (
     <>
       <ListGroup>
-        <YStack gap="$1" paddingVertical={10}>
+        <YStack gap="$2" paddingVertical="$3">
           <YStack paddingHorizontal={14}>
             <SectionHeading
               title={t("title")}

@@ -41,6 +41,8 @@ export function EntryRow({ entry, round, game, getTeam }: EntryRowProps) {
     team && fixture && !pick.isOverridden && describeOpponent(fixture, team.id, getTeam),
   ];
   const notes = [explainVerdict(pick, game), describePickSource(pick)].filter(Boolean);
+  // The badge repeats the subtitle, so it is omitted where the text needs the width.
+  const hasBadge = !isCompact && fixture?.status !== "postponed";
   return (
     <ListRow
       title={title}
@@ -52,7 +54,7 @@ export function EntryRow({ entry, round, game, getTeam }: EntryRowProps) {
           <Avatar name={name} />
         )
       }
-      trailing={!isCompact && <Badge {...getOutcomeBadge(pick, fixture)} />}
+      trailing={hasBadge && <Badge {...getOutcomeBadge(pick, fixture)} />}
     >
       {notes.length > 0 && (
         <Text variant="caption" weight="semibold" color="$info">

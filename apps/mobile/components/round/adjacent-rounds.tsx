@@ -54,7 +54,12 @@ export function NextRoundCard({ game, pickWindow, onPick }: PickPanelProps) {
             />
           </YStack>
         </XStack>
-        <PickButton size="small" pickWindow={pickWindow} onPress={() => onPick(gameweek)} />
+        <PickButton
+          size="small"
+          variant={needsPick && !game.repick ? "primary" : "secondary"}
+          pickWindow={pickWindow}
+          onPress={() => onPick(gameweek)}
+        />
       </SplitRow>
       <OfflineHint />
     </Card>

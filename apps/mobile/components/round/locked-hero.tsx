@@ -51,7 +51,7 @@ function Side({ team, isPicked }: { team: Team; isPicked: boolean }) {
   );
 }
 
-function Scoreboard({
+export function Scoreboard({
   game,
   fixture,
   teamId,
@@ -77,7 +77,7 @@ function Scoreboard({
   );
 }
 
-function ProvisionalStatus({ game, pick }: { game: Game; pick: OwnPick }) {
+export function ProvisionalStatus({ game, pick }: { game: Game; pick: OwnPick }) {
   const { t } = useTranslation("game");
   const getTeam = useTeamLookup(game.seasonId);
   const verdict = getProvisionalVerdict(game, pick, useRound(game.id, pick.gameweek).data);

@@ -39,7 +39,10 @@ interface GroupRowProps {
 function describeVerdicts(round: Round): string | undefined {
   const { totalCount: total, throughCount: through, pendingCount } = countVerdicts(round);
   if (total === 0) return undefined;
-  if (round.state === "settled") return i18n.t("game:distribution.settled", { through, total });
+  if (round.state === "settled") {
+    const isAllOut = round.picks.some(({ verdict }) => verdict === "allOut");
+    return i18n.t(`game:distribution.${isAllOut ? "allOut" : "settled"}`, { through, total });
+  }
   if (pendingCount === total) return i18n.t("game:distribution.notStarted");
   return pendingCount > 0
     ? i18n.t("game:distribution.partial", { through, pending: pendingCount })

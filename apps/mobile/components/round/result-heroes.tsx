@@ -126,6 +126,12 @@ export function EndHero({ game, kind }: { game: Game; kind: EndKind }) {
           <Text variant="callout">{describeElimination(game, getTeam)}</Text>
         </HeroPanel>
       )}
+      {kind === "removed" && (
+        <>
+          <Text variant="callout">{t("end.removedHint")}</Text>
+          <Button label={t("end.home")} onPress={() => router.dismissTo("/")} />
+        </>
+      )}
       {(hasWon || kind === "finished") && (
         <Button
           label={t(hasWon ? "end.celebrate" : "end.seeResult")}

@@ -26,10 +26,15 @@ function getDeadline(game: Game): number {
   return deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER;
 }
 
+function hasLivePick({ latestRound }: Game): boolean {
+  return latestRound?.myPick?.fixture?.status === "live";
+}
+
 function compareUrgency(first: Game, second: Game): number {
   return (
     getPriority(first) - getPriority(second) ||
     getDeadline(first) - getDeadline(second) ||
+    Number(hasLivePick(second)) - Number(hasLivePick(first)) ||
     Number(first.state === "open") - Number(second.state === "open") ||
     second.playerCount - first.playerCount
   );

@@ -207,7 +207,7 @@ describe("the offer on This round", () => {
     const game = buildGame({ nextRound: buildNextRound({ myPick: buildOwnPick() }) });
     stubPlanner(buildMemberPlan(), SAVED_PLAN, game);
     await renderApp("/games/game-1");
-    await pressButton("Plan it");
+    await pressButton(/^Plan ahead/);
 
     expect(screen.getByText("Plan gameweek 22")).toBeOnTheScreen();
   });
@@ -218,6 +218,6 @@ describe("the offer on This round", () => {
     await waitUntilIdle();
 
     expect(screen.getByRole("button", { name: "Make pick" })).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Plan it" })).toBeNull();
+    expect(screen.queryByRole("button", { name: /^Plan ahead/ })).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
   interpolate,
@@ -16,10 +16,10 @@ const PIECE_COUNT = 40;
 const FALL_DURATION_MS = 1600;
 const COLORS = [palettes.hero.accent, palettes.hero.warning, palettes.hero.outline];
 
-/** The R2 low-discrepancy sequence scatters the pieces evenly, and the same way on every render. */
+/** Positions are fractions of the screen. The R2 low-discrepancy sequence scatters them evenly. */
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   x: (index * 0.7548776662) % 1,
-  y: 56 + ((index * 0.569840291) % 1) * 180,
+  y: 0.06 + ((index * 0.569840291) % 1) * 0.2,
   rotation: (index * 137.5) % 360,
   color: COLORS[index % COLORS.length],
 }));
@@ -31,14 +31,15 @@ function Piece({
   color,
   progress,
 }: (typeof PIECES)[number] & { progress: SharedValue<number> }) {
+  const top = y * useWindowDimensions().height;
   const fallStyle = useAnimatedStyle(
     () => ({
       transform: [
-        { translateY: interpolate(progress.get(), [0, 1], [-20 - rotation / 2, y]) },
+        { translateY: interpolate(progress.get(), [0, 1], [-20 - rotation / 2, top]) },
         { rotate: `${interpolate(progress.get(), [0, 1], [-rotation, rotation])}deg` },
       ],
     }),
-    [progress, rotation, y],
+    [progress, rotation, top],
   );
   return (
     <Animated.View

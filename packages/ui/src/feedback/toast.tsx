@@ -20,6 +20,8 @@ import { TONE_ICONS } from "./tone-icons";
 import { useAnnouncement } from "./use-announcement";
 
 const TOAST_DURATION_MS = 4000;
+/** Keeps the toast below the header, so that the title and its buttons stay visible. */
+const TOP_OFFSET = 52;
 
 interface Toast {
   message: string;
@@ -94,7 +96,7 @@ function ToastViewport() {
     <Animated.View
       key={toast.message}
       entering={FadeInUp.duration(180)}
-      style={[styles.viewport, { top: insets.top + space[2] }]}
+      style={[styles.viewport, { top: insets.top + TOP_OFFSET }]}
     >
       <XStack
         alignItems="center"

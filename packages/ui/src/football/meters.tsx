@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsCompact } from "../layout/use-is-compact";
 import { radius } from "../theme/metrics";
 import { useColors } from "../theme/scopes";
 
@@ -9,7 +10,8 @@ const MAX_LARGE_DOT_COUNT = 48;
 /** Decorative: the count is always shown as text beside it. */
 export function AliveDots({ aliveCount, totalCount }: { aliveCount: number; totalCount: number }) {
   const colors = useColors();
-  const size = totalCount > MAX_LARGE_DOT_COUNT ? 6 : 9;
+  const largeSize = useIsCompact() ? 7 : 9;
+  const size = totalCount > MAX_LARGE_DOT_COUNT ? 6 : largeSize;
   const dot = { width: size, height: size, borderRadius: radius.round };
   const aliveStyle = { ...dot, backgroundColor: colors.accent };
   const eliminatedStyle = { ...dot, backgroundColor: colors.border };

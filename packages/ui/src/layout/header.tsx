@@ -4,6 +4,10 @@ import { XStack, YStack } from "tamagui";
 
 import { IconButton } from "../controls/button";
 import { Text } from "../primitives/text";
+import { useIsCompact } from "./use-is-compact";
+
+/** A longer title is set smaller and, on a compact screen, on its own line below the buttons. */
+const MAX_TITLE_LENGTH = 22;
 
 interface HeaderProps {
   title: string;
@@ -20,6 +24,9 @@ export function Header({
   children,
 }: PropsWithChildren<HeaderProps>) {
   const isLarge = variant === "large";
+  const isLong = title.length > MAX_TITLE_LENGTH;
+  const isStacked = useIsCompact() && isLong && Boolean(actions);
+  const inlineVariant = isLong ? "strong" : "subtitle";
   return (
     <YStack>
       <XStack
@@ -29,11 +36,20 @@ export function Header({
         paddingRight={actions ? 5 : "$4"}
       >
         {back && <IconButton icon={ChevronLeft} label={back.label} onPress={back.onPress} />}
-        <Text role="heading" variant={isLarge ? "title" : "subtitle"} flex={1} paddingVertical="$1">
-          {title}
-        </Text>
+        <YStack flex={1} paddingVertical="$1">
+          {!isStacked && (
+            <Text role="heading" variant={isLarge ? "title" : inlineVariant}>
+              {title}
+            </Text>
+          )}
+        </YStack>
         {actions}
       </XStack>
+      {isStacked && (
+        <Text role="heading" variant="strong" paddingHorizontal="$4" paddingBottom="$2">
+          {title}
+        </Text>
+      )}
       {children ? (
         <YStack gap="$3" paddingHorizontal="$4" paddingBottom="$3">
           {children}

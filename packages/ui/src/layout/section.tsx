@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { styled, XStack } from "tamagui";
 
 import { Text } from "../primitives/text";
+
+const MIN_TITLE_WIDTH = 126;
 
 /** A row whose ends move onto separate lines when they do not fit side by side. */
 export const SplitRow = styled(XStack, {
@@ -27,9 +30,16 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, caption, trailing }: SectionHeadingProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <SplitRow>
-      <Text role="heading" variant="heading" flexShrink={1}>
+      <Text
+        role="heading"
+        variant="heading"
+        flexGrow={1}
+        flexShrink={1}
+        flexBasis={trailing ? MIN_TITLE_WIDTH * fontScale : "auto"}
+      >
         {title}
       </Text>
       {caption ? (

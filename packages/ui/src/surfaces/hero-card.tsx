@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import { styled, XStack, YStack } from "tamagui";
 
@@ -13,6 +13,7 @@ import { HeroTheme } from "../theme/scopes";
 const MARKINGS_WIDTH = 156;
 /** Longer than any card. The native renderers do not recompute a percentage after a resize. */
 const LINE_LENGTH = 4000;
+const MIN_TITLE_WIDTH = 104;
 
 export function HeroCard({ testID, children }: PropsWithChildren<{ testID?: string }>) {
   return (
@@ -40,12 +41,15 @@ interface HeroHeaderProps {
 }
 
 export function HeroHeader({ title, variant = "label", trailing }: HeroHeaderProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <SplitRow>
       <Text
         role="heading"
         variant={variant === "title" ? "subtitle" : "label"}
+        flexGrow={1}
         flexShrink={1}
+        flexBasis={MIN_TITLE_WIDTH * fontScale}
         {...(variant === "title" && { fontSize: 18 })}
       >
         {title}
