@@ -20,6 +20,8 @@ interface FeedFixture {
   finished_provisional: boolean;
 }
 
+const POSTPONEMENT = { event: null, kickoff_time: null, started: null };
+
 export const TEAMS_PATH = path.join(SEED_DIRECTORY, "teams.json");
 
 const { teams }: { teams: FeedTeam[] } = JSON.parse(readFileSync(TEAMS_PATH, "utf8"));
@@ -40,23 +42,31 @@ export class FeedFile {
     this.writeFile();
   }
 
-  postponeFixture(gameweek: number, homeTeamName: string): void {
+  updateFixture(gameweek: number, homeTeamName: string, changes: Partial<FeedFixture>): void {
     const { id } = getFeedTeam(homeTeamName);
     const fixture = this.fixtures.find((each) => each.event === gameweek && each.team_h === id);
     if (!fixture) throw new Error(`${homeTeamName} is not at home in gameweek ${gameweek}.`);
-    Object.assign(fixture, { event: null, kickoff_time: null, started: null });
+    Object.assign(fixture, changes);
     this.writeFile();
+  }
+
+  postponeFixture(gameweek: number, homeTeamName: string): void {
+    this.updateFixture(gameweek, homeTeamName, POSTPONEMENT);
+  }
+
+  postponeFixtures(gameweek: number): void {
+    this.updateFixtures(gameweek, POSTPONEMENT);
   }
 
   /** Finishes every fixture of `gameweek` as a 2-1 home win. */
   finishFixtures(gameweek: number): void {
+    const result = { started: true, finished_provisional: true, team_h_score: 2, team_a_score: 1 };
+    this.updateFixtures(gameweek, result);
+  }
+
+  private updateFixtures(gameweek: number, changes: Partial<FeedFixture>): void {
     for (const fixture of this.fixtures.filter(({ event }) => event === gameweek)) {
-      Object.assign(fixture, {
-        started: true,
-        finished_provisional: true,
-        team_h_score: 2,
-        team_a_score: 1,
-      });
+      Object.assign(fixture, changes);
     }
     this.writeFile();
   }

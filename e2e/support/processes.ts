@@ -7,7 +7,7 @@ import { createInterface } from "node:readline";
 
 import sirv from "sirv";
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
+export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/mobile/dev/dist");
 const READY_PATTERN = /ready at (http:\S+)/;
 

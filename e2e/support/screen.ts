@@ -56,3 +56,11 @@ export async function signUp(page: Page, server: ServerDriver, name: string): Pr
 export function readPersistedCache(page: Page): Promise<string> {
   return page.evaluate(() => localStorage.getItem("query-cache") ?? "");
 }
+
+/** Navigates as the browser's history buttons do, which is faster than loading the app again. */
+export async function openRoute(page: Page, route: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, route);
+}

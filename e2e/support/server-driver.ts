@@ -3,7 +3,7 @@ import { getFeedTeam } from "./feed-file";
 import type { FeedFile } from "./feed-file";
 import { TIMES } from "./times";
 
-type Schemas = components["schemas"];
+export type Schemas = components["schemas"];
 type GameOptions = Partial<Schemas["GameInput"]>;
 
 export type Game = Schemas["GameView"];
@@ -15,12 +15,9 @@ export interface User {
 
 export const GAME_NAME = "The Office Cup";
 
-/** Arranges a test's state through the server's HTTP API and its /dev routes. */
-export class ServerDriver {
-  constructor(
-    readonly url: string,
-    readonly feed: FeedFile,
-  ) {}
+/** Calls a development server's HTTP API and its /dev routes. */
+export class ServerClient {
+  constructor(readonly url: string) {}
 
   async sendRequest<Body>(method: string, path: string, user?: User, body?: object): Promise<Body> {
     const response = await fetch(this.url + path, {
@@ -36,18 +33,40 @@ export class ServerDriver {
     return JSON.parse(text || "null");
   }
 
-  async resetData(): Promise<void> {
-    await this.sendRequest("DELETE", "/dev/data");
-    await this.runJobAt(TIMES.start);
-  }
-
   async setClock(now: string): Promise<void> {
     await this.sendRequest("PUT", "/dev/clock", undefined, { now });
+  }
+
+  async savePick(game: Game, user: User, gameweek: number, teamId: number): Promise<void> {
+    await this.sendRequest("PUT", `/api/v1/games/${game.id}/picks/${gameweek}`, user, { teamId });
+  }
+
+  /** Adds a guest to `game`, and returns the token of a link that takes the guest's entry over. */
+  async createClaimToken(game: Game, organiser: User, displayName: string): Promise<string> {
+    const path = `/api/v1/games/${game.id}`;
+    const guest = await this.sendRequest<Schemas["MemberView"]>("POST", `${path}/guests`, organiser, { displayName });
+    const linkPath = `${path}/members/${guest.id}/claim-link`;
+    return (await this.sendRequest<Schemas["ClaimLinkView"]>("POST", linkPath, organiser)).token;
   }
 
   async runJobAt(now: string): Promise<void> {
     await this.setClock(now);
     await this.sendRequest("POST", "/dev/job");
+  }
+}
+
+/** Arranges a test's state on a server whose clock stands still and whose feed is `feed`. */
+export class ServerDriver extends ServerClient {
+  constructor(
+    url: string,
+    readonly feed: FeedFile,
+  ) {
+    super(url);
+  }
+
+  async resetData(): Promise<void> {
+    await this.sendRequest("DELETE", "/dev/data");
+    await this.runJobAt(TIMES.start);
   }
 
   /** Locks gameweek 1, finishes its fixtures as 2-1 home wins, and settles it. */
@@ -66,7 +85,7 @@ export class ServerDriver {
   }
 
   async createUser(name: string): Promise<User> {
-    const email = `${name.toLowerCase()}@example.com`;
+    const email = `${name.toLowerCase().replaceAll(" ", ".")}@example.com`;
     await this.sendRequest("POST", "/api/v1/auth/codes", undefined, { email });
     const credentials = { email, code: await this.getSignInCode(email) };
     const { token } = await this.sendRequest<Schemas["Session"]>(
@@ -97,8 +116,7 @@ export class ServerDriver {
   }
 
   async pickForFirstGameweek(game: Game, user: User, teamName: string): Promise<void> {
-    const teamId = getFeedTeam(teamName).code;
-    await this.sendRequest("PUT", `/api/v1/games/${game.id}/picks/1`, user, { teamId });
+    await this.savePick(game, user, 1, getFeedTeam(teamName).code);
   }
 
   async listFirstRoundTeamIds(game: Game, user: User): Promise<(number | null)[]> {

@@ -6,6 +6,7 @@ import { expect, test as baseTest } from "@playwright/test";
 import type { BrowserContext, Page } from "@playwright/test";
 
 import { FeedFile, TEAMS_PATH } from "./feed-file";
+import { trackRequests } from "./idle";
 import { startApiServer, startPreviewServer } from "./processes";
 import { ServerDriver } from "./server-driver";
 import type { User } from "./server-driver";
@@ -18,44 +19,58 @@ interface DeviceOptions {
   /** The device's clock at launch. It then runs at the real rate. */
   deviceTime?: Date;
   hasDevPanel?: boolean;
+  notificationPermission?: "undetermined" | "granted" | "denied";
 }
 
 interface TestFixtures {
   /** An empty server at `TIMES.start`, with the sample season imported. */
   server: ServerDriver;
+  /** The server that `openApp` connects the app to. */
+  apiUrl: string;
   users: Record<"sam" | "priya" | "dan", User>;
   /** Launches the app on a new device, signed in as `user` unless that is null. */
   openApp: (user: User | null, route?: string, options?: DeviceOptions) => Promise<Page>;
 }
 
 interface WorkerFixtures {
-  servers: { apiUrl: string; previewUrl: string; feedPath: string };
+  previewUrl: string;
+  apiProcess: { url: string; feedPath: string };
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  servers: [
+  previewUrl: [
     // Playwright requires a destructuring pattern here, and an empty one fails lint.
+    async ({ browser: _browser }, provide) => {
+      const preview = await startPreviewServer();
+      await provide(preview.url);
+      await preview.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  apiProcess: [
     async ({ browser: _browser }, provide) => {
       const feedDirectory = mkdtempSync(path.join(tmpdir(), "stillin-feed-"));
       const feedPath = path.join(feedDirectory, "fixtures.json");
-      const preview = await startPreviewServer();
       const api = await startApiServer({
         DEV_NOW: TIMES.start,
         FEED_FIXTURES_URL: feedPath,
         FEED_TEAMS_URL: TEAMS_PATH,
       });
-      await provide({ apiUrl: api.url, previewUrl: preview.url, feedPath });
-      await Promise.all([api.stop(), preview.stop()]);
+      await provide({ url: api.url, feedPath });
+      await api.stop();
       rmSync(feedDirectory, { recursive: true });
     },
     { scope: "worker", timeout: STARTUP_TIMEOUT_MS },
   ],
 
-  server: async ({ servers }, provide) => {
-    const server = new ServerDriver(servers.apiUrl, new FeedFile(servers.feedPath));
+  server: async ({ apiProcess }, provide) => {
+    const server = new ServerDriver(apiProcess.url, new FeedFile(apiProcess.feedPath));
     await server.resetData();
     await provide(server);
   },
+
+  apiUrl: ({ server }, provide) => provide(server.url),
 
   users: async ({ server }, provide) => {
     await provide({
@@ -65,13 +80,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     });
   },
 
-  openApp: async ({ browser, server, servers: { previewUrl } }, provide) => {
+  openApp: async ({ browser, apiUrl, previewUrl }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await provide(async (user, route = "/", { timeZone, deviceTime, hasDevPanel } = {}) => {
+    await provide(async (user, route = "/", options = {}) => {
+      const { timeZone, deviceTime, hasDevPanel, notificationPermission = "undetermined" } = options;
       const localStorage = [
-        { name: "dev-api-url", value: server.url },
+        { name: "dev-api-url", value: apiUrl },
+        { name: "notification-permission", value: notificationPermission },
         { name: "dev-panel", value: hasDevPanel ? "shown" : "hidden" },
         ...(user ? [{ name: "session-token", value: user.token }] : []),
       ];
@@ -83,6 +100,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       contexts.push(context);
       if (deviceTime) await context.clock.setSystemTime(deviceTime);
       const page = await context.newPage();
+      trackRequests(page);
       page.on("pageerror", (error) => uncaughtErrors.push(error));
       await page.goto(route);
       return page;

@@ -1,0 +1,15 @@
+import { defineConfig } from "@playwright/test";
+
+import baseConfig from "../playwright.config";
+
+export default defineConfig(baseConfig, {
+  testDir: ".",
+  outputDir: "../test-results",
+  globalSetup: "./support/demo-servers.ts",
+  timeout: 600_000,
+  use: {
+    contextOptions: { reducedMotion: "reduce" },
+    // Without a graphics card, software compositing is faster than an emulated one.
+    launchOptions: { ...baseConfig.use?.launchOptions, args: ["--disable-gpu"] },
+  },
+});
