@@ -25,7 +25,8 @@ for (const state of ["loading", "error"]) {
     await waitUntilLoaded(page);
     // The user and one game still load, so that each of the game's tabs shows its own state.
     await page.route(
-      ({ pathname }) => pathname.startsWith("/api/") && !pathname.endsWith("/me") && !pathname.endsWith(game.id),
+      ({ pathname }) =>
+        pathname.startsWith("/api/") && !pathname.endsWith("/me") && !pathname.endsWith(game.id),
       (route) => (isLoading ? undefined : failRequest(route)),
     );
     await page.addInitScript(() => {
@@ -44,7 +45,9 @@ for (const state of ["loading", "error"]) {
       ...listGameRoutes(`/games/${game.id}`),
     ]) {
       if (name !== "home") await openRoute(page, route);
-      await expect((isLoading ? getSkeleton(page) : getButton(page, "Try again")).first()).toBeVisible();
+      await expect(
+        (isLoading ? getSkeleton(page) : getButton(page, "Try again")).first(),
+      ).toBeVisible();
       await captureState(page, `${state}-${name}`, { isLoading });
     }
   });

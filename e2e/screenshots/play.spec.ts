@@ -4,7 +4,11 @@ import { captureOverlay, captureRoute, captureState, closeOverlay } from "./supp
 import { demoTest as test } from "./support/demo-test";
 
 test("home", async ({ openDemo }) => {
-  for (const [name, loginName] of Object.entries({ player: "Sam", organiser: "Priya", out: "Dan" })) {
+  for (const [name, loginName] of Object.entries({
+    player: "Sam",
+    organiser: "Priya",
+    out: "Dan",
+  })) {
     const { page } = await openDemo(loginName);
     await captureState(page, `home-${name}`);
   }
@@ -76,12 +80,21 @@ test("member-states", async ({ openDemo }) => {
   await captureRoute(priya.page, "member-states-bye-round", `${byeRoute}/rounds/20`);
   await captureRoute(priya.page, "member-states-void-history", `${voidRoute}/history`);
   await captureRoute(priya.page, "member-states-void-round", `${voidRoute}/rounds/20`);
-  await captureRoute(priya.page, "member-states-leave", `${await priya.getGameRoute("Family")}/rules`, { isScrolledToEnd: true });
+  await captureRoute(
+    priya.page,
+    "member-states-leave",
+    `${await priya.getGameRoute("Family")}/rules`,
+    { isScrolledToEnd: true },
+  );
   await captureOverlay(priya.page, "member-states-leave-dialog", "Leave game");
 
   const { page, getGameRoute } = await openDemo("Dan");
   await captureRoute(page, "member-states-lives", `${await getGameRoute("Second Chance")}/players`);
-  await captureRoute(page, "member-states-out-planner", `${await getGameRoute("Pub Quiz")}/planner`);
+  await captureRoute(
+    page,
+    "member-states-out-planner",
+    `${await getGameRoute("Pub Quiz")}/planner`,
+  );
 });
 
 test("planner", async ({ openDemo }) => {
@@ -102,7 +115,9 @@ test("fixtures", async ({ openDemo }) => {
   await captureState(page, "fixtures-insights");
   await pressButton(page, "Compare next 5 fixtures");
   await captureState(page, "fixtures-compare");
-  await getButton(page, /^Change /).first().click();
+  await getButton(page, /^Change /)
+    .first()
+    .click();
   await captureState(page, "fixtures-compare-sheet");
   await closeOverlay(page);
 });

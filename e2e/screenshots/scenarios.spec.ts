@@ -40,7 +40,9 @@ test("first-round", async ({ server, users: { sam, priya, dan }, openApp }) => {
   await server.pickForFirstGameweek(game, sam, "Everton");
   await server.pickForFirstGameweek(game, priya, "Man City");
   await server.sendRequest("PATCH", `/api/v1${route}/plans`, dan, { usesPlanFallback: true });
-  await server.sendRequest("PUT", `/api/v1${route}/plans/1`, dan, { teamId: getFeedTeam("Liverpool").code });
+  await server.sendRequest("PUT", `/api/v1${route}/plans/1`, dan, {
+    teamId: getFeedTeam("Liverpool").code,
+  });
   await server.runJobAt(TIMES.oneMinuteAfterLock);
   await page.reload();
   await captureState(page, "first-round-locked");
@@ -88,7 +90,11 @@ test("plan-clash", async ({ server, users: { sam, priya }, openApp }) => {
 /** Each player takes their first eligible team. With `reinstateAll`, equal picks never end a game. */
 async function playSeason(server: ServerDriver, game: Game, players: [User, ...User[]]) {
   const [first] = players;
-  const { items } = await server.sendRequest<Schemas["GameweekList"]>("GET", "/api/v1/gameweeks", first);
+  const { items } = await server.sendRequest<Schemas["GameweekList"]>(
+    "GET",
+    "/api/v1/gameweeks",
+    first,
+  );
   for (const { number, lockAt } of items) {
     const path = `/api/v1/games/${game.id}/picks/${number}/options`;
     const options = await server.sendRequest<Schemas["TeamOptionList"]>("GET", path, first);

@@ -6,7 +6,10 @@ const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 const BROWSER_ONLY_RULES = ["document-title", "scrollable-region-focusable"];
 
 /** Returns one line for each element that fails a WCAG A or AA rule, or one of `ruleIds`. */
-export async function listAccessibilityViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+export async function listAccessibilityViolations(
+  page: Page,
+  ruleIds?: string[],
+): Promise<string[]> {
   // The default mode opens a second page to merge the results of frames, and the app has none.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
   if (ruleIds) builder.withRules(ruleIds);

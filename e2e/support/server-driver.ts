@@ -44,7 +44,12 @@ export class ServerClient {
   /** Adds a guest to `game`, and returns the token of a link that takes the guest's entry over. */
   async createClaimToken(game: Game, organiser: User, displayName: string): Promise<string> {
     const path = `/api/v1/games/${game.id}`;
-    const guest = await this.sendRequest<Schemas["MemberView"]>("POST", `${path}/guests`, organiser, { displayName });
+    const guest = await this.sendRequest<Schemas["MemberView"]>(
+      "POST",
+      `${path}/guests`,
+      organiser,
+      { displayName },
+    );
     const linkPath = `${path}/members/${guest.id}/claim-link`;
     return (await this.sendRequest<Schemas["ClaimLinkView"]>("POST", linkPath, organiser)).token;
   }

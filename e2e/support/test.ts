@@ -85,7 +85,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     const uncaughtErrors: Error[] = [];
 
     await provide(async (user, route = "/", options = {}) => {
-      const { timeZone, deviceTime, hasDevPanel, notificationPermission = "undetermined" } = options;
+      const {
+        timeZone,
+        deviceTime,
+        hasDevPanel,
+        notificationPermission = "undetermined",
+      } = options;
       const localStorage = [
         { name: "dev-api-url", value: apiUrl },
         { name: "notification-permission", value: notificationPermission },

@@ -38,7 +38,8 @@ test("the signed-in routes have no accessibility violations", async ({
   await server.pickForFirstGameweek(finished, priya, "Everton");
   await server.playFirstGameweek();
   const fixturesPath = "/api/v1/fixtures?gameweek=2";
-  const [fixture] = (await server.sendRequest<Schemas["FixtureList"]>("GET", fixturesPath, sam)).items;
+  const [fixture] = (await server.sendRequest<Schemas["FixtureList"]>("GET", fixturesPath, sam))
+    .items;
   const gamePaths = ["", "/players", "/history", "/planner", "/rules", "/rounds/1", "/recap/1"];
   const page = await openApp(sam);
   await expectNoViolations(page);

@@ -2,7 +2,13 @@ import { i18n } from "./i18n";
 
 /** `Dan`, `Dan and Jo`, `Dan, Jo and Tom` or, above `maxCount` names, `Dan, Jo and 5 others`. */
 export function formatNameList(members: { displayName: string }[], maxCount = Infinity): string {
-  const names = members.map(({ displayName }) => displayName);
+  return formatList(
+    members.map(({ displayName }) => displayName),
+    maxCount,
+  );
+}
+
+export function formatList(names: string[], maxCount = Infinity): string {
   if (names.length <= 1) return names.join("");
   const isTruncated = names.length > maxCount;
   const leadingNames = names.slice(0, isTruncated ? maxCount - 1 : -1);

@@ -38,7 +38,8 @@ export const demoTest = test.extend<DemoFixtures>({
       const page = await openApp(user, "/", { notificationPermission: "granted" });
       await waitUntilLoaded(page);
       const findGame = (namePrefix: string) => demo.findGame(user, namePrefix);
-      const getGameRoute = async (namePrefix: string) => `/games/${(await findGame(namePrefix)).id}`;
+      const getGameRoute = async (namePrefix: string) =>
+        `/games/${(await findGame(namePrefix)).id}`;
       return { page, user, findGame, getGameRoute };
     }),
 });

@@ -29,7 +29,9 @@ export function listLayoutFaults(): string[] {
       range.setEnd(node, index + word.length);
       const rectangles = [...range.getClientRects()];
       if (new Set(rectangles.map(({ top }) => top)).size > 1) faults.add(`split: ${word}`);
-      if (rectangles.some((each) => each.left < left - TOLERANCE || each.right > right + TOLERANCE)) {
+      if (
+        rectangles.some((each) => each.left < left - TOLERANCE || each.right > right + TOLERANCE)
+      ) {
         faults.add(`overflow: ${node.textContent}`);
       }
     }

@@ -16,6 +16,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useTeamLookup } from "@/lib/football/teams";
+import { formatList } from "@/lib/name-list";
 import { useHasPassed } from "@/lib/time/clock";
 import { useErrorToast } from "@/lib/use-error-toast";
 
@@ -117,7 +118,7 @@ export function PlanCard({ game, plan, onEditWeek }: PlanCardProps) {
           tone="warning"
           message={t("clashes.summary", {
             count: clashGameweeks.length,
-            gameweeks: clashGameweeks.join(", "),
+            gameweeks: formatList(clashGameweeks.map(String)),
           })}
           action={{ label: t("clashes.review"), onPress: () => onEditWeek(firstClashGameweek) }}
         />

@@ -54,6 +54,15 @@ function formatTeamScore({ homeTeamId, homeGoals, awayGoals }: Fixture, teamId: 
   return homeTeamId === teamId ? `${homeGoals}–${awayGoals}` : `${awayGoals}–${homeGoals}`;
 }
 
+/** True if the score of `fixture` was corrected after `pick` settled, and gives another outcome. */
+function isScoreContradictory({ teamId, outcome }: AnyPick, fixture: Fixture): boolean {
+  const { homeTeamId, homeGoals, awayGoals } = fixture;
+  if (outcome !== "win" && outcome !== "draw" && outcome !== "loss") return false;
+  if (homeGoals === null || awayGoals === null) return false;
+  const margin = homeTeamId === teamId ? homeGoals - awayGoals : awayGoals - homeGoals;
+  return Math.sign(margin) !== { win: 1, draw: 0, loss: -1 }[outcome];
+}
+
 /** Words what became of a pick, without a full stop: `Arsenal drew 1–1`. */
 export function describePickResult(
   pick: AnyPick,
@@ -67,6 +76,9 @@ export function describePickResult(
   const team = pick.teamId === null ? "" : getTeam(pick.teamId).name;
   if (result === "pending" && fixture?.status === "scheduled" && !fixture.isOverdue) {
     return i18n.t("game:result.scheduled", { team, time: formatWeekdayTime(fixture.kickoff) });
+  }
+  if (fixture && pick.verdict !== null && isScoreContradictory(pick, fixture)) {
+    return i18n.t("game:result.corrected", { team });
   }
   const score = fixture ? formatTeamScore(fixture, pick.teamId) : "";
   return i18n.t(`game:result.${result}`, { team, score }).trim();

@@ -54,6 +54,11 @@ describe("describePickResult", () => {
       "Won",
       { outcome: "win", verdict: "through", isOverridden: true, fixture: buildScore(0, 1) },
     ],
+    [
+      "The Arsenal score has since been corrected",
+      "Won",
+      { outcome: "win", verdict: "through", fixture: buildScore(0, 1) },
+    ],
     ["A bye, with no team used", "Bye", { ...NO_TEAM, absence: "bye" }],
     ["No pick was made", "No pick", { ...NO_TEAM, absence: "missed" }],
   ])("returns %j with the badge %j", (expectedText, expectedLabel, overrides) => {

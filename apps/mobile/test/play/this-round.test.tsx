@@ -244,6 +244,14 @@ describe("Home", () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  test("leads with the live match while the next lock is distant", async () => {
+    stubGame(buildLockedGame({ provisionalVerdict: "through", fixture: buildScore(2, 1, "live") }));
+    await renderApp();
+
+    for (const text of ["1 – 2", "As it stands, you're through", /^GW22 · locks in/, "Make pick"])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
   test("opens a game from the list's data before its own request completes", async () => {
     stubGame();
     server.hang("get", "/games/{game_id}");
