@@ -20,7 +20,7 @@ interface CaptureOptions {
 }
 
 function scrollToEnd(): void {
-  for (const element of document.querySelectorAll("div")) {
+  for (const element of Array.from(document.querySelectorAll("div"))) {
     if (getComputedStyle(element).overflowY === "auto") element.scrollTop = element.scrollHeight;
   }
 }

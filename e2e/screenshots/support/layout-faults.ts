@@ -27,7 +27,7 @@ export function listLayoutFaults(): string[] {
     for (const { 0: word, index } of (node.textContent ?? "").matchAll(/[\p{L}\d']+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      const rectangles = [...range.getClientRects()];
+      const rectangles = Array.from(range.getClientRects());
       if (new Set(rectangles.map(({ top }) => top)).size > 1) faults.add(`split: ${word}`);
       if (
         rectangles.some((each) => each.left < left - TOLERANCE || each.right > right + TOLERANCE)

@@ -1,6 +1,6 @@
 import type { Invite } from "@stillin/api-client/invites";
 import {
-  Avatar,
+  Icon,
   Badge,
   HeroCard,
   HeroHeader,
@@ -10,6 +10,7 @@ import {
   XStack,
   YStack,
 } from "@stillin/ui";
+import Shield from "lucide-react-native/icons/shield";
 import { useTranslation } from "react-i18next";
 
 import { HowToPlay } from "@/components/rules/how-to-play";
@@ -32,7 +33,7 @@ export function InvitePreview({ invite }: { invite: Invite }) {
           {invite.name}
         </Text>
         <XStack gap="$2" alignItems="center">
-          <Avatar name={invite.organiserName} size={28} />
+          <Icon icon={Shield} size={18} color="muted" />
           <Text flexShrink={1}>{t("preview.organiser", { organiser: invite.organiserName })}</Text>
         </XStack>
         {invite.state !== "cancelled" && (

@@ -10,6 +10,8 @@ import { describeMember, getMemberBadge } from "@/lib/game/member-text";
 const TRAIL_LENGTH = 4;
 /** On a narrower screen one shirt fewer fits between the name and the badge. */
 const FULL_TRAIL_MIN_WIDTH = 384;
+/** A longer name leaves no room for the shirts beside it, so they go below it. */
+const MAX_INLINE_NAME_LENGTH = 9;
 const BADGE_COLUMN_WIDTH = 74;
 
 interface MemberRowProps {
@@ -21,11 +23,11 @@ interface MemberRowProps {
 
 export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
   const { t } = useTranslation("players");
-  const isCompact = useIsCompact();
+  const isStacked = useIsCompact() || member.displayName.length > MAX_INLINE_NAME_LENGTH;
   const { width } = useWindowDimensions();
   const subtitle = describeMember(member, game);
   const badge = getMemberBadge(member, game);
-  const trailLength = isCompact || width >= FULL_TRAIL_MIN_WIDTH ? TRAIL_LENGTH : TRAIL_LENGTH - 1;
+  const trailLength = isStacked || width >= FULL_TRAIL_MIN_WIDTH ? TRAIL_LENGTH : TRAIL_LENGTH - 1;
   const teams = member.teamIds.slice(-trailLength).map(getTeam);
   const teamNames = teams.map(({ name }) => name).join(", ");
   const trail = teams.length > 0 && (
@@ -51,7 +53,7 @@ export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
       leading={<Avatar name={member.displayName} />}
       trailing={
         <XStack gap={6} alignItems="center">
-          {!isCompact && trail}
+          {!isStacked && trail}
           {badge && (
             <XStack minWidth={BADGE_COLUMN_WIDTH} justifyContent="flex-end">
               <Badge {...badge} />
@@ -61,7 +63,7 @@ export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
       }
       onPress={onPress}
     >
-      {isCompact && trail}
+      {isStacked && trail}
     </ListRow>
   );
 }

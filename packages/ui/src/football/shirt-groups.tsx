@@ -19,6 +19,7 @@ export function ShirtTag({
       <Text
         variant="micro"
         fontSize={isSmall ? 9 : 11}
+        letterSpacing={isSmall ? -0.4 : 0}
         color={isSmall || props.isGreyed ? "$muted" : "$text"}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
