@@ -32,7 +32,7 @@ for (const state of ["loading", "error"]) {
     await page.addInitScript(() => {
       localStorage.removeItem("query-cache");
       // A request timeout would replace the skeleton with an error.
-      Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set: () => undefined });
+      Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set() {} });
     });
     await page.goto("/");
 

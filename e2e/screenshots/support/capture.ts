@@ -32,7 +32,7 @@ export async function captureState(
   { isLoading, isScrolledToEnd }: CaptureOptions = {},
 ): Promise<void> {
   async function saveImage(variant: string) {
-    await waitUntilRendered(page);
+    await (isLoading ? waitUntilRendered(page) : waitUntilLoaded(page));
     if (isScrolledToEnd) {
       await page.evaluate(scrollToEnd);
       await waitUntilRendered(page);
