@@ -15,6 +15,7 @@ import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { describePickResult } from "@/lib/football/pick-text";
 import { useTeamLookup } from "@/lib/football/teams";
@@ -89,13 +90,14 @@ function DeadlineLine({ game }: { game: Game }) {
 export function GameCard({ game }: { game: Game }) {
   const { t } = useTranslation("game");
   const getTeam = useTeamLookup(game.seasonId);
+  const { fontScale } = useWindowDimensions();
   const { title, teamId, needsPick, lockedGameweek } = getSummary(game, getTeam);
 
   return (
     <Card onPress={() => router.push(`/games/${game.id}`)}>
       <SectionHeading title={game.name} trailing={<StatusBadge game={game} />} />
       <SplitRow>
-        <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH}>
+        <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH * fontScale}>
           {teamId ? <Shirt shirt={getTeam(teamId).shirt} /> : null}
           {needsPick && <IconCircle icon={Clock} tone="warning" />}
           {lockedGameweek && !teamId ? <IconCircle icon={Lock} tone="neutral" /> : null}

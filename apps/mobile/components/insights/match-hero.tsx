@@ -1,5 +1,6 @@
 import type { FixtureInsights, MatchForecast } from "@stillin/api-client/insights";
 import {
+  COMPACT_FONT_SCALE,
   HeroCard,
   HeroHeader,
   ProbabilityBar,
@@ -46,7 +47,12 @@ function ForecastBar({ forecast, homeTeam, awayTeam }: ForecastBarProps) {
       />
       <SplitRow aria-hidden>
         {OUTCOMES.map((outcome) => (
-          <Text key={outcome} variant="callout" weight="medium">
+          <Text
+            key={outcome}
+            variant="callout"
+            weight="medium"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             <Strong>{chances[outcome]}</Strong> {t(`match.${outcome}`)}
           </Text>
         ))}

@@ -31,7 +31,7 @@ export function MemberRow({ member, game, getTeam, onPress }: MemberRowProps) {
   const teams = member.teamIds.slice(-trailLength).map(getTeam);
   const teamNames = teams.map(({ name }) => name).join(", ");
   const trail = teams.length > 0 && (
-    <XStack gap={1}>
+    <XStack gap={isStacked ? "$1" : 1}>
       {teams.map((team, index) => (
         <ShirtTag key={index} shirt={team.shirt} label={team.shortName} />
       ))}

@@ -1,5 +1,5 @@
 import type { Game } from "@stillin/api-client/games";
-import { Badge, HeroHeader, Icon, Text, XStack, YStack } from "@stillin/ui";
+import { Badge, HeroHeader, Icon, Text, useIsCompact, XStack, YStack } from "@stillin/ui";
 import type { IconComponent } from "@stillin/ui";
 import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
@@ -35,6 +35,7 @@ interface HeroMessageProps {
 }
 
 export function HeroMessage({ icon, title, detail, isPositive = false }: HeroMessageProps) {
+  const isCompact = useIsCompact();
   return (
     <YStack gap="$2" paddingVertical="$1">
       <XStack alignItems="center" gap="$3">
@@ -47,7 +48,7 @@ export function HeroMessage({ icon, title, detail, isPositive = false }: HeroMes
         </YStack>
         <Text
           role="heading"
-          variant={title.length > MAX_TITLE_LENGTH ? "headline" : "title"}
+          variant={isCompact || title.length > MAX_TITLE_LENGTH ? "headline" : "title"}
           flex={1}
         >
           {title}

@@ -3,7 +3,7 @@ import { YStack } from "tamagui";
 
 import { Text } from "../primitives/text";
 import { Touchable } from "../primitives/touchable";
-import { DISABLED_OPACITY, radius, space } from "../theme/metrics";
+import { COMPACT_FONT_SCALE, DISABLED_OPACITY, radius, space } from "../theme/metrics";
 import { useColors } from "../theme/scopes";
 import { FieldLabel } from "./field-message";
 
@@ -67,6 +67,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
                 weight={isSelected ? "bold" : "semibold"}
                 color={isSelected ? "$text" : "$muted"}
                 textAlign="center"
+                maxFontSizeMultiplier={isRadio ? undefined : COMPACT_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -4,6 +4,7 @@ import { XStack, YStack } from "tamagui";
 
 import { IconButton } from "../controls/button";
 import { Text } from "../primitives/text";
+import { COMPACT_FONT_SCALE } from "../theme/metrics";
 import { useIsCompact } from "./use-is-compact";
 
 /** A longer title is set smaller and, on a compact screen, on its own line below the buttons. */
@@ -38,7 +39,11 @@ export function Header({
         {back && <IconButton icon={ChevronLeft} label={back.label} onPress={back.onPress} />}
         <YStack flex={1} paddingVertical="$1">
           {!isStacked && (
-            <Text role="heading" variant={isLarge ? "title" : inlineVariant}>
+            <Text
+              role="heading"
+              variant={isLarge ? "title" : inlineVariant}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
           )}
