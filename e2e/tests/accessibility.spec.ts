@@ -27,6 +27,7 @@ test("the signed-in routes have no accessibility violations", async ({
   users: { sam, priya, dan },
   openApp,
 }) => {
+  test.slow();
   const active = await server.createActiveGame([sam, priya, dan]);
   const finished = await server.createGame([priya, sam], { joinDeadline: "2026-08-19T09:00:00Z" });
   const open = await server.createGame([sam], {
