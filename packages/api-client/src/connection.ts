@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 /** `offline`: the device has no network. `unreachable`: the latest request did not reach the API. */
-export type ConnectionState = "connected" | "offline" | "unreachable";
+type ConnectionState = "connected" | "offline" | "unreachable";
 
 export const useConnectionStore = create(() => ({ isOnline: true, isServerReachable: true }));
 

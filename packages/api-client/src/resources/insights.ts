@@ -12,7 +12,7 @@ export type TeamStatistics = Schemas["TeamStatistics"];
 export type UpcomingFixture = Schemas["UpcomingFixture"];
 export type UpcomingFixtureList = Schemas["UpcomingFixtureList"];
 
-export const insightKeys = {
+const insightKeys = {
   table: (seasonId?: number) => [...queryKeys.season, "table", seasonId ?? null] as const,
   upcoming: (seasonId?: number) => [...queryKeys.season, "upcoming", seasonId ?? null] as const,
   fixture: (fixtureId: number) => [...queryKeys.season, "insights", fixtureId] as const,

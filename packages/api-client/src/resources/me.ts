@@ -6,7 +6,7 @@ import { queryClient } from "../query-client";
 import { queryKeys } from "../query-keys";
 
 export type User = ResponseBody<"get", "/me">;
-export type UserUpdate = RequestBody<"patch", "/me">;
+type UserUpdate = RequestBody<"patch", "/me">;
 
 export function getCachedUser(): User | undefined {
   return queryClient.getQueryData<User>(queryKeys.me);

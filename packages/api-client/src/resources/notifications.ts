@@ -7,7 +7,7 @@ import { queryClient } from "../query-client";
 import { queryKeys } from "../query-keys";
 
 export type InboxNotification = Schemas["Notification"];
-export type NotificationPage = Schemas["NotificationPage"];
+type NotificationPage = Schemas["NotificationPage"];
 
 export interface Inbox {
   /** Newest first. */

@@ -11,7 +11,7 @@ export type OwnPick = Schemas["OwnPickView"];
 export type TeamOption = Schemas["TeamOptionView"];
 export type TeamOptionList = Schemas["TeamOptionList"];
 
-export interface PickTarget {
+interface PickTarget {
   gameId: string;
   gameweek: number;
   /** The member for whom the organiser enters the pick. Omitted for the caller's own pick. */

@@ -11,9 +11,9 @@ export type PlannerWeek = Schemas["PlannerWeek"];
 export type PlanSuggestion = Schemas["PlanSuggestion"];
 export type SuggestedWeek = Schemas["SuggestedWeek"];
 export type TeamChoice = Schemas["TeamChoice"];
-export type GameweekPlan = TeamChoice & { gameweek: number };
+type GameweekPlan = TeamChoice & { gameweek: number };
 
-export const planKeys = {
+const planKeys = {
   detail: (gameId: string) => [...queryKeys.game(gameId), "plan"] as const,
 };
 

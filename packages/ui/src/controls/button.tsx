@@ -22,7 +22,7 @@ const SIZE_METRICS = {
   small: { fontSize: 13, iconSize: 17 },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { Touchable } from "../primitives/touchable";
 import { ListRow } from "../surfaces/list-row";
 import { DISABLED_OPACITY, radius } from "../theme/metrics";
 import { useColors } from "../theme/scopes";
@@ -11,11 +10,6 @@ const THUMB_TRAVEL = 18;
 interface SwitchState {
   value: boolean;
   disabled?: boolean;
-}
-
-interface SwitchControlProps extends SwitchState {
-  onValueChange: (value: boolean) => void;
-  testID?: string;
 }
 
 function SwitchTrack({ value, disabled }: SwitchState) {
@@ -45,31 +39,11 @@ function SwitchTrack({ value, disabled }: SwitchState) {
   );
 }
 
-export function Switch({
-  label,
-  value,
-  onValueChange,
-  disabled,
-  testID,
-}: SwitchControlProps & { label: string }) {
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      testID={testID}
-      style={styles.target}
-    >
-      <SwitchTrack value={value} disabled={disabled} />
-    </Touchable>
-  );
-}
-
-interface SwitchRowProps extends SwitchControlProps {
+interface SwitchRowProps extends SwitchState {
   title: string;
   subtitle?: string;
+  onValueChange: (value: boolean) => void;
+  testID?: string;
 }
 
 export function SwitchRow({ value, onValueChange, ...props }: SwitchRowProps) {
@@ -86,7 +60,6 @@ export function SwitchRow({ value, onValueChange, ...props }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center" },
   track: { width: 46, padding: 3, borderRadius: radius.round },
   thumb: { width: 22, height: 22, borderRadius: radius.round },
   disabled: { opacity: DISABLED_OPACITY },

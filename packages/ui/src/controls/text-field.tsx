@@ -8,7 +8,7 @@ import { space } from "../theme/metrics";
 import { useColors } from "../theme/scopes";
 import { FieldLabel, FieldMessage, type FieldMessageProps } from "./field-message";
 
-export interface TextFieldProps extends Omit<TextInputProps, "style">, FieldMessageProps {
+interface TextFieldProps extends Omit<TextInputProps, "style">, FieldMessageProps {
   label: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;

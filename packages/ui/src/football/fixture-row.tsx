@@ -9,7 +9,7 @@ import { Shirt, type ShirtDesign } from "./shirt";
 
 const TEXT_ALIGNMENTS = { home: "right", away: "left", stacked: "center" } as const;
 
-export interface FixtureSide {
+interface FixtureSide {
   name: string;
   shirt: ShirtDesign | null;
 }

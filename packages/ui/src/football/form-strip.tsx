@@ -5,7 +5,7 @@ import { useColors } from "../theme/scopes";
 
 const OUTCOME_TONES = { win: "success", draw: "neutral", loss: "danger" } as const;
 
-export interface FormResult {
+interface FormResult {
   outcome: keyof typeof OUTCOME_TONES;
   letter: string;
 }

@@ -8,7 +8,7 @@ import {
 
 import { MIN_TARGET_SIZE } from "../theme/metrics";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
+interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -20,7 +20,7 @@ interface RowContentProps {
   disabled?: boolean;
 }
 
-export interface ListRowProps extends RowContentProps {
+interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   role?: "button" | "radio" | "checkbox" | "switch" | "link";
   /** Tints a radio row, and sets the checked state of a radio, checkbox or switch row. */
