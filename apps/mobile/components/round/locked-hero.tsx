@@ -89,7 +89,7 @@ export function ProvisionalStatus({ game, pick }: { game: Game; pick: OwnPick })
     <HeroStatus
       variant={isSafe ? "positive" : "urgent"}
       icon={isSafe ? Check : TriangleAlert}
-      label={t(`asItStands.${verdict}`)}
+      label={t(`asItStands.${verdict === "allOut" ? game.allOutRule : verdict}`)}
     />
   );
 }
