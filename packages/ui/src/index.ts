@@ -36,7 +36,7 @@ export { Avatar, AvatarStack } from "./surfaces/avatar";
 export { Badge } from "./surfaces/badge";
 export { Card } from "./surfaces/card";
 export { HeroCard, HeroHeader, HeroPanel, HeroStatus } from "./surfaces/hero-card";
-export { ListGroup, ListGroupItem } from "./surfaces/list-group";
+export { Divider, ListGroup, ListGroupItem } from "./surfaces/list-group";
 export { ListRow } from "./surfaces/list-row";
 export { fontAssets, fontFamilies } from "./theme/fonts";
 export { COMPACT_FONT_SCALE, radius, space } from "./theme/metrics";

@@ -6,7 +6,7 @@ import { useColors } from "../theme/scopes";
 
 export const ROW_INSET = 14;
 
-function Divider({ inset = 0 }: { inset?: number }) {
+export function Divider({ inset = 0 }: { inset?: number }) {
   const colors = useColors();
   return <View style={{ height: 1, marginHorizontal: inset, backgroundColor: colors.border }} />;
 }
