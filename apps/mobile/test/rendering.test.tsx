@@ -69,29 +69,31 @@ it.each(["players", "rounds/21", "organiser"])("renders a part of 100 rows in %s
   expect(screen.getAllByText(/^Player \d+$/).length).toBeLessThanOrEqual(MAX_ROW_COUNT);
 });
 
+const VIEWPORT = { width: 280, height: 960 };
+
+function getWeekWidth() {
+  return screen.getByTestId("plan-grid").props.snapToInterval;
+}
+
+function listRenderedGameweeks() {
+  return screen
+    .getAllByLabelText(/^Arsenal, gameweek \d+/)
+    .map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)));
+}
+
+async function scrollGrid(columnIndex: number) {
+  const grid = screen.getByTestId("plan-grid");
+  const contentSize = { ...VIEWPORT, width: 38 * getWeekWidth() };
+  const contentOffset = { x: columnIndex * getWeekWidth(), y: 0 };
+  fireEvent(grid, "layout", { nativeEvent: { layout: VIEWPORT } });
+  fireEvent(grid, "contentSizeChange", contentSize.width, contentSize.height);
+  fireEvent.scroll(grid, {
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement: VIEWPORT },
+  });
+  await waitUntilIdle();
+}
+
 describe("a planner of 38 gameweeks", () => {
-  const VIEWPORT = { width: 280, height: 960 };
-
-  const getWeekWidth = () => screen.getByTestId("plan-grid").props.snapToInterval;
-
-  function listRenderedGameweeks() {
-    return screen
-      .getAllByLabelText(/^Arsenal, gameweek \d+/)
-      .map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)));
-  }
-
-  async function scrollGrid(columnIndex: number) {
-    const grid = screen.getByTestId("plan-grid");
-    const contentSize = { ...VIEWPORT, width: 38 * getWeekWidth() };
-    const contentOffset = { x: columnIndex * getWeekWidth(), y: 0 };
-    fireEvent(grid, "layout", { nativeEvent: { layout: VIEWPORT } });
-    fireEvent(grid, "contentSizeChange", contentSize.width, contentSize.height);
-    fireEvent.scroll(grid, {
-      nativeEvent: { contentOffset, contentSize, layoutMeasurement: VIEWPORT },
-    });
-    await waitUntilIdle();
-  }
-
   beforeEach(async () => {
     stubGame();
     stubInsights();
