@@ -60,8 +60,6 @@ export function GameForm({
   });
   const { errors, isDirty, isSubmitting, isSubmitted } = formState;
   const scheduleError = getFieldErrorMessage(errors.startGameweek ?? errors.joinDeadline);
-  // The schedule's rows take no focus, so their error can be scrolled out of view on submission.
-  const footerError = errors.root?.message ?? (isSubmitted && scheduleError && t("schedule.check"));
   const [startGameweek, joinDeadline] = useWatch({
     control,
     name: ["startGameweek", "joinDeadline"],
@@ -98,7 +96,13 @@ export function GameForm({
       header={<BackHeader title={title} />}
       footer={
         <>
-          {footerError ? <Banner tone="danger" message={footerError} /> : null}
+          {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
+          {/* The schedule's rows take no focus, so their error can be scrolled out of view. */}
+          {isSubmitted && scheduleError !== undefined && (
+            <Text variant="callout" color="$danger" textAlign="center">
+              {t("schedule.check")}
+            </Text>
+          )}
           <Button
             label={submitLabel}
             loading={isSubmitting || savedGame !== null}

@@ -37,6 +37,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// A development or release build reports "bare", and expo-linking's parse() depends on it.
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual<{ default: object }>("expo-constants");
+  Object.assign(actual.default, { executionEnvironment: "bare" });
+  return actual;
+});
+
 jest.mock("expo-linking", () => ({
   ...jest.requireActual<object>("expo-linking"),
   createURL: (path: string) => `app://${path.replace(/^\//, "")}`,
