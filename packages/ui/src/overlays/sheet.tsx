@@ -63,7 +63,7 @@ function SheetHeader({ title, subtitle, closeLabel, onClose, header }: SheetProp
   );
 }
 
-function SheetPanel(props: PropsWithChildren<SheetProps>) {
+function SheetPanel(props: PropsWithChildren<SheetProps & { containerHeight: number }>) {
   const { isOpen, onClose, footer, isDraggable = true, testID, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -74,7 +74,10 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
   const [headerHeight, setHeaderHeight] = useState(1);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const height = Math.ceil(headerHeight + bodyHeight + footerHeight);
+  const topInset = insets.top + space[6];
+  // After a container resize the library ignores a move to position 0, so 1 point stays free.
+  const maxHeight = Math.max(1, props.containerHeight - topInset - 1);
+  const height = Math.min(Math.ceil(headerHeight + bodyHeight + footerHeight), maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
   // Restores the sheet when the owner declines a swipe, for example to ask about unsaved input.
@@ -97,7 +100,7 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
         setSwipeCount((count) => count + 1);
         onClose();
       }}
-      topInset={insets.top + space[6]}
+      topInset={topInset}
       animationConfigs={ANIMATION_CONFIG}
       accessible={false}
       accessibilityRole="none"
@@ -128,6 +131,7 @@ function SheetPanel(props: PropsWithChildren<SheetProps>) {
 
 export function Sheet(props: PropsWithChildren<SheetProps>) {
   const [openDialog, setOpenDialog] = useState<DialogHandle | null>(null);
+  const [containerHeight, setContainerHeight] = useState(Infinity);
   const handleBack = () => (openDialog?.cancel ?? props.onClose)();
   return (
     <ModalLayer
@@ -137,8 +141,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
       onRequestClose={handleBack}
     >
       <Scrim onPress={() => props.onClose()} />
-      <View aria-hidden={openDialog !== null} style={styles.panel}>
-        <SheetPanel {...props} />
+      <View
+        aria-hidden={openDialog !== null}
+        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+        style={styles.panel}
+      >
+        <SheetPanel {...props} containerHeight={containerHeight} />
       </View>
       <DialogSlotContext value={setOpenDialog}>{props.dialog}</DialogSlotContext>
     </ModalLayer>
