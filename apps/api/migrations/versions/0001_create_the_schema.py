@@ -1,4 +1,4 @@
-"""Create the game schema"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -10,6 +10,48 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "feed_state",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("id = 1", name=op.f("ck_feed_state_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_state")),
+    )
+    op.create_table(
+        "history_results",
+        sa.Column("season_start_year", sa.Integer(), nullable=False),
+        sa.Column("home_team_id", sa.Integer(), nullable=False),
+        sa.Column("away_team_id", sa.Integer(), nullable=False),
+        sa.Column("played_on", sa.Date(), nullable=False),
+        sa.Column("home_goals", sa.Integer(), nullable=False),
+        sa.Column("away_goals", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "season_start_year", "home_team_id", "away_team_id", name=op.f("pk_history_results")
+        ),
+    )
+    op.create_table(
+        "job_heartbeats",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_heartbeats")),
+    )
+    op.create_table(
+        "rate_limit_hits",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("counter_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_hits")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_hits_counter_digest_expires_at"),
+        "rate_limit_hits",
+        ["counter_digest", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "seasons",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("start_year", sa.Integer(), nullable=False),
@@ -20,6 +62,18 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "start_year", "is_sample", name=op.f("uq_seasons_start_year_is_sample")
         ),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("code_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_digest"), "sign_in_codes", ["email_digest"], unique=False
     )
     op.create_table(
         "teams",
@@ -37,6 +91,11 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("share_usage", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("notify_lock_reminder", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("notify_results", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("notify_game_start", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("notify_by_email", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("time_zone", sa.Text(), server_default="Europe/London", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
@@ -181,6 +240,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("season_id", "number", name=op.f("pk_gameweeks")),
     )
     op.create_table(
+        "insights",
+        sa.Column("season_id", sa.Integer(), nullable=False),
+        sa.Column("season_revision", sa.Integer(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("result_count", sa.Integer(), nullable=False),
+        sa.Column("team_stats", postgresql.JSONB(), nullable=False),
+        sa.Column("forecasts", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["season_id"], ["seasons.id"], name=op.f("fk_insights_season_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("season_id", name=op.f("pk_insights")),
+    )
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("user_id", sa.Text(collation="C"), nullable=False),
@@ -192,6 +264,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "usage_events",
+        sa.Column("user_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("screen", "action", name="usagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_usage_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "occurred_at", "kind", "name", name=op.f("pk_usage_events")
+        ),
+    )
+    op.create_index(
+        op.f("ix_usage_events_received_at"), "usage_events", ["received_at"], unique=False
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -211,6 +304,7 @@ def upgrade() -> None:
                 "noteEdited",
                 "guestAdded",
                 "guestInvited",
+                "guestInviteRevoked",
                 "guestClaimed",
                 "pickEntered",
                 "reminderSent",
@@ -235,6 +329,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entries_game_id_id"), "audit_entries", ["game_id", "id"], unique=False
+    )
+    op.create_table(
+        "fixture_corrections",
+        sa.Column("fixture_id", sa.Integer(), nullable=False),
+        sa.Column("gameweek", sa.Integer(), nullable=False),
+        sa.Column("corrected_match", postgresql.JSONB(), nullable=False),
+        sa.Column("feed_match", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"], ["fixtures.id"], name=op.f("fk_fixture_corrections_fixture_id")
+        ),
+        sa.PrimaryKeyConstraint("fixture_id", name=op.f("pk_fixture_corrections")),
     )
     op.create_table(
         "listings",
@@ -289,6 +394,7 @@ def upgrade() -> None:
         ),
         sa.Column("is_playing", sa.Boolean(), server_default="true", nullable=False),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("join_sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -321,6 +427,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("game_id", "user_id", name=op.f("uq_members_game_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_members_game_id_status"),
+        "members",
+        ["game_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("is_playing"),
     )
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_index(
@@ -370,6 +483,8 @@ def upgrade() -> None:
         sa.Column("details", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mail_failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["game_id"], ["games.id"], name=op.f("fk_notifications_game_id"), ondelete="CASCADE"
         ),
@@ -377,6 +492,20 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_free_text",
+        "notifications",
+        ["game_id"],
+        unique=False,
+        postgresql_where=sa.text("details ? 'text'"),
+    )
+    op.create_index(
+        op.f("ix_notifications_mail_due_at"),
+        "notifications",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
@@ -394,6 +523,47 @@ def upgrade() -> None:
             ["game_id"], ["games.id"], name=op.f("fk_rounds_game_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("game_id", "gameweek", name=op.f("pk_rounds")),
+    )
+    op.create_table(
+        "guest_claims",
+        sa.Column("member_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("token_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_guest_claims_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_guest_claims")),
+        sa.UniqueConstraint("token_digest", name=op.f("uq_guest_claims_token_digest")),
+    )
+    op.create_table(
+        "latest_reminders",
+        sa.Column("member_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("gameweek", sa.Integer(), nullable=False),
+        sa.Column("lead_hours", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_latest_reminders_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_latest_reminders")),
+    )
+    op.create_table(
+        "organiser_reminders",
+        sa.Column("member_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("gameweek", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_organiser_reminders_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "gameweek", name=op.f("pk_organiser_reminders")),
     )
     op.create_table(
         "picks",
@@ -478,19 +648,41 @@ def downgrade() -> None:
     op.drop_table("plans")
     op.drop_index(op.f("ix_picks_game_id_gameweek"), table_name="picks")
     op.drop_table("picks")
+    op.drop_table("organiser_reminders")
+    op.drop_table("latest_reminders")
+    op.drop_table("guest_claims")
     op.drop_table("rounds")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_mail_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_notifications_free_text",
+        table_name="notifications",
+        postgresql_where=sa.text("details ? 'text'"),
+    )
     op.drop_table("notifications")
     op.drop_index(
         "uq_members_organiser", table_name="members", postgresql_where=sa.text("role = 'organiser'")
     )
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
+    op.drop_index(
+        op.f("ix_members_game_id_status"),
+        table_name="members",
+        postgresql_where=sa.text("is_playing"),
+    )
     op.drop_table("members")
     op.drop_table("listings")
+    op.drop_table("fixture_corrections")
     op.drop_index(op.f("ix_audit_entries_game_id_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_usage_events_received_at"), table_name="usage_events")
+    op.drop_table("usage_events")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_table("insights")
     op.drop_table("gameweeks")
     op.drop_index(op.f("ix_games_season_id"), table_name="games")
     op.drop_index(op.f("ix_games_due_at"), table_name="games")
@@ -498,4 +690,13 @@ def downgrade() -> None:
     op.drop_table("fixtures")
     op.drop_table("users")
     op.drop_table("teams")
+    op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_table("seasons")
+    op.drop_index(
+        op.f("ix_rate_limit_hits_counter_digest_expires_at"), table_name="rate_limit_hits"
+    )
+    op.drop_table("rate_limit_hits")
+    op.drop_table("job_heartbeats")
+    op.drop_table("history_results")
+    op.drop_table("feed_state")
