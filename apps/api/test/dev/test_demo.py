@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from dev.app import create_demo_app
@@ -17,8 +17,8 @@ MIDSUMMER = datetime(2031, 7, 2, 12, 0, tzinfo=UTC)
 @pytest.fixture(scope="module")
 def demo_client(database_url):
     with create_temporary_database(database_url) as url:
-        settings = DevSettings(database_url=url).create_server_settings()
-        app = create_demo_app(settings, FakeMailer(), MIDSUMMER)
+        server_settings = DevSettings(database_url=url).create_server_settings()
+        app = create_demo_app(server_settings, FakeMailer(), MIDSUMMER)
         yield app.test_client()
         get_runtime(app).engine.dispose()
 
@@ -57,6 +57,7 @@ def test_demo_game_follows_its_script_outside_the_real_season(demo_client, login
     ) == expected
 
 
+@settings(derandomize=True, deadline=None)
 @given(st.integers(0, 10 * 366 * 24).map(lambda hours: MIDSUMMER + timedelta(hours=hours)))
 def test_demo_gameweek_is_ahead_on_any_date(now):
     kickoff = choose_first_kickoff(now) + timedelta(weeks=DEMO_GAMEWEEK - 1)

@@ -135,11 +135,16 @@ def test_a_match_in_both_sources_counts_once_with_the_feed_score(
     assert len(insights["headToHead"]["matches"]) == 2
 
 
-def test_sample_results_do_not_count_in_a_real_season(
-    feed, season, get_insights, start_next_season
-):
+@pytest.fixture
+def sample_feed(feed):
+    """Mark `feed` as the sample season. Request it before `season`, which imports it."""
     fetch_documents = feed.fetch_documents
     feed.fetch_documents = lambda: replace(fetch_documents(), is_sample=True)
+
+
+def test_sample_results_do_not_count_in_a_real_season(
+    sample_feed, season, get_insights, start_next_season
+):
     season.play(1)
     assert get_insights()["resultCount"] == 2
 
