@@ -12,7 +12,7 @@ from stillin.games.models import GameRecord
 from stillin.games.progress import catch_up_season, wake_games
 from stillin.realtime.events import GameEvent, publish_game_events
 from stillin.rules.calendar import Calendar
-from stillin.rules.enums import GameState
+from stillin.rules.enums import LIVE_STATES
 from stillin.rules.schedule import (
     Matches,
     has_corrected_result,
@@ -78,7 +78,7 @@ def _publish_change(context: Context, season_id: int) -> None:
     game_ids = context.db.scalars(
         select(GameRecord.id).where(
             GameRecord.season_id == season_id,
-            GameRecord.state.in_((GameState.OPEN, GameState.ACTIVE)),
+            GameRecord.state.in_(LIVE_STATES),
         )
     )
     publish_game_events(context.db, [(GameEvent.FIXTURE_CHANGED, each) for each in game_ids])

@@ -5,7 +5,7 @@ from sqlalchemy import exists, select
 
 from stillin.games.models import GameRecord, MemberRecord
 from stillin.games.schemas import GameInput
-from stillin.rules.enums import GameState, Role
+from stillin.rules.enums import LIVE_STATES, GameState, Role
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.join_codes import JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH
 from stillin.rules.starting import choose_first_gameweek
@@ -88,6 +88,6 @@ def _lock_organised_games(context: Context, user_id: str) -> list[tuple[GameReco
         select(GameRecord, MemberRecord.is_playing)
         .join(MemberRecord, MemberRecord.game_id == GameRecord.id)
         .where(MemberRecord.user_id == user_id, MemberRecord.role == Role.ORGANISER)
-        .where(GameRecord.state.in_([GameState.OPEN, GameState.ACTIVE]))
+        .where(GameRecord.state.in_(LIVE_STATES))
     )
     return [(game, is_playing) for game, is_playing in rows]

@@ -10,7 +10,7 @@ from stillin.games.loading import load_games_to_advance, load_whole_games
 from stillin.games.models import GameRecord
 from stillin.games.saving import save_games
 from stillin.rules.calendar import Calendar
-from stillin.rules.enums import GameState
+from stillin.rules.enums import LIVE_STATES, GameState
 from stillin.rules.progress import Change, advance_game, apply_change
 from stillin.rules.state import Game
 from stillin.runtime import Context
@@ -109,7 +109,7 @@ def _advance_batch(context: Context, records: Sequence[GameRecord], calendar: Ca
 
 
 def _match_season_games(season_id: int, include_finished: bool) -> ColumnElement[bool]:
-    states = [GameState.OPEN, GameState.ACTIVE, *([GameState.FINISHED] if include_finished else [])]
+    states = (*LIVE_STATES, GameState.FINISHED) if include_finished else LIVE_STATES
     # A finished game is due if an earlier import corrected a result, which can reopen it.
     is_affected = GameRecord.state.in_(states) | GameRecord.due_at.is_not(None)
     return (GameRecord.season_id == season_id) & is_affected

@@ -6,7 +6,7 @@ from sqlalchemy import Select, all_, and_, func, select, true
 
 from stillin.games.models import GameRecord, MemberRecord
 from stillin.picks.models import PickRecord
-from stillin.rules.enums import GameState, MemberStatus, Outcome
+from stillin.rules.enums import LIVE_STATES, MemberStatus, Outcome
 from stillin.seasons.models import GameweekRecord
 
 # One index scan per game. As an anti-join, PostgreSQL reads every pick of every member.
@@ -39,7 +39,7 @@ def select_members_without_pick(
         .join(GameweekRecord, is_pick_gameweek)
         .join(PICKED, true())
         .where(
-            GameRecord.state.in_([GameState.OPEN, GameState.ACTIVE]),
+            GameRecord.state.in_(LIVE_STATES),
             GameweekRecord.lock_at > now,
             MemberRecord.status == MemberStatus.ALIVE,
             MemberRecord.is_playing,

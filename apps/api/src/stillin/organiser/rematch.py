@@ -15,7 +15,7 @@ from stillin.invites.service import get_invite_view, join_game
 from stillin.organiser.access import lock_organiser_access
 from stillin.organiser.actions import record_action
 from stillin.organiser.schemas import RematchInput, RematchView
-from stillin.rules.enums import GameState, MemberStatus
+from stillin.rules.enums import LIVE_STATES, GameState, MemberStatus
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, NoticeType
 from stillin.rules.starting import JoinRefusal
@@ -40,7 +40,7 @@ def create_rematch_game(context: Context, game_id: str, user_id: str, request: R
     context.db.execute(SELECT_CURRENT_SEASON.with_for_update(read=True))
     access = lock_organiser_access(context, game_id, user_id)
     game, organiser = access.game, access.member
-    if game.state in (GameState.OPEN, GameState.ACTIVE):
+    if game.state in LIVE_STATES:
         raise RuleViolationError("game_not_over", f"The game is {game.state}.")
     if existing := find_rematch(context, game):
         return existing.id

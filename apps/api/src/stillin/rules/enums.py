@@ -8,6 +8,9 @@ class GameState(StrEnum):
     CANCELLED = "cancelled"
 
 
+LIVE_STATES = (GameState.OPEN, GameState.ACTIVE)
+
+
 class EndReason(StrEnum):
     LAST_STANDING = "lastStanding"
     ALL_OUT = "allOut"

@@ -6,6 +6,7 @@ from datetime import datetime
 
 from stillin.rules.calendar import Fixture
 from stillin.rules.enums import (
+    LIVE_STATES,
     Absence,
     AllOutRule,
     DrawRule,
@@ -171,7 +172,7 @@ class Game:
 
     @property
     def is_live(self) -> bool:
-        return self.state in (GameState.OPEN, GameState.ACTIVE)
+        return self.state in LIVE_STATES
 
     def get_member(self, member_id: str) -> Member:
         return next(member for member in self.members if member.id == member_id)
