@@ -1,4 +1,4 @@
-import { Button, ConfirmDialog, Sheet, Text, useToast } from "@stillin/ui";
+import { Button, ConfirmDialog, Sheet, Text, TextField, useToast } from "@stillin/ui";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createContext, use } from "react";
 
@@ -29,6 +29,26 @@ function ToastButton() {
 function pressBackButton() {
   fireEvent(screen.getByText(dialogProps.title), "requestClose");
 }
+
+function pressOutsideDialog() {
+  fireEvent(screen.getByTestId("scrim", { includeHiddenElements: true }), "responderRelease");
+}
+
+test("a press outside a dialog cancels it", () => {
+  renderUi(<ConfirmDialog {...dialogProps} />);
+  pressOutsideDialog();
+  expect(dialogProps.onCancel).toHaveBeenCalledTimes(1);
+});
+
+test("a press outside a dialog that has a field leaves it open", () => {
+  renderUi(
+    <ConfirmDialog {...dialogProps}>
+      <TextField label="Reason" value="Joined twice" onChangeText={jest.fn()} />
+    </ConfirmDialog>,
+  );
+  pressOutsideDialog();
+  expect(dialogProps.onCancel).not.toHaveBeenCalled();
+});
 
 test("a closed sheet renders no content", () => {
   renderUi(

@@ -6,7 +6,7 @@ import {
   type Ref,
   type PropsWithChildren,
 } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
 
@@ -73,7 +73,8 @@ function OpenDialog({
         { paddingTop: insets.top + space[4], paddingBottom: insets.bottom + space[4] },
       ]}
     >
-      <Scrim onPress={requestCancel} />
+      {/* People tap outside a field to close the keyboard, which must not discard their text. */}
+      <Scrim onPress={children ? Keyboard.dismiss : requestCancel} />
       <YStack
         role="alertdialog"
         zIndex={1}

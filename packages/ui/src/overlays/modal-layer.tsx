@@ -72,6 +72,7 @@ export function Scrim({ onPress }: { onPress: () => void }) {
   return (
     <Animated.View
       aria-hidden
+      testID="scrim"
       entering={FadeIn.duration(160)}
       onStartShouldSetResponder={() => true}
       onResponderRelease={() => onPress()}
