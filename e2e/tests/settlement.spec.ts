@@ -46,7 +46,7 @@ test("a postponed pick survives under the survive rule", async ({
   await expect(getText(page, "You're through")).toBeVisible();
   await openTab(page, "History");
   await pressButton(page, /^Gameweek 1/);
-  await expect(getText(page, /^The Everton match was postponed ·/)).toBeVisible();
+  await expect(getText(page, /^The Everton match was postponed\s+Home v/)).toBeVisible();
   await expect(getText(page, "A postponement survives in this game")).toBeVisible();
 });
 
