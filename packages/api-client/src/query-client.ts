@@ -7,6 +7,8 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { isTransientError } from "./api-error";
 import { queryKeys } from "./query-keys";
 
+export type RefetchInterval = number | false;
+
 const STALE_TIME_MS = 30_000;
 
 /** Android's AsyncStorage writes a value of more than 2 MB but cannot read it back. */
