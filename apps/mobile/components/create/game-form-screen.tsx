@@ -21,7 +21,7 @@ interface GameFormScreenProps extends GameFormOptions {
   initialValues?: Partial<GameFormValues>;
 }
 
-/** Loads the season's gameweeks, which the form's defaults and validation depend on. */
+/** Loads the season's gameweeks, which the form's schedule depends on. */
 export function GameFormScreen({ game, initialValues, ...options }: GameFormScreenProps) {
   const { t } = useTranslation("create");
   const query = useGameweeks(game?.seasonId);

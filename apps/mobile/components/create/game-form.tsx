@@ -13,11 +13,7 @@ import { DiscardGuard } from "@/components/common/discard-guard";
 import { FormTextField } from "@/components/common/form-text-field";
 import { getErrorMessage, getFieldErrorMessage } from "@/lib/error-messages";
 import type { Schedule } from "@/lib/game-form/schedule";
-import {
-  createGameFormSchema,
-  getChangedValues,
-  listServerFieldErrors,
-} from "@/lib/game-form/values";
+import { gameFormSchema, getChangedValues, listServerFieldErrors } from "@/lib/game-form/values";
 import type { GameFormValues } from "@/lib/game-form/values";
 import type { Namespace } from "@/lib/i18n";
 
@@ -54,11 +50,11 @@ export function GameForm({
   const { t } = useTranslation("create");
   const [initialValues] = useState(defaultValues);
   const [savedGame, setSavedGame] = useState<Game | null>(null);
-  const { control, formState, handleSubmit, setError, setValue, trigger } = useForm({
-    resolver: zodResolver(createGameFormSchema(upcoming)),
+  const { clearErrors, control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(gameFormSchema),
     defaultValues: initialValues,
   });
-  const { errors, isDirty, isSubmitting, isSubmitted } = formState;
+  const { errors, isDirty, isSubmitting } = formState;
   const scheduleError = getFieldErrorMessage(errors.startGameweek ?? errors.joinDeadline);
   const [startGameweek, joinDeadline] = useWatch({
     control,
@@ -77,7 +73,7 @@ export function GameForm({
       return;
     }
     fieldErrors.forEach(({ name, message }) => setError(name, { message }, { shouldFocus: true }));
-    // The server rejects a schedule that passed validation only if a lock has moved.
+    // The cause may be a lock that has moved since the gameweeks were fetched.
     void queryClient.invalidateQueries({ queryKey: queryKeys.season });
   }
 
@@ -88,7 +84,7 @@ export function GameForm({
   function changeSchedule(schedule: Schedule) {
     setValue("startGameweek", schedule.startGameweek, { shouldDirty: true });
     setValue("joinDeadline", schedule.joinDeadline, { shouldDirty: true });
-    void trigger(["startGameweek", "joinDeadline"]);
+    clearErrors(["startGameweek", "joinDeadline"]);
   }
 
   return (
@@ -98,7 +94,7 @@ export function GameForm({
         <>
           {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
           {/* The schedule's rows take no focus, so their error can be scrolled out of view. */}
-          {isSubmitted && scheduleError !== undefined && (
+          {scheduleError !== undefined && (
             <Text variant="callout" color="$danger" textAlign="center">
               {t("schedule.check")}
             </Text>

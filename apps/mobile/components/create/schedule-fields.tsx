@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { useAdapters } from "@/lib/adapters/context";
-import { findScheduleError, findStartGameweek, getDefaultDeadline } from "@/lib/game-form/schedule";
+import { findStartGameweek, getDefaultDeadline } from "@/lib/game-form/schedule";
 import type { Schedule } from "@/lib/game-form/schedule";
 import { formatDate, formatDateTime } from "@/lib/time/format";
 
@@ -45,11 +45,11 @@ export function ScheduleFields({
 
   function selectGameweek(gameweek: Gameweek) {
     setOpenPicker(null);
-    const next = { startGameweek: gameweek.number, joinDeadline };
-    const isValid = findScheduleError(upcoming, next, now) === null;
-    onChange(
-      isValid ? next : { ...next, joinDeadline: getDefaultDeadline(upcoming, gameweek, now) },
-    );
+    onChange({
+      startGameweek: gameweek.number,
+      joinDeadline:
+        gameweek === matching ? joinDeadline : getDefaultDeadline(upcoming, gameweek, now),
+    });
   }
 
   return (

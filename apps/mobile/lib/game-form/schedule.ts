@@ -56,11 +56,3 @@ export function getDefaultSchedule(upcoming: Gameweek[], now: number): Schedule 
     }
   );
 }
-
-/** Returns the code of the error that the server would give for `schedule` (rule 1.1). */
-export function findScheduleError(upcoming: Gameweek[], schedule: Schedule, now: number) {
-  if (Date.parse(schedule.joinDeadline) <= now) return "deadline_in_past";
-  const gameweek = findStartGameweek(upcoming, schedule.joinDeadline);
-  if (!gameweek || gameweek.number > schedule.startGameweek) return "deadline_after_lock";
-  return gameweek.number < schedule.startGameweek ? "deadline_before_previous_lock" : null;
-}

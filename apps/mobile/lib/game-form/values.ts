@@ -1,16 +1,15 @@
-import { ApiError, getServerNow } from "@stillin/api-client";
+import { ApiError } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
-import type { Gameweek } from "@stillin/api-client/season";
 import * as z from "zod";
 
 import { createTextSchema } from "../text-schema";
-import { findScheduleError } from "./schedule";
 
 const NAME_MIN_LENGTH = 3;
 const NAME_MAX_LENGTH = 40;
 const VALIDATED_FIELDS = ["name", "joinDeadline", "startGameweek"] as const;
 
-const valuesSchema = z.object({
+/** The server alone judges the schedule (rule 1.1). */
+export const gameFormSchema = z.object({
   name: createTextSchema(NAME_MIN_LENGTH, NAME_MAX_LENGTH, "create:validation.name"),
   startGameweek: z.number(),
   joinDeadline: z.string(),
@@ -22,7 +21,7 @@ const valuesSchema = z.object({
   extraLives: z.number(),
 });
 
-export type GameFormValues = z.infer<typeof valuesSchema>;
+export type GameFormValues = z.infer<typeof gameFormSchema>;
 
 /** Rule 1.2. The schedule's defaults depend on the season. */
 export const DEFAULT_VALUES = {
@@ -35,18 +34,10 @@ export const DEFAULT_VALUES = {
   extraLives: 0,
 } satisfies Partial<GameFormValues>;
 
-export function createGameFormSchema(upcoming: Gameweek[]) {
-  return valuesSchema.superRefine((values, context) => {
-    const code = findScheduleError(upcoming, values, getServerNow());
-    if (code === null) return;
-    context.addIssue({ code: "custom", path: ["joinDeadline"], message: `create:errors.${code}` });
-  });
-}
-
 /** The form's fields of `game`, without its other properties. */
 export function getFormValues(game: Game): GameFormValues {
   const joinDeadline = new Date(game.joinDeadline).toISOString();
-  return valuesSchema.extend({ name: z.string() }).parse({ ...game, joinDeadline });
+  return gameFormSchema.extend({ name: z.string() }).parse({ ...game, joinDeadline });
 }
 
 /** The values that differ from `initial`. The server validates the two schedule fields as a pair. */
@@ -54,7 +45,7 @@ export function getChangedValues(
   initial: GameFormValues,
   values: GameFormValues,
 ): Partial<GameFormValues> {
-  const changedNames = valuesSchema.keyof().options.filter((key) => initial[key] !== values[key]);
+  const changedNames = gameFormSchema.keyof().options.filter((key) => initial[key] !== values[key]);
   const { startGameweek, joinDeadline } = values;
   const isRescheduled =
     changedNames.includes("startGameweek") || changedNames.includes("joinDeadline");

@@ -87,13 +87,24 @@ test("a deadline past the next lock offers the later first gameweek", async () =
   await renderForm();
   await enterText("Game name", "Family Cup");
   await chooseDeadline("2027-01-18T12:00:00Z");
-  expect(screen.getByRole("alert")).toHaveTextContent(/must close before picks lock/);
   await pressButton("Start in GW22");
   await pressButton("Create game");
 
   expect(getSubmittedBodies()).toMatchObject([
     { startGameweek: 22, joinDeadline: "2027-01-18T12:00:00.000Z" },
   ]);
+});
+
+test("a refused deadline is explained until it is changed", async () => {
+  await renderForm();
+  server.fail("post", "/games", 422, "deadline_after_lock", { joinDeadline: "Too late." });
+  await enterText("Game name", "Family Cup");
+  await chooseDeadline("2027-01-18T12:00:00Z");
+  await pressButton("Create game");
+  expect(screen.getByRole("alert")).toHaveTextContent(/must close before picks lock/);
+
+  await chooseDeadline("2027-01-15T20:00:00Z");
+  expect(screen.queryByRole("alert")).toBeNull();
 });
 
 test("a later first gameweek moves the deadline with it", async () => {
