@@ -1,7 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { waitUntilIdle } from "./support/actions";
 import { buildGame, buildMember, stubGame } from "./support/builders/game";
 import { stubInsights } from "./support/builders/insights";
 import { stubConsole } from "./support/builders/organiser";
@@ -62,38 +61,45 @@ it("re-renders only the selected team's row in the Pick sheet", async () => {
 
 it.each(["players", "rounds/21", "organiser"])("renders a part of 100 rows in %s", async (path) => {
   stubConsole({ members: MEMBERS });
-  const picks = MEMBERS.map(({ id, displayName }) => buildRoundPick({ memberId: id, displayName }));
+  const picks = MEMBERS.map(({ id, displayName }) =>
+    buildRoundPick({ id: `${id}-21`, memberId: id, displayName }),
+  );
   server.reply("get", "/games/{game_id}/rounds/{gameweek}", buildRound({ picks }));
   await renderApp(`/games/game-1/${path}`);
 
   expect(screen.getAllByText(/^Player \d+$/).length).toBeLessThanOrEqual(MAX_ROW_COUNT);
 });
 
-const VIEWPORT = { width: 280, height: 960 };
+const ROW_HEIGHT = 48;
 
-function getWeekWidth() {
-  return screen.getByTestId("plan-grid").props.snapToInterval;
-}
-
-function listRenderedGameweeks() {
+function listMountedGameweeks() {
   return screen
     .getAllByLabelText(/^Arsenal, gameweek \d+/)
     .map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)));
 }
 
-async function scrollGrid(columnIndex: number) {
+function listMountedTeams() {
+  return screen
+    .getAllByLabelText(/, gameweek 1,/)
+    .map(({ props }) => String(props.accessibilityLabel).split(",")[0]);
+}
+
+function isMounted(text: string) {
+  return screen.queryByText(text, { includeHiddenElements: true }) !== null;
+}
+
+function scrollToColumn(index: number) {
   const grid = screen.getByTestId("plan-grid");
-  const contentSize = { ...VIEWPORT, width: 38 * getWeekWidth() };
-  const contentOffset = { x: columnIndex * getWeekWidth(), y: 0 };
-  fireEvent(grid, "layout", { nativeEvent: { layout: VIEWPORT } });
-  fireEvent(grid, "contentSizeChange", contentSize.width, contentSize.height);
   fireEvent.scroll(grid, {
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement: VIEWPORT },
+    nativeEvent: { contentOffset: { x: index * grid.props.snapToInterval } },
   });
-  await waitUntilIdle();
 }
 
 describe("a planner of 38 gameweeks", () => {
+  const initialWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 390, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
   beforeEach(async () => {
     stubGame();
     stubInsights();
@@ -102,16 +108,31 @@ describe("a planner of 38 gameweeks", () => {
     await renderApp("/games/game-1/planner");
   });
 
-  it("starts with the columns that fit the screen", () => {
-    const columnCount = Math.floor(Dimensions.get("window").width / getWeekWidth());
+  it("mounts the six columns in view and three on each side", () => {
+    scrollToColumn(20);
 
-    expect(listRenderedGameweeks().length).toBeLessThanOrEqual(columnCount);
+    expect(listMountedGameweeks()).toEqual([18, 19, 20, 21, 22, 23, 24, 25, 26, 27, 28, 29]);
   });
 
-  it("keeps only the columns around the scroll position", async () => {
-    await scrollGrid(30);
+  it("mounts the headings of those columns only", () => {
+    scrollToColumn(20);
 
-    expect(listRenderedGameweeks()).toEqual(expect.arrayContaining([31, 34]));
-    expect(listRenderedGameweeks().length).toBeLessThanOrEqual(12);
+    expect(["GW17", "GW18", "GW29", "GW30"].filter(isMounted)).toEqual(["GW18", "GW29"]);
+  });
+
+  it("mounts the rows in view and four on each side", () => {
+    const page = screen.getByTestId("planner-page");
+    fireEvent(page, "layout", { nativeEvent: { layout: { height: 5 * ROW_HEIGHT } } });
+    fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: 8 * ROW_HEIGHT } } });
+
+    expect(listMountedTeams()).toHaveLength(13);
+    expect(listMountedTeams()).not.toContain("Arsenal");
+  });
+
+  it("does not re-render the cells that a scroll leaves mounted", () => {
+    const previousProps = screen.getByLabelText(/^Arsenal, gameweek 5,/).props;
+    scrollToColumn(4);
+
+    expect(screen.getByLabelText(/^Arsenal, gameweek 5,/).props).toBe(previousProps);
   });
 });

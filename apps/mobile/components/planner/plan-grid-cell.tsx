@@ -1,8 +1,16 @@
+import type { UpcomingFixture } from "@stillin/api-client/insights";
+import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
+import type { Team } from "@stillin/api-client/season";
 import { COMPACT_FONT_SCALE, fontFamilies, Touchable, useColors } from "@stillin/ui";
 import type { ColorName } from "@stillin/ui";
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 
-import type { CellAppearance, CellDescription } from "@/lib/planner/plan-grid-text";
+import type { TeamLookup } from "@/lib/football/teams";
+import { buildGridCell } from "@/lib/planner/plan-grid";
+import type { GridCell } from "@/lib/planner/plan-grid";
+import { describeGridCell } from "@/lib/planner/plan-grid-text";
+import type { CellAppearance } from "@/lib/planner/plan-grid-text";
 
 import { CELL_GAP, ROW_HEIGHT } from "./grid-metrics";
 
@@ -18,13 +26,28 @@ const CELL_COLORS: Record<CellAppearance, { fill: ColorName; content: ColorName 
   info: { fill: "infoTint", content: "info" },
 };
 
-interface PlanGridCellProps extends CellDescription {
+/** Each must keep its identity between renders, or every cell re-renders. */
+export interface SharedCellProps {
+  plan: MemberPlan;
+  fixtures: UpcomingFixture[];
+  getTeam: TeamLookup;
   disabled: boolean;
-  onPress: () => void;
+  onCellPress: (cell: GridCell) => void;
 }
 
-/** Uses React Native's `Text`, which is cheaper than the themed one: the grid mounts hundreds. */
-export function PlanGridCell({ title, detail, label, appearance, ...props }: PlanGridCellProps) {
+interface PlanGridCellProps extends SharedCellProps {
+  week: PlannerWeek;
+  team: Team;
+}
+
+/**
+ * Memoised, so that a scroll renders only the cells that it mounts. Uses React Native's `Text`,
+ * which is cheaper than the themed one.
+ */
+export const PlanGridCell = memo(function PlanGridCell(props: PlanGridCellProps) {
+  const { plan, week, team, fixtures, getTeam, disabled, onCellPress } = props;
+  const cell = buildGridCell(plan, week, team, fixtures);
+  const { title, detail, label, appearance } = describeGridCell(cell, getTeam);
   const colors = useColors();
   const { fill, content } = CELL_COLORS[appearance];
   const textProps = {
@@ -34,7 +57,8 @@ export function PlanGridCell({ title, detail, label, appearance, ...props }: Pla
 
   return (
     <Touchable
-      {...props}
+      disabled={disabled}
+      onPress={() => onCellPress(cell)}
       aria-label={label}
       style={[
         styles.cell,
@@ -46,7 +70,7 @@ export function PlanGridCell({ title, detail, label, appearance, ...props }: Pla
       {detail && <Text {...textProps}>{detail}</Text>}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -4,19 +4,26 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
 
+import type { IndexRange } from "@/lib/planner/use-visible-range";
+
 import { GameweekLabel } from "./gameweek-label";
 import { GRID_PADDING, useColumnWidths } from "./grid-metrics";
 
 interface PlanGridHeaderProps {
   weeks: PlannerWeek[];
+  columnRange: IndexRange;
   /** The horizontal scroll offset of `PlanGridBody`. */
   scrollOffset: SharedValue<number>;
 }
 
-export function PlanGridHeader({ weeks, scrollOffset }: PlanGridHeaderProps) {
+export function PlanGridHeader({ weeks, columnRange, scrollOffset }: PlanGridHeaderProps) {
   const { teamWidth, weekWidth } = useColumnWidths();
+  const layoutStyle = {
+    width: weeks.length * weekWidth,
+    paddingLeft: columnRange.start * weekWidth,
+  };
   const offsetStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: -scrollOffset.get() }] }),
+    () => ({ transform: [{ translateX: -scrollOffset.value }] }),
     [scrollOffset],
   );
 
@@ -34,8 +41,8 @@ export function PlanGridHeader({ weeks, scrollOffset }: PlanGridHeaderProps) {
         borderTopRightRadius={radius.card}
       >
         <XStack overflow="hidden">
-          <Animated.View style={[styles.labels, { width: weeks.length * weekWidth }, offsetStyle]}>
-            {weeks.map(({ gameweek }) => (
+          <Animated.View style={[styles.labels, layoutStyle, offsetStyle]}>
+            {weeks.slice(columnRange.start, columnRange.end).map(({ gameweek }) => (
               <GameweekLabel key={gameweek} gameweek={gameweek} width={weekWidth} />
             ))}
           </Animated.View>

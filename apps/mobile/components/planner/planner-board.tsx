@@ -3,24 +3,20 @@ import type { Game } from "@stillin/api-client/games";
 import type { UpcomingFixtureList } from "@stillin/api-client/insights";
 import type { MemberPlan } from "@stillin/api-client/plans";
 import type { TeamsById } from "@stillin/api-client/season";
-import { SectionHeading, Text, useContentPadding, useRefreshControl, YStack } from "@stillin/ui";
+import { SectionHeading, Text, YStack } from "@stillin/ui";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 
+import { useTeamLookup } from "@/lib/football/teams";
 import { findDirectOption, listGridRows } from "@/lib/planner/plan-grid";
 import type { GridCell } from "@/lib/planner/plan-grid";
+import { useStableCallback } from "@/lib/use-stable-callback";
 
 import { ForecastBasis, PlanningAidBadge } from "../insights/planning-aid";
 import { PlanCard } from "./plan-card";
 import { usePlanEditor } from "./plan-editor";
-import { PlanGridBody } from "./plan-grid-body";
-import { PlanGridHeader } from "./plan-grid-header";
+import { PlanGrid } from "./plan-grid";
 import { useSaveOption } from "./use-save-option";
-
-/** The index of `PlanGridHeader` among the scroll view's children. */
-const STICKY_HEADER_INDICES = [1];
 
 interface PlannerBoardProps {
   game: Game;
@@ -33,9 +29,7 @@ interface PlannerBoardProps {
 export function PlannerBoard({ game, plan, upcoming, teams, onRefresh }: PlannerBoardProps) {
   const { t } = useTranslation("planner");
   const isConnected = useIsConnected();
-  const padding = useContentPadding();
-  const refreshControl = useRefreshControl(onRefresh);
-  const scrollOffset = useSharedValue(0);
+  const getTeam = useTeamLookup(game.seasonId);
   const { openEditor, editor } = usePlanEditor(game, plan);
   const { saveOption, fallbackDialog } = useSaveOption(game, plan);
   const rows = useMemo(
@@ -43,40 +37,37 @@ export function PlannerBoard({ game, plan, upcoming, teams, onRefresh }: Planner
     [plan, teams, upcoming.items],
   );
 
-  function handleCellPress(cell: GridCell): void {
+  const handleCellPress = useStableCallback((cell: GridCell) => {
     const option = findDirectOption(cell);
     if (option) saveOption(cell.week.gameweek, option);
     else openEditor(cell.week.gameweek, cell.team.id);
-  }
+  });
 
   return (
     <>
-      <ScrollView
-        refreshControl={refreshControl}
-        stickyHeaderIndices={STICKY_HEADER_INDICES}
-        contentContainerStyle={padding}
-      >
-        <YStack gap="$3" paddingBottom="$3">
-          <PlanCard game={game} plan={plan} onEditWeek={openEditor} />
-          <SectionHeading title={t("grid.title")} trailing={<PlanningAidBadge />} />
-        </YStack>
-        <PlanGridHeader weeks={plan.items} scrollOffset={scrollOffset} />
-        <PlanGridBody
-          plan={plan}
-          rows={rows}
-          fixtures={upcoming.items}
-          seasonId={game.seasonId}
-          scrollOffset={scrollOffset}
-          disabled={!isConnected}
-          onCellPress={handleCellPress}
-        />
-        <YStack gap="$2" paddingTop="$3">
-          <Text variant="caption" textAlign="center">
-            {t("grid.legend")}
-          </Text>
-          <ForecastBasis source={upcoming} />
-        </YStack>
-      </ScrollView>
+      <PlanGrid
+        plan={plan}
+        rows={rows}
+        fixtures={upcoming.items}
+        getTeam={getTeam}
+        disabled={!isConnected}
+        onCellPress={handleCellPress}
+        onRefresh={onRefresh}
+        header={
+          <YStack gap="$3" paddingBottom="$3">
+            <PlanCard game={game} plan={plan} onEditWeek={openEditor} />
+            <SectionHeading title={t("grid.title")} trailing={<PlanningAidBadge />} />
+          </YStack>
+        }
+        footer={
+          <YStack gap="$2" paddingTop="$3">
+            <Text variant="caption" textAlign="center">
+              {t("grid.legend")}
+            </Text>
+            <ForecastBasis source={upcoming} />
+          </YStack>
+        }
+      />
       {editor}
       {fallbackDialog}
     </>

@@ -9,7 +9,7 @@ import type { GridCell } from "./plan-grid";
 
 export type CellAppearance = Tone | "chosen" | "clash" | "used" | "blank";
 
-export interface CellDescription {
+interface CellDescription {
   title: string;
   detail: string | null;
   label: string;
