@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useAddGuest } from "@stillin/api-client/organiser";
-import { Button, ConfirmDialog, Text, useToast } from "@stillin/ui";
+import { Button, Text, useToast } from "@stillin/ui";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormDialog } from "@/components/common/form-dialog";
 import { FormTextField } from "@/components/common/form-text-field";
 import { displayNameFormSchema } from "@/lib/auth-schemas";
 import { getErrorMessage } from "@/lib/error-messages";
@@ -16,17 +17,22 @@ export function AddGuest({ gameId, refusal }: { gameId: string; refusal: string 
   const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
   const addGuest = useAddGuest(gameId);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName: "" },
   });
+
+  function closeDialog() {
+    setIsOpen(false);
+    reset();
+    addGuest.reset();
+  }
 
   const submit = handleSubmit(({ displayName }) => {
     if (addGuest.isPending) return;
     addGuest.mutate(displayName, {
       onSuccess: (guest) => {
-        setIsOpen(false);
-        reset();
+        closeDialog();
         showToast(t("guest.added", { name: guest.displayName }));
       },
     });
@@ -47,15 +53,16 @@ export function AddGuest({ gameId, refusal }: { gameId: string; refusal: string 
           {t(`errors.${refusal}`)}
         </Text>
       )}
-      <ConfirmDialog
+      <FormDialog
         isOpen={isOpen}
+        isDirty={formState.isDirty}
         title={t("guest.title")}
         message={t("guest.message")}
         confirmLabel={t("guest.confirm")}
         cancelLabel={t("common:actions.cancel")}
         loading={addGuest.isPending}
         onConfirm={() => void submit()}
-        onCancel={() => setIsOpen(false)}
+        onCancel={closeDialog}
       >
         <FormTextField
           control={control}
@@ -68,7 +75,7 @@ export function AddGuest({ gameId, refusal }: { gameId: string; refusal: string 
           onChangeText={() => addGuest.isError && addGuest.reset()}
           onSubmitEditing={() => void submit()}
         />
-      </ConfirmDialog>
+      </FormDialog>
     </>
   );
 }

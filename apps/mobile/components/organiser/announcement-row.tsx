@@ -1,29 +1,35 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Game } from "@stillin/api-client/games";
 import { useSaveAnnouncement } from "@stillin/api-client/organiser";
-import { Button, ConfirmDialog, useToast } from "@stillin/ui";
+import { Button, useToast } from "@stillin/ui";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormDialog } from "@/components/common/form-dialog";
 import { FormTextField } from "@/components/common/form-text-field";
 import { getErrorMessage } from "@/lib/error-messages";
 import { announcementSchema } from "@/lib/organiser/schemas";
 
 import { ActionRow } from "./action-row";
 
-/** The form outlives the dialog, so that closing it keeps the draft. */
 export function AnnouncementRow({ game: { id, announcement } }: { game: Game }) {
   const { t } = useTranslation(["organiser", "common"]);
   const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
   const saveAnnouncement = useSaveAnnouncement(id);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(announcementSchema),
-    values: { text: announcement ?? "" },
+    defaultValues: { text: "" },
   });
   const { error, isPending } = saveAnnouncement;
+
+  function openDialog() {
+    reset({ text: announcement ?? "" });
+    saveAnnouncement.reset();
+    setIsOpen(true);
+  }
 
   function saveText(text: string | null) {
     saveAnnouncement.mutate(text, {
@@ -40,10 +46,11 @@ export function AnnouncementRow({ game: { id, announcement } }: { game: Game }) 
         icon={Megaphone}
         title={t(announcement ? "announcement.edit" : "announcement.action")}
         subtitle={announcement ?? t("announcement.hint")}
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
       />
-      <ConfirmDialog
+      <FormDialog
         isOpen={isOpen}
+        isDirty={formState.isDirty}
         title={t("announcement.title")}
         message={t("announcement.message")}
         confirmLabel={t("announcement.confirm")}
@@ -63,7 +70,7 @@ export function AnnouncementRow({ game: { id, announcement } }: { game: Game }) 
             onPress={() => saveText(null)}
           />
         ) : null}
-      </ConfirmDialog>
+      </FormDialog>
     </>
   );
 }

@@ -2,10 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Game } from "@stillin/api-client/games";
 import { useApplyRuling, useRulingPreview } from "@stillin/api-client/rulings";
 import type { Ruling } from "@stillin/api-client/rulings";
-import { Banner, ConfirmDialog, Skeleton, SkeletonGroup, useToast } from "@stillin/ui";
+import { Banner, Skeleton, SkeletonGroup, useToast } from "@stillin/ui";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormDialog } from "@/components/common/form-dialog";
 import { FormTextField } from "@/components/common/form-text-field";
 import { getCodeMessage, getErrorMessage } from "@/lib/error-messages";
 import { listConsequences } from "@/lib/organiser/consequences";
@@ -70,7 +71,7 @@ export function RulingDialog({ onClose, onApplied = onClose, ...props }: RulingD
   const previewQuery = useRulingPreview(game.id, ruling);
   const applyRuling = useApplyRuling(game.id, ruling);
   const isReasonOptional = ruling.type === "correction";
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(isReasonOptional ? optionalReasonSchema : reasonSchema),
     defaultValues: { reason: "" },
   });
@@ -91,8 +92,9 @@ export function RulingDialog({ onClose, onApplied = onClose, ...props }: RulingD
   );
 
   return (
-    <ConfirmDialog
+    <FormDialog
       isOpen
+      isDirty={formState.isDirty && !isBlocked}
       variant={DESTRUCTIVE_KINDS.has(kind) ? "destructive" : "default"}
       title={t(`ruling.${kind}.title`, values)}
       message={t(`ruling.${kind}.message`, values)}
@@ -114,6 +116,6 @@ export function RulingDialog({ onClose, onApplied = onClose, ...props }: RulingD
           returnKeyType="done"
         />
       )}
-    </ConfirmDialog>
+    </FormDialog>
   );
 }
