@@ -9,6 +9,7 @@ import { Skeleton, SkeletonRows } from "@stillin/ui";
 import type { ReactNode } from "react";
 
 import { QueryState } from "@/components/common/query-state";
+import { usePickRefetchInterval } from "@/lib/game/pick-polling";
 
 export interface ConsoleProps {
   game: Game;
@@ -42,7 +43,7 @@ interface ConsoleDataProps {
 /** Loads what the organiser's screens share, as the body of a `Screen` of variant `fixed`. */
 export function ConsoleData({ gameId, children }: ConsoleDataProps) {
   const gameQuery = useGame(gameId);
-  const overviewQuery = useConsoleOverview(gameId);
+  const overviewQuery = useConsoleOverview(gameId, usePickRefetchInterval(gameQuery.data));
   const membersQuery = useMembers(gameId);
   return (
     <QueryState query={overviewQuery} {...STATE_PROPS}>

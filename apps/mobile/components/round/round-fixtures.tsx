@@ -1,7 +1,10 @@
+import { useGame } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import { useFixtures } from "@stillin/api-client/season";
 import { Banner, SectionHeading } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
+
+import { usePickRefetchInterval } from "@/lib/game/pick-polling";
 
 import { QueryState } from "../common/query-state";
 import { FixtureList } from "../football/fixture-list";
@@ -10,13 +13,15 @@ export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number
   const { t } = useTranslation("game");
   const query = useFixtures(gameweek, game.seasonId);
   const { repick, nextRound, latestRound } = game;
+  const hasPickedCount = nextRound?.gameweek === gameweek;
+  const refetchInterval = usePickRefetchInterval(game);
+  useGame(game.id, hasPickedCount && refetchInterval);
   const myPick = [repick, nextRound, latestRound].find(
     (round) => round?.gameweek === gameweek,
   )?.myPick;
-  const caption =
-    nextRound?.gameweek === gameweek
-      ? t("fixtures.pickedCount", { picked: nextRound.pickedCount, total: game.aliveCount })
-      : t("header.gameweek", { gameweek });
+  const caption = hasPickedCount
+    ? t("fixtures.pickedCount", { picked: nextRound.pickedCount, total: game.aliveCount })
+    : t("header.gameweek", { gameweek });
 
   return (
     <>
