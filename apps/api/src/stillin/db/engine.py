@@ -3,6 +3,13 @@ from sqlalchemy import URL, Engine, create_engine, make_url
 from stillin.db.pool import FairQueuePool
 
 POOL_SIZE = 15
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Just-in-time compilation costs more than any of the server's statements takes to run.
+    "jit": "off",
+    # The default, 4, models a rotating disk, and makes a game's 100 lookups scan whole tables.
+    "random_page_cost": "1.1",
+}
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -11,10 +18,10 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    options = " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items())
     return create_engine(
         parse_database_url(database_url),
-        # Just-in-time compilation costs more than any of the server's statements takes to run.
-        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        connect_args={"options": options, "connect_timeout": 5},
         poolclass=FairQueuePool,
         # An overflow connection would be closed after each use, with its prepared statements.
         pool_size=POOL_SIZE,

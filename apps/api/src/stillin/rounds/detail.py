@@ -50,6 +50,8 @@ SELECT_PICK_GROUPS = (
     .join(MemberRecord, MemberRecord.id == PickRecord.member_id)
     .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
     .where(PickRecord.game_id == bindparam("game_id"), PickRecord.gameweek == bindparam("number"))
+    # Redundant, and lets one index scan find all the members.
+    .where(MemberRecord.game_id == bindparam("game_id"))
     .group_by(*GROUP_COLUMNS)
 )
 
