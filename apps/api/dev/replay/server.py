@@ -108,9 +108,9 @@ class ReplayServer:
         """Send a pick. Return the refusal's code, or None if the pick was saved."""
         try:
             with self.runtime.begin() as context:
-                access = lock_access(context, player.game_id, player.user_id)
+                lock_access(context, player.game_id, player.user_id)
                 choice = PickInput(team_id=team_id, fixture_id=fixture_id)
-                save_own_pick(context, access, gameweek, choice)
+                save_own_pick(context, player.game_id, player.user_id, gameweek, choice)
         except RuleViolationError as error:
             return error.code
         return None

@@ -8,6 +8,7 @@ from random import Random
 from stillin.rules import organiser
 from stillin.rules.calendar import LOCK_LEAD_TIME, Calendar, Fixture, Gameweek, Team
 from stillin.rules.consequences import compare_games
+from stillin.rules.eligibility import list_eligible_options
 from stillin.rules.enums import (
     AllOutRule,
     FixtureStatus,
@@ -17,7 +18,7 @@ from stillin.rules.enums import (
     Verdict,
 )
 from stillin.rules.errors import RuleViolationError
-from stillin.rules.picking import get_pick_window, place_pick
+from stillin.rules.picking import place_pick
 from stillin.rules.progress import advance_game, apply_change
 from stillin.rules.state import Game, Member, Rules
 from test.conftest import FIRST_KICKOFF
@@ -57,10 +58,9 @@ class RandomSeason:
         number = self.game.pick_gameweek
         for member in self.game.members:
             if number and member.is_alive and self.random.random() < 0.9:
-                window = get_pick_window(self.game, member, self.calendar, number, self.now)
-                team_id = self.random.choice(
-                    [each.team_id for each in window.options if each.fixtures]
-                )
+                gameweek = self.calendar.gameweeks[number]
+                options = list_eligible_options(member, self.calendar, gameweek, self.now)
+                team_id = self.random.choice(options).team_id
                 self.game = place_pick(
                     self.game,
                     self.calendar,

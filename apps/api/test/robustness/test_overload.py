@@ -1,4 +1,6 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
 
 import pytest
 from sqlalchemy import create_engine, exc
@@ -61,3 +63,20 @@ def test_round_stays_locked_after_the_late_pick_that_locked_it(game, season, clo
 
     assert get_refusal(game.put_pick("Ann", 1, A)) == (409, "pick_locked")
     assert count_rows(runtime, "rounds") == 1
+
+
+def test_no_connection_is_held_while_a_body_arrives(app, game, runtime):
+    connection_counts = []
+
+    class Upload(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.append(runtime.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    response = app.test_client().put(
+        f"/api/v1/games/{game.id}/picks/1",
+        headers={"Authorization": f"Bearer {game.users['Ann'].token}"},
+        input_stream=Upload(json.dumps({"teamId": A}).encode()),
+    )
+
+    assert (response.status_code, set(connection_counts)) == (200, {0})

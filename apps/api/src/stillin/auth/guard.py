@@ -14,6 +14,7 @@ View = TypeVar("View", bound=Callable[..., object])
 
 public_views: set[Callable[..., object]] = set()
 user_views: set[Callable[..., object]] = set()
+locking_views: set[Callable[..., object]] = set()
 
 
 def public(view: View) -> View:
@@ -28,6 +29,15 @@ def preload_user(view: View) -> View:
     return view
 
 
+def lock_game(view: View) -> View:
+    """Lock the path's `game_id` with the session's read, which saves a query. Apply as `public`.
+
+    The view must still check that the user has access to that game.
+    """
+    locking_views.add(view)
+    return view
+
+
 def require_session() -> None:
     if request.endpoint is None or request.method == "OPTIONS":
         return
@@ -38,7 +48,16 @@ def require_session() -> None:
     token = authorization.token if authorization and authorization.type == "bearer" else None
     if not token:
         raise create_unauthenticated_error()
-    identity = authenticate_token(get_context(), token, include_user=view in user_views)
+    if request.method != "GET":
+        # A slow upload must not hold a connection or a lock, so the body is buffered first.
+        request.get_data()
+    path_values = request.view_args or {}
+    identity = authenticate_token(
+        get_context(),
+        token,
+        include_user=view in user_views,
+        game_id_to_lock=path_values["game_id"] if view in locking_views else None,
+    )
     if identity is None:
         raise create_unauthenticated_error()
     g.identity = identity

@@ -1,7 +1,7 @@
 """Session tokens: a JWT that names a session row, so that deleting the row ends the session."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import cache
 
 import jwt
@@ -9,6 +9,7 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 
 from stillin.auth.models import SessionRecord
+from stillin.games.models import GameRecord
 from stillin.realtime.events import publish_session_end, publish_user_disconnect
 from stillin.runtime import Context
 from stillin.settings import Settings
@@ -24,6 +25,12 @@ SELECT_SESSION = select(SessionRecord.last_used_at, SessionRecord.user_id).where
 )
 SELECT_SESSION_AND_USER = SELECT_SESSION.add_columns(UserRecord).join(
     UserRecord, UserRecord.id == SessionRecord.user_id
+)
+SELECT_SESSION_AND_LOCK_GAME = SELECT_SESSION.add_columns(
+    select(GameRecord.id)
+    .where(GameRecord.id == bindparam("game_id"))
+    .with_for_update(key_share=True)
+    .scalar_subquery()
 )
 
 
@@ -48,7 +55,7 @@ def encode_session_token(settings: Settings, session_id: str) -> str:
 
 
 def authenticate_token(
-    context: Context, token: str, *, include_user: bool = False
+    context: Context, token: str, *, include_user: bool = False, game_id_to_lock: str | None = None
 ) -> Identity | None:
     """Return who `token` belongs to, or None if it is invalid or its session has ended."""
     try:
@@ -61,11 +68,12 @@ def authenticate_token(
     except jwt.InvalidTokenError:
         return None
     session_id = claims["sid"]
-    parameters = {"session_id": session_id}
+    parameters = {"session_id": session_id, "game_id": game_id_to_lock}
+    statement = SELECT_SESSION_AND_LOCK_GAME if game_id_to_lock else SELECT_SESSION
     row = (
         context.db.execute(SELECT_SESSION_AND_USER, parameters).first()
         if include_user
-        else context.db.connection().execute(SELECT_SESSION, parameters).first()
+        else context.db.connection().execute(statement, parameters).first()
     )
     if row is None:
         return None
@@ -74,9 +82,7 @@ def authenticate_token(
     if now - last_used_at >= SESSION_IDLE_TIMEOUT:
         return None
     if now - last_used_at >= LAST_USED_RESOLUTION:
-        context.db.execute(
-            update(SessionRecord).where(SessionRecord.id == session_id).values(last_used_at=now)
-        )
+        _record_use(context, session_id, now)
     return Identity(session_id, user_id, row.UserRecord if include_user else None)
 
 
@@ -96,6 +102,17 @@ def end_user_sessions(context: Context, user_id: str) -> None:
 def prune_sessions(context: Context) -> None:
     cutoff = context.clock.now() - SESSION_IDLE_TIMEOUT
     context.db.execute(delete(SessionRecord).where(SessionRecord.last_used_at <= cutoff))
+
+
+def _record_use(context: Context, session_id: str, now: datetime) -> None:
+    # Another transaction holds the row only to update or delete it. Waiting for it while holding a
+    # game's lock could deadlock.
+    unlocked_ids = (
+        select(SessionRecord.id).filter_by(id=session_id).with_for_update(skip_locked=True)
+    )
+    context.db.execute(
+        update(SessionRecord).where(SessionRecord.id.in_(unlocked_ids)).values(last_used_at=now)
+    )
 
 
 @cache

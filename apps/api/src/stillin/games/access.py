@@ -63,6 +63,11 @@ def lock_access(context: Context, game_id: str, user_id: str) -> Access:
     return get_access_with(context, LOCK_ACCESS, {"game_id": game_id, "user_id": user_id})[0]
 
 
+def require_playing(access: Access) -> None:
+    if not access.member.is_playing:
+        raise ApiError(403, "not_playing", "The member does not play in this game.")
+
+
 def create_game_not_found_error() -> ApiError:
     return ApiError(404, "game_not_found", "The game does not exist or the user is not a member.")
 

@@ -2,8 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from dataclasses import fields
 
-from sqlalchemy import Integer, Select, Text, any_, bindparam, func, select, type_coerce
+from sqlalchemy import Integer, Row, Select, Text, any_, bindparam, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.orm import Session
 
@@ -15,6 +16,12 @@ from stillin.rules.calendar import Calendar
 from stillin.rules.enums import GameState
 from stillin.rules.state import Game, Member, Pick, Plan, Round, Rules
 
+GAME_FIELDS = {field.name for field in (*fields(Game), *fields(Rules))}
+GAME_COLUMNS = [column for column in GameRecord.__table__.c if column.name in GAME_FIELDS]
+# A record, or a row that has `GAME_COLUMNS`.
+StoredGame = GameRecord | Row[*tuple[object, ...]]
+
+IS_SETTLED_TEAM = PickRecord.verdict.is_not(None) & PickRecord.team_id.is_not(None)
 GAME_IDS = any_(bindparam("game_ids", type_=ARRAY(Text)))
 FROM_GAMEWEEK = bindparam("from_gameweek", type_=PickRecord.gameweek.type)
 
@@ -27,7 +34,7 @@ SELECT_EARLIER_TEAM_IDS: Select[str, Sequence[int]] = (
         ),
     )
     .where(PickRecord.game_id == GAME_IDS, PickRecord.gameweek < FROM_GAMEWEEK)
-    .where(PickRecord.verdict.is_not(None), PickRecord.team_id.is_not(None))
+    .where(IS_SETTLED_TEAM)
     .group_by(PickRecord.member_id)
 )
 SELECT_MEMBERS = (
@@ -100,18 +107,12 @@ def load_games_to_advance(
 
 
 def load_game_for_member(db: Session, record: GameRecord, member_record: MemberRecord) -> Game:
-    """Load a game with one member and no rounds, which is all that picking needs."""
+    """Load a game with one member, all their picks, and no rounds."""
     picks = (
         db.connection()
         .execute(SELECT_PICKS_OF_MEMBER, {"member_id": member_record.id})
         .scalar_one()
     )
-    return create_game_for_member(record, member_record, picks)
-
-
-def create_game_for_member(
-    record: GameRecord, member_record: MemberRecord, picks: Mapping[int, Pick]
-) -> Game:
     member = Member(
         member_record.id,
         member_record.status,
@@ -120,10 +121,10 @@ def create_game_for_member(
         member_record.is_out_by_organiser,
         picks=picks,
     )
-    return _create_game(record, [member], [])
+    return build_game(record, [member], [])
 
 
-def get_rules(record: GameRecord) -> Rules:
+def get_rules(record: StoredGame) -> Rules:
     return Rules(
         record.draw_rule,
         record.no_pick_rule,
@@ -172,10 +173,10 @@ def _load_games(
                 fallback_plans=plans[member_id],
             )
         )
-    return [_create_game(record, members[record.id], rounds[record.id]) for record in records]
+    return [build_game(record, members[record.id], rounds[record.id]) for record in records]
 
 
-def _create_game(record: GameRecord, members: list[Member], rounds: list[Round]) -> Game:
+def build_game(record: StoredGame, members: list[Member], rounds: list[Round]) -> Game:
     return Game(
         id=record.id,
         rules=get_rules(record),

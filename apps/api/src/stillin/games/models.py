@@ -9,6 +9,7 @@ from sqlalchemy import (
     UniqueConstraint,
     text,
 )
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stillin.db.base import Base, Id, generate_id
@@ -102,10 +103,10 @@ class MemberRecord(Base):
     uses_plan_fallback: Mapped[bool] = mapped_column(server_default="false")
     allows_organiser_picks: Mapped[bool] = mapped_column(server_default="false")
 
-    @property
+    @hybrid_property
     def has_access(self) -> bool:
         """A removed member sees only that they were removed, unless they organise the game."""
-        return self.status is not MemberStatus.REMOVED or self.role is Role.ORGANISER
+        return (self.status != MemberStatus.REMOVED) | (self.role == Role.ORGANISER)
 
 
 class RoundRecord(Base):

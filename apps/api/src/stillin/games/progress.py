@@ -6,7 +6,7 @@ from itertools import groupby
 import structlog
 from sqlalchemy import ColumnElement, Select, func, select, update
 
-from stillin.games.loading import load_games_to_advance, load_whole_games
+from stillin.games.loading import StoredGame, load_games_to_advance, load_whole_games
 from stillin.games.models import GameRecord
 from stillin.games.saving import save_games
 from stillin.rules.calendar import Calendar
@@ -31,7 +31,7 @@ def select_locked_games(*, skip_locked: bool = False) -> Select[GameRecord]:
     )
 
 
-def is_due(context: Context, record: GameRecord) -> bool:
+def is_due(context: Context, record: StoredGame) -> bool:
     return record.due_at is not None and record.due_at <= context.clock.now()
 
 

@@ -9,12 +9,12 @@ from stillin.games.saving import save_games
 from stillin.organiser.access import get_player
 from stillin.organiser.schemas import MemberPickList
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
-from stillin.picks.views import create_own_pick_view, list_option_views
+from stillin.picks.views import create_option_list, create_own_pick_view
 from stillin.realtime.events import GameEvent, publish_game_events
 from stillin.rules.entered_picks import require_no_hidden_pick
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
-from stillin.rules.picking import get_pick_window, place_pick
+from stillin.rules.picking import place_pick
 from stillin.rules.state import Game
 from stillin.rules.visibility import is_pick_visible
 from stillin.runtime import Context
@@ -39,15 +39,8 @@ def list_member_options(
     context: Context, access: Access, member_id: str, gameweek: int
 ) -> TeamOptionList:
     game = _load_member_game(context, access, get_player(context, access, member_id), gameweek)
-    calendar, now = access.calendar, context.clock.now()
-    window = get_pick_window(game, game.get_member(member_id), calendar, gameweek, now)
-    return TeamOptionList(
-        items=list_option_views(window.options, calendar.gameweeks[gameweek], calendar, now),
-        closes_at=window.closes_at,
-        is_repick=window.is_repick,
-        planned_team_id=None,
-        planned_fixture_id=None,
-    )
+    member, now = game.get_member(member_id), context.clock.now()
+    return create_option_list(game, member, access.calendar, gameweek, now, plan=None)
 
 
 def save_member_pick(

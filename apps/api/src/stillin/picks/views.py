@@ -1,10 +1,11 @@
 from datetime import datetime
 
-from stillin.picks.schemas import OwnPickView, TeamOptionView
+from stillin.picks.schemas import OwnPickView, TeamOptionList, TeamOptionView
 from stillin.rules.calendar import Calendar, Gameweek
-from stillin.rules.eligibility import TeamOption
+from stillin.rules.eligibility import list_team_options
+from stillin.rules.picking import get_pick_window
 from stillin.rules.settlement import get_provisional_result
-from stillin.rules.state import Pick, Rules
+from stillin.rules.state import Game, Member, Pick, Plan, Rules
 from stillin.seasons.views import create_fixture_view
 
 
@@ -46,19 +47,27 @@ def create_own_pick_view(
     return OwnPickView.model_validate(values)
 
 
-def list_option_views(
-    options: list[TeamOption], gameweek: Gameweek, calendar: Calendar, now: datetime
-) -> list[TeamOptionView]:
+def create_option_list(
+    game: Game, member: Member, calendar: Calendar, number: int, now: datetime, plan: Plan | None
+) -> TeamOptionList:
+    window = get_pick_window(game, member, calendar, number, now)
+    gameweek = calendar.gameweeks[number]
     views = {each.id: create_fixture_view(each, calendar, now) for each in gameweek.fixtures}
-    return [
-        TeamOptionView(
-            team_id=option.team_id,
-            ineligibility=option.ineligibility,
-            fixtures=[
-                views[fixture.id]
-                for fixture in option.fixtures
-                or gameweek.fixtures_by_team_id.get(option.team_id, [])
-            ],
-        )
-        for option in options
-    ]
+    return TeamOptionList(
+        items=[
+            TeamOptionView(
+                team_id=option.team_id,
+                ineligibility=option.ineligibility,
+                fixtures=[
+                    views[fixture.id]
+                    for fixture in option.fixtures
+                    or gameweek.fixtures_by_team_id.get(option.team_id, [])
+                ],
+            )
+            for option in list_team_options(member, calendar, gameweek, now, window.kickoff_cutoff)
+        ],
+        closes_at=window.closes_at,
+        is_repick=window.is_repick,
+        planned_team_id=plan.team_id if plan else None,
+        planned_fixture_id=plan.fixture_id if plan else None,
+    )

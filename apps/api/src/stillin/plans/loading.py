@@ -5,8 +5,8 @@ from datetime import datetime
 
 from sqlalchemy import select
 
-from stillin.games.access import Access
-from stillin.picks.service import load_own_game
+from stillin.games.access import Access, require_playing
+from stillin.games.loading import load_game_for_member
 from stillin.plans.models import PlanRecord
 from stillin.rules.calendar import Calendar, Gameweek
 from stillin.rules.eligibility import list_counted_teams
@@ -56,7 +56,8 @@ class PlanState:
 
 
 def load_plan_state(context: Context, access: Access) -> PlanState:
-    game = load_own_game(context, access)
+    require_playing(access)
+    game = load_game_for_member(context.db, access.game, access.member)
     rows = context.db.execute(
         select(PlanRecord.gameweek, PlanRecord.team_id, PlanRecord.fixture_id).where(
             PlanRecord.member_id == access.member.id

@@ -47,10 +47,7 @@ def list_team_options(
     """Return every team in name order. Only fixtures that kick off after `cutoff` qualify."""
     used_team_ids = get_used_team_ids(member, calendar, gameweek.number)
     return [
-        TeamOption(team.id, ineligibility=Ineligibility.USED)
-        if team.id in used_team_ids
-        else _get_unused_team_option(team.id, gameweek, now, cutoff)
-        for team in calendar.teams
+        get_team_option(team.id, used_team_ids, gameweek, now, cutoff) for team in calendar.teams
     ]
 
 
@@ -63,6 +60,9 @@ def list_eligible_options(
 
 def clear_illegal_picks(member: Member, calendar: Calendar) -> Member:
     """Clear each unlocked pick whose team an earlier round now uses."""
+    team_ids = [*member.earlier_team_ids, *(pick.team_id for pick in member.picks.values())]
+    if len(set(team_ids)) == len(team_ids):
+        return member
     for number, pick in sorted(member.picks.items()):
         is_unlocked = pick.locked_at is None and not pick.is_void
         if is_unlocked and pick.team_id in get_used_team_ids(member, calendar, number):
@@ -70,9 +70,11 @@ def clear_illegal_picks(member: Member, calendar: Calendar) -> Member:
     return member
 
 
-def _get_unused_team_option(
-    team_id: int, gameweek: Gameweek, now: datetime, cutoff: datetime
+def get_team_option(
+    team_id: int, used_team_ids: set[int], gameweek: Gameweek, now: datetime, cutoff: datetime
 ) -> TeamOption:
+    if team_id in used_team_ids:
+        return TeamOption(team_id, ineligibility=Ineligibility.USED)
     listed = gameweek.fixtures_by_team_id.get(team_id, [])
     playable = [fixture for fixture in listed if fixture.is_playable]
     if pickable := tuple(fixture for fixture in playable if fixture.kickoff > cutoff):

@@ -4,7 +4,12 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 
 from stillin.rules.calendar import LOCK_LEAD_TIME, Calendar, Fixture
-from stillin.rules.eligibility import TeamOption, clear_illegal_picks, list_team_options
+from stillin.rules.eligibility import (
+    TeamOption,
+    clear_illegal_picks,
+    get_team_option,
+    get_used_team_ids,
+)
 from stillin.rules.enums import Ineligibility, PickSource
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.notices import find_cleared_notice
@@ -15,7 +20,8 @@ from stillin.rules.state import Game, Member, create_pick
 class PickWindow:
     closes_at: datetime
     is_repick: bool
-    options: list[TeamOption]
+    # Only a fixture that kicks off after this can be picked.
+    kickoff_cutoff: datetime
 
 
 def require_alive_member(game: Game, member: Member) -> None:
@@ -28,12 +34,11 @@ def require_alive_member(game: Game, member: Member) -> None:
 def get_pick_window(
     game: Game, member: Member, calendar: Calendar, number: int, now: datetime
 ) -> PickWindow:
-    """Return what `member` can pick for gameweek `number`, or raise why they cannot."""
+    """Return how `member` can pick for gameweek `number`, or raise why they cannot."""
     require_alive_member(game, member)
     gameweek = calendar.gameweeks.get(number)
     if gameweek and number == game.pick_gameweek and now < gameweek.lock_at:
-        options = list_team_options(member, calendar, gameweek, now, now)
-        return PickWindow(gameweek.lock_at, False, options)
+        return PickWindow(gameweek.lock_at, is_repick=False, kickoff_cutoff=now)
     if gameweek is None or (number >= game.next_gameweek and now < gameweek.lock_at):
         raise RuleViolationError("gameweek_not_open", f"Gameweek {number} takes no picks now.")
     if number < game.start_gameweek:
@@ -42,8 +47,7 @@ def get_pick_window(
     closes_at = pick.repick_closes_at if pick else None
     if closes_at is None or now >= closes_at:
         raise RuleViolationError("pick_locked", f"Picks for gameweek {number} are locked.")
-    options = list_team_options(member, calendar, gameweek, now, now + LOCK_LEAD_TIME)
-    return PickWindow(closes_at, True, options)
+    return PickWindow(closes_at, is_repick=True, kickoff_cutoff=now + LOCK_LEAD_TIME)
 
 
 def place_pick(
@@ -59,7 +63,13 @@ def place_pick(
 ) -> Game:
     member = game.get_member(member_id)
     window = get_pick_window(game, member, calendar, gameweek, now)
-    fixture = _choose_fixture(window.options, team_id, fixture_id)
+    if all(team.id != team_id for team in calendar.teams):
+        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    used_team_ids = get_used_team_ids(member, calendar, gameweek)
+    option = get_team_option(
+        team_id, used_team_ids, calendar.gameweeks[gameweek], now, window.kickoff_cutoff
+    )
+    fixture = _choose_fixture(option, fixture_id)
     pick = create_pick(fixture, team_id, PickSource.USER)
     if window.is_repick:
         current = member.picks[gameweek]
@@ -80,10 +90,8 @@ def place_pick(
     return game.with_notices(cleared_notice) if cleared_notice else game
 
 
-def _choose_fixture(options: list[TeamOption], team_id: int, fixture_id: int | None) -> Fixture:
-    option = next((option for option in options if option.team_id == team_id), None)
-    if option is None:
-        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+def _choose_fixture(option: TeamOption, fixture_id: int | None) -> Fixture:
+    team_id = option.team_id
     if option.ineligibility is Ineligibility.USED:
         raise RuleViolationError("team_used", f"Team {team_id} is already used in this cycle.")
     if option.ineligibility is not None:
