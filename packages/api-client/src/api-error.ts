@@ -62,6 +62,11 @@ export function isAccessDenied(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
+/** True if the API can serve no request: it is out of reach, or its database is. */
+export function isOutage({ code }: ApiError): boolean {
+  return code === "unreachable" || code === "service_unavailable";
+}
+
 /** True if repeating the same request may succeed: no response, or a 5xx status. */
 export function isTransientError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === undefined || error.status >= 500);

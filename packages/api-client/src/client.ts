@@ -1,6 +1,6 @@
 import { create, isAxiosError } from "axios";
 
-import { createApiError } from "./api-error";
+import { createApiError, isOutage } from "./api-error";
 import { useConnectionStore } from "./connection";
 import { API_PREFIX } from "./operations";
 import type { Method, Path, RequestOptions, ResponseBody } from "./operations";
@@ -78,7 +78,7 @@ async function sendRequest<Body>(
     if (!isAxiosError(cause)) throw cause;
     const error = createApiError(cause.response);
     recordServerTime(cause.response?.headers["x-server-time"]);
-    useConnectionStore.setState({ isServerReachable: error.code !== "unreachable" });
+    useConnectionStore.setState({ isServerReachable: !isOutage(error) });
     // A late 401 for a previous session's token must not end the current session.
     if (error.status === 401 && token !== null && token === getToken()) onUnauthorized();
     throw error;

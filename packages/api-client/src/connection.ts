@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-/** `offline`: the device has no network. `unreachable`: the latest request did not reach the API. */
+/** `offline`: the device has no network. `unreachable`: the latest request met an outage. */
 type ConnectionState = "connected" | "offline" | "unreachable";
 
 export const useConnectionStore = create(() => ({ isOnline: true, isServerReachable: true }));

@@ -48,6 +48,16 @@ it("marks the server unreachable until it answers, even with an error", async ()
 });
 
 it.each([
+  ["service_unavailable", false],
+  ["mail_unavailable", true],
+])("after a 503 with the code %s, isServerReachable is %s", async (code, expected) => {
+  server.fail("get", "/me", 503, code);
+  await Promise.allSettled([api.get("/me")]);
+
+  expect(useConnectionStore.getState().isServerReachable).toBe(expected);
+});
+
+it.each([
   [502, "unreachable"],
   [500, "unexpected"],
 ])("maps a proxy's HTML page with status %d to %s", async (status, expectedCode) => {
