@@ -5,5 +5,6 @@ export { useConnectionState, useConnectionStore, useIsConnected } from "./connec
 export { API_PREFIX } from "./operations";
 export type { Method, Path, ResponseBody, Schemas } from "./operations";
 export { clearCache, invalidateGame, queryClient } from "./query-client";
+export type { PollingOptions } from "./query-client";
 export { queryKeys } from "./query-keys";
 export { getServerNow, useServerTimeStore } from "./server-time";

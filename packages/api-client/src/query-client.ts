@@ -7,7 +7,11 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { isTransientError } from "./api-error";
 import { queryKeys } from "./query-keys";
 
-export type RefetchInterval = number | false;
+/** The options of `useQuery` by which a screen keeps a query current without socket events. */
+export interface PollingOptions {
+  refetchInterval?: number | false;
+  subscribed?: boolean;
+}
 
 const STALE_TIME_MS = 30_000;
 

@@ -9,7 +9,7 @@ import { Skeleton, SkeletonRows } from "@stillin/ui";
 import type { ReactNode } from "react";
 
 import { QueryState } from "@/components/common/query-state";
-import { usePickRefetchInterval } from "@/lib/game/pick-polling";
+import { usePickPolling } from "@/lib/game/pick-polling";
 
 export interface ConsoleProps {
   game: Game;
@@ -43,7 +43,7 @@ interface ConsoleDataProps {
 /** Loads what the organiser's screens share, as the body of a `Screen` of variant `fixed`. */
 export function ConsoleData({ gameId, children }: ConsoleDataProps) {
   const gameQuery = useGame(gameId);
-  const overviewQuery = useConsoleOverview(gameId, usePickRefetchInterval(gameQuery.data));
+  const overviewQuery = useConsoleOverview(gameId, usePickPolling(gameQuery.data));
   const membersQuery = useMembers(gameId);
   return (
     <QueryState query={overviewQuery} {...STATE_PROPS}>

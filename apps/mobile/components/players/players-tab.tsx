@@ -10,7 +10,7 @@ import { QueryState } from "@/components/common/query-state";
 import { SectionedList } from "@/components/common/sectioned-list";
 import { useCurrentGame } from "@/components/game/game-context";
 import { useTeamLookup } from "@/lib/football/teams";
-import { usePickRefetchInterval } from "@/lib/game/pick-polling";
+import { usePickPolling } from "@/lib/game/pick-polling";
 import { groupMembers } from "@/lib/game/standings";
 
 import { MemberRow } from "./member-row";
@@ -20,7 +20,7 @@ import { PlayersSummary } from "./players-summary";
 export function PlayersTab() {
   const { t } = useTranslation("players");
   const game = useCurrentGame();
-  const query = useMembers(game.id, usePickRefetchInterval(game));
+  const query = useMembers(game.id, usePickPolling(game));
   const getTeam = useTeamLookup(game.seasonId);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 

@@ -4,7 +4,7 @@ import { useFixtures } from "@stillin/api-client/season";
 import { Banner, SectionHeading } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
-import { usePickRefetchInterval } from "@/lib/game/pick-polling";
+import { usePickPolling } from "@/lib/game/pick-polling";
 
 import { QueryState } from "../common/query-state";
 import { FixtureList } from "../football/fixture-list";
@@ -14,8 +14,7 @@ export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number
   const query = useFixtures(gameweek, game.seasonId);
   const { repick, nextRound, latestRound } = game;
   const hasPickedCount = nextRound?.gameweek === gameweek;
-  const refetchInterval = usePickRefetchInterval(game);
-  useGame(game.id, hasPickedCount && refetchInterval);
+  useGame(game.id, usePickPolling(hasPickedCount ? game : undefined));
   const myPick = [repick, nextRound, latestRound].find(
     (round) => round?.gameweek === gameweek,
   )?.myPick;

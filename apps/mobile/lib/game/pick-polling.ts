@@ -1,4 +1,5 @@
 import { useIsConnected } from "@stillin/api-client";
+import type { PollingOptions } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
 import { useIsFocused } from "expo-router";
 
@@ -8,14 +9,17 @@ import { useHasPassed } from "../time/clock";
 const REFETCH_INTERVALS_MS = { organiser: 20_000, player: 60_000 };
 
 /**
- * The `refetchInterval` of a query that shows who has picked, since a saved pick sends no socket
- * event. False unless the screen is focused, the server is reachable and `game` takes picks.
- * React Query itself pauses the interval while the app is in the background.
+ * The options of a query that shows who has picked, since a saved pick sends no socket event. It
+ * polls while the screen is focused, the server is reachable and `game` takes picks, and refetches
+ * stale data when the screen regains focus. React Query pauses polling in the background.
  */
-export function usePickRefetchInterval(game: Game | undefined): number | false {
+export function usePickPolling(game: Game | undefined): PollingOptions {
   const isFocused = useIsFocused();
   const isConnected = useIsConnected();
   const isLocked = useHasPassed(game?.nextRound?.lockAt);
-  if (!game?.nextRound || isLocked || !isFocused || !isConnected) return false;
-  return REFETCH_INTERVALS_MS[game.me.role];
+  const isPolling = game?.nextRound && !isLocked && isConnected;
+  return {
+    subscribed: isFocused,
+    refetchInterval: isPolling ? REFETCH_INTERVALS_MS[game.me.role] : false,
+  };
 }

@@ -62,6 +62,16 @@ describe("Players", () => {
     expect(await countPolls()).toBe(0);
   });
 
+  it("catches up when the screen regains focus", async () => {
+    await renderPlayers();
+    await pressButton("Rules");
+    server.reply("get", MEMBERS_PATH, { items: [buildMember({ hasPicked: true })] });
+    await advanceTime(INTERVAL_MS);
+    await pressButton("Back");
+
+    expect(screen.getByText("Picked")).toBeOnTheScreen();
+  });
+
   it("does not poll while the device is offline", async () => {
     const app = await renderPlayers();
     await app.setOnline(false);

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { api } from "../client";
 import type { Schemas } from "../operations";
 import { invalidateGame, queryClient } from "../query-client";
-import type { RefetchInterval } from "../query-client";
+import type { PollingOptions } from "../query-client";
 import { queryKeys } from "../query-keys";
 
 export type Game = Schemas["GameView"];
@@ -36,7 +36,7 @@ export function useGames() {
 }
 
 /** Starts from the game's entry in the cached list, so that it shows without a request. */
-export function useGame(gameId: string, refetchInterval: RefetchInterval = false) {
+export function useGame(gameId: string, polling?: PollingOptions) {
   return useQuery({
     queryKey: gameKeys.detail(gameId),
     queryFn: () => api.get("/games/{game_id}", { path: { game_id: gameId } }),
@@ -44,7 +44,7 @@ export function useGame(gameId: string, refetchInterval: RefetchInterval = false
       queryClient.getQueryData<Game[]>(queryKeys.gameList)?.find(({ id }) => id === gameId),
     initialDataUpdatedAt: () => queryClient.getQueryState(queryKeys.gameList)?.dataUpdatedAt,
     refetchOnMount: "always",
-    refetchInterval,
+    ...polling,
   });
 }
 

@@ -3,19 +3,19 @@ import { useQuery } from "@tanstack/react-query";
 import { api } from "../client";
 import type { Schemas } from "../operations";
 import { invalidateGame, queryClient } from "../query-client";
-import type { RefetchInterval } from "../query-client";
+import type { PollingOptions } from "../query-client";
 import { queryKeys } from "../query-keys";
 
 export type Member = Schemas["MemberView"];
 
 const getMembersKey = (gameId: string) => [...queryKeys.game(gameId), "members"];
 
-export function useMembers(gameId: string, refetchInterval: RefetchInterval = false) {
+export function useMembers(gameId: string, polling?: PollingOptions) {
   return useQuery({
     queryKey: getMembersKey(gameId),
     queryFn: async () =>
       (await api.get("/games/{game_id}/members", { path: { game_id: gameId } })).items,
-    refetchInterval,
+    ...polling,
   });
 }
 

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { api } from "../client";
 import type { Schemas } from "../operations";
 import { invalidateGame, queryClient } from "../query-client";
-import type { RefetchInterval } from "../query-client";
+import type { PollingOptions } from "../query-client";
 import { queryKeys } from "../query-keys";
 import { storeGame } from "./games";
 import { storeMember } from "./members";
@@ -16,12 +16,12 @@ const BYTE_ORDER_MARK = "\uFEFF";
 const getOverviewKey = (gameId: string) => [...queryKeys.game(gameId), "console"];
 
 /** What the organiser can do now, and who has not picked. */
-export function useConsoleOverview(gameId: string, refetchInterval: RefetchInterval = false) {
+export function useConsoleOverview(gameId: string, polling?: PollingOptions) {
   return useQuery({
     queryKey: getOverviewKey(gameId),
     queryFn: () => api.get("/games/{game_id}/console", { path: { game_id: gameId } }),
     refetchOnMount: "always",
-    refetchInterval,
+    ...polling,
   });
 }
 
