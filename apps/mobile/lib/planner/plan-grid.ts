@@ -3,6 +3,7 @@ import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
 import type { Team } from "@stillin/api-client/season";
 
 import { filterTeamFixtures, getMeanWinProbability } from "../football/forecast";
+import { compareTeamNames } from "../football/teams";
 import { listTeamOptions } from "./plan-options";
 import type { PlanOption } from "./plan-options";
 
@@ -21,7 +22,7 @@ export interface GridCell {
   options: PlanOption[];
 }
 
-/** Orders the unused teams first, each group by mean win probability over the nearest weeks. */
+/** Orders the unused teams first, then by mean win probability over the nearest weeks and name. */
 export function listGridRows(
   plan: MemberPlan,
   teams: Team[],
@@ -33,10 +34,16 @@ export function listGridRows(
     .map((team) => ({
       team,
       isUsed: plan.usedTeams.some(({ teamId }) => teamId === team.id),
-      rank: getMeanWinProbability(filterTeamFixtures(nearestFixtures, team.id), team.id),
+      // Rounded, because the order of a floating-point sum would otherwise break a tie.
+      rank: Math.round(
+        1000 * getMeanWinProbability(filterTeamFixtures(nearestFixtures, team.id), team.id),
+      ),
     }))
     .sort(
-      (first, second) => Number(first.isUsed) - Number(second.isUsed) || second.rank - first.rank,
+      (first, second) =>
+        Number(first.isUsed) - Number(second.isUsed) ||
+        second.rank - first.rank ||
+        compareTeamNames(first.team, second.team),
     );
 }
 

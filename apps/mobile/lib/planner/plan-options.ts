@@ -3,6 +3,7 @@ import type { MemberPlan, PlanClash, PlannerWeek, TeamChoice } from "@stillin/ap
 import type { Team } from "@stillin/api-client/season";
 
 import { filterTeamFixtures, getWinProbability } from "../football/forecast";
+import { compareTeamNames } from "../football/teams";
 
 export interface PlanOption {
   teamId: number;
@@ -42,14 +43,15 @@ export function listTeamOptions(
   return [{ teamId, fixture: null, winProbability: 0, clashes: [...clashes, blankClash] }];
 }
 
-/** Every team's options in `week`, by descending win probability. */
+/** Every team's options in `week`, by descending win probability and then by name. */
 export function listWeekOptions(
   plan: MemberPlan,
   week: PlannerWeek,
   teams: Team[],
   fixtures: UpcomingFixture[],
 ): PlanOption[] {
-  return teams
+  return [...teams]
+    .sort(compareTeamNames)
     .flatMap((team) => listTeamOptions(plan, week, team.id, fixtures))
     .sort((first, second) => second.winProbability - first.winProbability);
 }

@@ -1,6 +1,11 @@
 import { buildGridCell, findDirectOption, listGridRows } from "@/lib/planner/plan-grid";
 import { describeGridCell } from "@/lib/planner/plan-grid-text";
-import { findOption, listCycleClashes, listTeamOptions } from "@/lib/planner/plan-options";
+import {
+  findOption,
+  listCycleClashes,
+  listTeamOptions,
+  listWeekOptions,
+} from "@/lib/planner/plan-options";
 import { findWeekToOffer, getUnavailableReason } from "@/lib/planner/plan-status";
 
 import { buildGame, buildNextRound } from "../support/builders/game";
@@ -38,6 +43,15 @@ describe("listCycleClashes", () => {
   ])("ignores a use in %s", (_, week, teamId) => {
     expect(listCycleClashes(plan, week, teamId)).toEqual([]);
   });
+});
+
+it("orders teams with equal chances by name, in the grid and the editor", () => {
+  const teams = [hull, arsenal, chelsea].map(getTestTeam);
+  const rows = listGridRows(buildMemberPlan(), teams, []);
+  const options = listWeekOptions(buildMemberPlan(), buildPlannerWeek(21), teams, []);
+
+  expect(rows.map(({ team }) => team.id)).toEqual([arsenal, chelsea, hull]);
+  expect(options.map(({ teamId }) => teamId)).toEqual([arsenal, chelsea, hull]);
 });
 
 describe("the grid", () => {
