@@ -34,7 +34,8 @@ export function ScheduleFields({
   const { startGameweek, joinDeadline } = schedule;
   const now = getServerNow();
   const selected = upcoming.find(({ number }) => number === startGameweek);
-  const lastLockAt = upcoming.at(-1)?.lockAt;
+  // The native pickers throw if their maximum precedes their minimum, as after the last lock.
+  const latestTime = Math.max(now, ...upcoming.map(({ lockAt }) => Date.parse(lockAt)));
   const matching = Date.parse(joinDeadline) > now && findStartGameweek(upcoming, joinDeadline);
   const offeredNumber = matching && matching.number !== startGameweek ? matching.number : null;
 
@@ -95,7 +96,7 @@ export function ScheduleFields({
         title={t("schedule.deadline")}
         value={new Date(joinDeadline)}
         minimumDate={new Date(now)}
-        maximumDate={lastLockAt === undefined ? undefined : new Date(lastLockAt)}
+        maximumDate={new Date(latestTime)}
         onConfirm={(date) => {
           setOpenPicker(null);
           onChange({ startGameweek, joinDeadline: date.toISOString() });
