@@ -7,7 +7,7 @@ interface PushMessage {
   target: AlertTarget | undefined;
 }
 
-export interface FakePushSender extends PushSender {
+interface FakePushSender extends PushSender {
   tokens: string[];
   messages: PushMessage[];
 }

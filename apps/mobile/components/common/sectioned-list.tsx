@@ -8,7 +8,7 @@ import {
 } from "@stillin/ui";
 import type { ReactNode } from "react";
 
-export interface ListSection<Row> {
+interface ListSection<Row> {
   key: string;
   title?: string;
   rows: Row[];

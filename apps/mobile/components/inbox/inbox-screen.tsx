@@ -1,5 +1,5 @@
 import { useIsConnected } from "@stillin/api-client";
-import { useInbox, useMarkNotificationsRead } from "@stillin/api-client/notifications";
+import { useInbox, useMarkAllNotificationsRead } from "@stillin/api-client/notifications";
 import { Button, Header, Screen, XStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +12,7 @@ import { InboxList } from "./inbox-list";
 function MarkAllReadButton({ newestId }: { newestId: string }) {
   const { t } = useTranslation("inbox");
   const isConnected = useIsConnected();
-  const markRead = useMarkNotificationsRead();
+  const markRead = useMarkAllNotificationsRead();
   const onError = useErrorToast();
   return (
     <XStack paddingRight={7}>

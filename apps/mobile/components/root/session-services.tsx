@@ -2,11 +2,9 @@ import { useRealtime } from "@stillin/api-client/realtime";
 
 import { useDeviceRegistration } from "@/lib/device-registration";
 import { usePermissionSync } from "@/lib/notifications/permission";
-import {
-  useAlertTaps,
-  useAppIconBadge,
-  useInboxAlerts,
-} from "@/lib/notifications/use-inbox-alerts";
+import { useAlertTaps } from "@/lib/notifications/use-alert-taps";
+import { useAppIconBadge } from "@/lib/notifications/use-app-icon-badge";
+import { useInboxAlerts } from "@/lib/notifications/use-inbox-alerts";
 import { useLockReminders } from "@/lib/notifications/use-lock-reminders";
 import { useUsageRecorder } from "@/lib/usage/recorder";
 import { useUsageSharingSync } from "@/lib/usage/sharing";

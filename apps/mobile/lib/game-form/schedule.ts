@@ -1,4 +1,5 @@
 import type { Gameweek } from "@stillin/api-client/season";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
 
@@ -8,11 +9,10 @@ export interface Schedule {
   joinDeadline: string;
 }
 
-const MINUTE_MS = 60_000;
 const DEFAULT_DEADLINE_HOUR = 18;
 /** The shortest time that a default deadline leaves for players to join. */
-const MIN_JOIN_DURATION_MS = 180 * MINUTE_MS;
-const LATE_DEADLINE_LEAD_MS = 15 * MINUTE_MS;
+const MIN_JOIN_DURATION_MS = 3 * millisecondsInHour;
+const LATE_DEADLINE_LEAD_MS = 15 * millisecondsInMinute;
 
 /** The gameweeks that a game can start in, earliest first. */
 export function listUpcomingGameweeks(gameweeks: Gameweek[], now: number): Gameweek[] {
@@ -40,7 +40,8 @@ export function getDefaultDeadline(upcoming: Gameweek[], gameweek: Gameweek, now
     evening.getTime() - now >= MIN_JOIN_DURATION_MS &&
     findStartGameweek(upcoming, evening.toISOString()) === gameweek;
   if (isEveningUsable) return evening.toISOString();
-  const leadMs = lockTime - now > LATE_DEADLINE_LEAD_MS ? LATE_DEADLINE_LEAD_MS : MINUTE_MS;
+  const leadMs =
+    lockTime - now > LATE_DEADLINE_LEAD_MS ? LATE_DEADLINE_LEAD_MS : millisecondsInMinute;
   return new Date(lockTime - leadMs).toISOString();
 }
 

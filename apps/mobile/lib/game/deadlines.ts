@@ -1,11 +1,12 @@
 import { invalidateGame } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
+import { millisecondsInHour } from "date-fns/constants";
 import { useEffect } from "react";
 
 import { useServerTime } from "../time/clock";
 
 /** From this long before a lock, a missing pick takes precedence over the previous round. */
-const LOCK_WARNING_MS = 48 * 60 * 60 * 1000;
+const LOCK_WARNING_MS = 48 * millisecondsInHour;
 const REFETCH_INTERVAL_MS = 15_000;
 const MAX_REFETCH_JITTER_MS = 3000;
 

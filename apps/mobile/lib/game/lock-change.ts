@@ -1,12 +1,13 @@
 import type { Game } from "@stillin/api-client/games";
 import type { Fixture } from "@stillin/api-client/season";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { describeMatch } from "../football/fixture-text";
 import type { TeamLookup } from "../football/teams";
 import { i18n } from "../i18n";
 import { formatWeekdayTime } from "../time/format";
 
-const LOCK_LEAD_TIME_MS = 60 * 60 * 1000;
+const LOCK_LEAD_TIME_MS = millisecondsInHour;
 
 function isKickoffOfLock(kickoff: string | null, lockAt: string): boolean {
   return kickoff !== null && Date.parse(kickoff) - Date.parse(lockAt) === LOCK_LEAD_TIME_MS;

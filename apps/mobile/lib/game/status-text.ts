@@ -4,7 +4,7 @@ import type { OwnPick } from "@stillin/api-client/picks";
 import { describePickResult } from "../football/pick-text";
 import type { TeamLookup } from "../football/teams";
 import { i18n } from "../i18n";
-import { formatNameList } from "../name-list";
+import { formatList } from "../name-list";
 import type { EndKind, LatestRound, ResultKind } from "./hero-state";
 
 const MAX_LISTED_WINNERS = 3;
@@ -45,8 +45,7 @@ export function describeWinners({ winnerNames }: Game): string {
   const count = winnerNames.length;
   if (count === 0) return i18n.t("game:end.noWinner");
   if (count > MAX_LISTED_WINNERS) return i18n.t("game:end.manyWinners", { count });
-  const names = formatNameList(winnerNames.map((displayName) => ({ displayName })));
-  return i18n.t("game:end.winners", { count, names });
+  return i18n.t("game:end.winners", { count, names: formatList(winnerNames) });
 }
 
 export function describeEnd(game: Game, kind: EndKind): string {

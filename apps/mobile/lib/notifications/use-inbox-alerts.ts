@@ -1,9 +1,8 @@
 import { useMe } from "@stillin/api-client/me";
-import { isNewerId, useInbox, useMarkNotificationRead } from "@stillin/api-client/notifications";
+import { isNewerId, useInbox } from "@stillin/api-client/notifications";
 import { useEffect } from "react";
 
 import { useAdapters } from "../adapters/context";
-import { openOverHome } from "../navigation";
 import { buildInboxAlerts } from "./inbox-alerts";
 import { useNotificationPermission } from "./permission";
 import { useNotificationStore } from "./store";
@@ -29,27 +28,4 @@ export function useInboxAlerts(): void {
       void pushSender.send(userId, title, body, target);
     }
   }, [items, userId, permission, pushSender]);
-}
-
-export function useAppIconBadge(): void {
-  const { notifications } = useAdapters();
-  const isGranted = useNotificationPermission() === "granted";
-  const unreadCount = useInbox().data?.unreadCount;
-  useEffect(() => {
-    if (isGranted && unreadCount !== undefined) void notifications.setBadgeCount(unreadCount);
-  }, [notifications, isGranted, unreadCount]);
-}
-
-/** Opens the target of a tapped alert, and marks its inbox row as read. */
-export function useAlertTaps(): void {
-  const { notifications } = useAdapters();
-  const { mutate: markRead } = useMarkNotificationRead();
-  useEffect(
-    () =>
-      notifications.subscribeToTaps(({ href, notificationId }) => {
-        if (notificationId) markRead(notificationId);
-        openOverHome(href);
-      }),
-    [notifications, markRead],
-  );
 }

@@ -1,10 +1,11 @@
 import { isGameOver } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import type { MemberPlan, PlannerWeek } from "@stillin/api-client/plans";
+import { millisecondsInWeek } from "date-fns/constants";
 
 import { isPlayer } from "../game/pick-window";
 
-const OFFER_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFER_WINDOW_MS = millisecondsInWeek;
 
 export type UnavailableReason = "ended" | "notPlaying" | "eliminated" | "noGameweeks";
 

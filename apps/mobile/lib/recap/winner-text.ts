@@ -2,7 +2,7 @@ import type { Game } from "@stillin/api-client/games";
 
 import { describeWinners } from "../game/status-text";
 import { i18n } from "../i18n";
-import { formatNameList } from "../name-list";
+import { formatList } from "../name-list";
 
 const MAX_NAME_COUNT = 6;
 
@@ -10,9 +10,8 @@ const MAX_NAME_COUNT = 6;
 export function describeWin(game: Game, roundCount: number, isPersonal: boolean) {
   const { name, winnerNames, playerCount } = game;
   const rounds = i18n.t("recap:winner.rounds", { count: roundCount });
-  const winners = winnerNames.map((displayName) => ({ displayName }));
-  const names = formatNameList(winners, MAX_NAME_COUNT);
-  const isShared = winners.length > 1;
+  const names = formatList(winnerNames, MAX_NAME_COUNT);
+  const isShared = winnerNames.length > 1;
   const ownTitle = i18n.t(isShared ? "recap:winner.sharedTitle" : "recap:winner.title");
   const title = isPersonal ? ownTitle : describeWinners(game);
 

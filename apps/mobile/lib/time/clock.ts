@@ -29,8 +29,8 @@ export function useServerTime<Value extends string | number | boolean>(
   return useClockStore((state) => select(state.deviceNow + offsetMs));
 }
 
-/** True from `leadTimeMs` before `instant`, in server time. False if `instant` is absent. */
-export function useHasPassed(instant: Instant | null | undefined, leadTimeMs = 0): boolean {
-  const threshold = new Date(instant ?? Number.NaN).getTime() - leadTimeMs;
+/** True from `instant` on, in server time. False if `instant` is absent. */
+export function useHasPassed(instant: Instant | null | undefined): boolean {
+  const threshold = new Date(instant ?? Number.NaN).getTime();
   return useServerTime((now) => now >= threshold);
 }

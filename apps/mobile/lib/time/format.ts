@@ -1,4 +1,5 @@
 import { getServerNow } from "@stillin/api-client";
+import { daysInWeek } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 
@@ -6,8 +7,6 @@ import { i18n } from "../i18n";
 
 /** An ISO 8601 string, milliseconds since the epoch, or a Date. Shown in the device's zone. */
 export type Instant = string | number | Date;
-
-const DAYS_PER_WEEK = 7;
 
 /** `11:30` */
 export function formatTime(instant: Instant): string {
@@ -47,6 +46,6 @@ export function formatRelativeDateTime(instant: Instant, now = getServerNow()): 
 /** `Sat 11:30` from today to six days ahead, where the weekday is unambiguous; else with the date. */
 export function formatWeekdayTime(instant: Instant, now = getServerNow()): string {
   const dayCount = differenceInCalendarDays(instant, now);
-  const isWithinWeek = dayCount >= 0 && dayCount < DAYS_PER_WEEK;
+  const isWithinWeek = dayCount >= 0 && dayCount < daysInWeek;
   return isWithinWeek ? format(instant, "EEE HH:mm") : formatDateTime(instant);
 }

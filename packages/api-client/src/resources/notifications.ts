@@ -9,7 +9,7 @@ import { queryKeys } from "../query-keys";
 export type InboxNotification = Schemas["Notification"];
 type NotificationPage = Schemas["NotificationPage"];
 
-export interface Inbox {
+interface Inbox {
   /** Newest first. */
   items: InboxNotification[];
   unreadCount: number;
@@ -62,7 +62,7 @@ export function useMarkNotificationRead() {
 }
 
 /** Marks the notification `upToId` and all older ones. */
-export function useMarkNotificationsRead() {
+export function useMarkAllNotificationsRead() {
   return useMutation({
     mutationFn: (upToId: string) => api.post("/notifications/read", { body: { upToId } }),
     onSuccess: ({ unreadCount }, upToId) =>
