@@ -37,6 +37,7 @@ SELECT_EARLIER_TEAM_IDS: Select[str, Sequence[int]] = (
     .where(IS_SETTLED_TEAM)
     .group_by(PickRecord.member_id)
 )
+# After the game, in the order of `Member`'s fields.
 SELECT_MEMBERS = (
     select(
         MemberRecord.game_id,
@@ -106,6 +107,13 @@ def load_games_to_advance(
     return _load_games(db, records, rounds, from_gameweek=min(numbers))
 
 
+def load_game_without_picks(db: Session, record: GameRecord) -> Game:
+    """Load a game's members and rounds. The rules cannot advance or revise such a game."""
+    rows = db.execute(SELECT_MEMBERS, {"game_ids": [record.id]})
+    members = [Member(*row[1:]) for row in rows]
+    return build_game(record, members, _load_rounds(db, [record])[record.id])
+
+
 def load_game_for_member(db: Session, record: GameRecord, member_record: MemberRecord) -> Game:
     """Load a game with one member, all their picks, and no rounds."""
     picks = (
@@ -159,15 +167,10 @@ def _load_games(
     earlier_team_ids = dict(db.execute(SELECT_EARLIER_TEAM_IDS, parameters).all())
     members = defaultdict(list)
     for row in db.execute(SELECT_MEMBERS, parameters).all():
-        game_id, member_id, status, lives_lost, eliminated_gameweek, is_out, is_deleted = row
+        game_id, member_id = row[:2]
         members[game_id].append(
             Member(
-                id=member_id,
-                status=status,
-                lives_lost=lives_lost,
-                eliminated_gameweek=eliminated_gameweek,
-                is_out_by_organiser=is_out,
-                is_account_deleted=is_deleted,
+                *row[1:],
                 earlier_team_ids=tuple(earlier_team_ids.get(member_id, ())),
                 picks=picks[member_id],
                 fallback_plans=plans[member_id],

@@ -1,14 +1,12 @@
 """Saves an organiser's action with its audit entry and notices, in the caller's transaction."""
 
 from collections.abc import Sequence
-from datetime import datetime
 
 from stillin.games.access import Access
-from stillin.games.progress import change_game
-from stillin.rules.calendar import Calendar
+from stillin.games.loading import load_game_without_picks
+from stillin.games.saving import save_games
 from stillin.rules.enums import MemberStatus
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
-from stillin.rules.state import Game
 from stillin.runtime import Context
 
 NO_DETAILS = Details()
@@ -24,20 +22,17 @@ def record_action(
     notice_type: NoticeType | None = None,
     recipient_ids: Sequence[str] | None = None,
 ) -> None:
-    """Log `action`, and run the rules on the records that the caller changed.
+    """Log `action`, which changed the locked game's records but not the state of play.
 
     A notice of `notice_type` goes to `recipient_ids`, by default to every other player.
     """
     actor_id = access.member.id
-
-    def add_events(game: Game, _calendar: Calendar, _now: datetime) -> Game:
-        game = game.with_audit_event(AuditEvent(action, details, actor_id, target_member_id))
-        if notice_type is None:
-            return game
-        player_ids = [each.id for each in game.members if each.status is not MemberStatus.REMOVED]
+    before = load_game_without_picks(context.db, access.game)
+    after = before.with_audit_event(AuditEvent(action, details, actor_id, target_member_id))
+    if notice_type is not None:
+        player_ids = [each.id for each in before.members if each.status is not MemberStatus.REMOVED]
         member_ids = player_ids if recipient_ids is None else recipient_ids
-        return game.with_notices(
+        after = after.with_notices(
             *(Notice(notice_type, each, details) for each in member_ids if each != actor_id)
         )
-
-    change_game(context, access.game, add_events)
+    save_games(context, [(before, after)])

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from stillin.db.bulk import insert_rows
 from stillin.games.access import Access
-from stillin.games.loading import load_whole_game
+from stillin.games.loading import load_game_without_picks
 from stillin.games.models import MemberRecord
 from stillin.members.schemas import MemberView
 from stillin.members.service import get_member_list
@@ -23,7 +23,7 @@ from stillin.runtime import Context
 
 
 def get_console_view(context: Context, access: Access) -> ConsoleView:
-    game = load_whole_game(context.db, access.game)
+    game = load_game_without_picks(context.db, access.game)
     calendar, now = access.calendar, context.clock.now()
     members = get_member_list(context, access).items
     is_cancelled = game.state is GameState.CANCELLED

@@ -6,7 +6,8 @@ from sqlalchemy import delete
 
 from stillin.games.access import Access
 from stillin.games.creation import generate_join_code
-from stillin.games.loading import load_whole_game
+from stillin.games.loading import load_game_without_picks
+from stillin.games.progress import change_game
 from stillin.organiser.actions import record_action
 from stillin.organiser.schemas import GameUpdate
 from stillin.picks.models import PickRecord
@@ -50,6 +51,8 @@ def save_game_update(context: Context, access: Access, update: GameUpdate) -> No
     record_action(
         context, access, AuditAction.GAME_EDITED, details, notice_type=NoticeType.GAME_EDITED
     )
+    # The records already hold the change. The rules then move the start and void its picks.
+    change_game(context, game, lambda edited, _calendar, _now: edited)
 
 
 def replace_join_code(context: Context, access: Access, retired_code: str) -> None:
@@ -88,7 +91,7 @@ def _toggle_organiser_playing(context: Context, access: Access) -> None:
         context.db.execute(delete(PickRecord).where(PickRecord.member_id == member.id))
         context.db.execute(delete(PlanRecord).where(PlanRecord.member_id == member.id))
     else:
-        require_free_seat(count_players(load_whole_game(context.db, access.game)))
+        require_free_seat(count_players(load_game_without_picks(context.db, access.game)))
     member.is_playing = not member.is_playing
     member.status, member.status_reason = MemberStatus.ALIVE, None
 

@@ -2,7 +2,7 @@
 
 from stillin.games.access import Access
 from stillin.games.creation import DUPLICATE_WINDOW
-from stillin.games.loading import load_whole_game
+from stillin.games.loading import load_game_without_picks
 from stillin.games.models import MemberRecord
 from stillin.members.service import get_member_list
 from stillin.organiser.access import get_player, require_not_deleted
@@ -47,7 +47,7 @@ def create_guest(context: Context, access: Access, name: str) -> str:
                 return member.id
             message = "Another guest has this displayName."
             raise RuleViolationError("guest_name_taken", message, "displayName")
-    require_guest_seat(load_whole_game(context.db, access.game), access.calendar)
+    require_guest_seat(load_game_without_picks(context.db, access.game), access.calendar)
     guest = MemberRecord(game_id=access.game.id, guest_name=name, joined_at=now)
     context.db.add(guest)
     context.db.flush()

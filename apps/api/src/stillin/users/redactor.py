@@ -15,11 +15,11 @@ class Redactor:
 
     def __init__(self, terms: Iterable[str], other_names: Iterable[str]) -> None:
         term_pattern = _build_pattern(terms)
+        term = re.compile(term_pattern, re.IGNORECASE)
         longer_names = [
             name
             for name in (*other_names, FORMER_PLAYER_NAME)
-            if re.search(term_pattern, name, re.IGNORECASE)
-            and not re.fullmatch(term_pattern, name, re.IGNORECASE)
+            if term.search(name) and not term.fullmatch(name)
         ]
         self._pattern = re.compile(
             f"(?P<kept>{_build_pattern(longer_names)})|(?:{term_pattern})(?: (?:{term_pattern}))*",
