@@ -1,4 +1,6 @@
+from contextlib import nullcontext
 from email.message import EmailMessage
+from typing import Self
 
 
 class FakeMailer:
@@ -6,6 +8,9 @@ class FakeMailer:
 
     def __init__(self) -> None:
         self.messages: list[EmailMessage] = []
+
+    def open_session(self) -> nullcontext[Self]:
+        return nullcontext(self)
 
     def send(self, message: EmailMessage) -> None:
         self.messages.append(message)

@@ -18,8 +18,10 @@ HOST = "127.0.0.1"
 class RecordingHandler:
     def __init__(self):
         self.envelopes = []
+        self.client_addresses = []
         self.recipient_reply = "250 OK"
         self.data_reply = "250 OK"
+        self.quit_reply = "221 Bye"
 
     async def handle_recipient(self, server, session, envelope, address, options):
         envelope.rcpt_tos.append(address)
@@ -27,7 +29,11 @@ class RecordingHandler:
 
     async def handle_data(self, server, session, envelope):
         self.envelopes.append(envelope)
+        self.client_addresses.append(session.peer)
         return self.data_reply
+
+    async def handle_quit(self, server, session, envelope):
+        return self.quit_reply
 
 
 def authenticate(server, session, envelope, mechanism, credentials):
@@ -62,7 +68,11 @@ def handler():
 @pytest.fixture
 def start_server(handler):
     """Return a function that starts an SMTP server on loopback and returns its port."""
-    hooks = SimpleNamespace(handle_RCPT=handler.handle_recipient, handle_DATA=handler.handle_data)
+    hooks = SimpleNamespace(
+        handle_RCPT=handler.handle_recipient,
+        handle_DATA=handler.handle_data,
+        handle_QUIT=handler.handle_quit,
+    )
     with ExitStack() as stack:
 
         def start(**options):
@@ -75,10 +85,19 @@ def start_server(handler):
 
 
 @pytest.fixture
-def send(settings, compose):
-    def send_message(port, security, **overrides):
+def open_session(settings):
+    def open_for_port(port, security, **overrides):
         overrides.update(smtp_host=HOST, smtp_port=port, smtp_security=security)
-        SmtpMailer(override_settings(settings, **overrides)).send(compose())
+        return SmtpMailer(override_settings(settings, **overrides)).open_session()
+
+    return open_for_port
+
+
+@pytest.fixture
+def send(open_session, compose):
+    def send_message(port, security, **overrides):
+        with open_session(port, security, **overrides) as session:
+            session.send(compose())
 
     return send_message
 
@@ -110,6 +129,47 @@ def test_delivers_over_starttls_with_a_login(login_port, send, handler):
 
 def test_delivers_over_implicit_tls(start_server, authority, send, handler):
     send(start_server(ssl_context=create_tls_context(authority)), "tls")
+
+    assert len(handler.envelopes) == 1
+
+
+def test_messages_of_a_session_share_a_connection(start_server, open_session, compose, handler):
+    with open_session(start_server(), "none") as session:
+        session.send(compose())
+        session.send(compose())
+
+    first_address, second_address = handler.client_addresses
+    assert first_address == second_address
+
+
+def test_session_sends_again_after_the_server_ends_its_connection(
+    start_server, open_session, compose, handler
+):
+    with open_session(start_server(), "none") as session:
+        handler.recipient_reply = "421 Too many messages"
+        with pytest.raises(MailDeliveryError):
+            session.send(compose())
+        handler.recipient_reply = "250 OK"
+        session.send(compose())
+
+    assert len(handler.envelopes) == 1
+
+
+def test_session_never_sends_without_encryption_after_a_failed_starttls(
+    start_server, open_session, compose, handler
+):
+    with open_session(start_server(), "starttls") as session:
+        for _ in range(2):
+            with pytest.raises(MailDeliveryError, match="STARTTLS"):
+                session.send(compose())
+
+    assert handler.envelopes == []
+
+
+def test_accepted_message_is_delivered_although_quit_fails(start_server, send, handler):
+    handler.quit_reply = "451 Local error"
+
+    send(start_server(), "none")
 
     assert len(handler.envelopes) == 1
 

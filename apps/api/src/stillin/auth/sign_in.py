@@ -59,7 +59,8 @@ def send_code(context: Context, mailer: Mailer, email: str) -> None:
         values={"code": code, "lifetime_minutes": CODE_LIFETIME // timedelta(minutes=1)},
     )
     try:
-        mailer.send(message)
+        with mailer.open_session() as mail_session:
+            mail_session.send(message)
     except MailDeliveryError as error:
         logger.warning("sign_in_mail_failed", reason=str(error))
         context.db.execute(delete(SignInCodeRecord).where(SignInCodeRecord.id == record.id))

@@ -1,3 +1,4 @@
+from contextlib import AbstractContextManager
 from email.message import EmailMessage
 from typing import Protocol
 
@@ -10,6 +11,11 @@ class MailRejectedError(MailDeliveryError):
     """The mail server permanently refused this one message or its recipient."""
 
 
-class Mailer(Protocol):
+class MailSession(Protocol):
     def send(self, message: EmailMessage) -> None:
-        """Deliver `message`, or raise `MailDeliveryError`."""
+        """Deliver `message`, or raise `MailDeliveryError`. The session stays usable."""
+
+
+class Mailer(Protocol):
+    def open_session(self) -> AbstractContextManager[MailSession]:
+        """Return a session for one thread. Its messages share a connection."""

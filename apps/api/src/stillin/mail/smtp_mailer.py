@@ -1,34 +1,46 @@
 import smtplib
 import ssl
+from contextlib import AbstractContextManager, closing, suppress
 from email.message import EmailMessage
 from urllib.parse import urlsplit
 
-from stillin.mail.mailer import MailDeliveryError, MailRejectedError
+from stillin.mail.mailer import MailDeliveryError, MailRejectedError, MailSession
 from stillin.settings import Settings
 
 
 class SmtpMailer:
-    """Sends each message over its own connection, so one instance serves concurrent requests."""
-
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
         self._tls_context = ssl.create_default_context()
 
+    def open_session(self) -> AbstractContextManager[MailSession]:
+        return closing(SmtpSession(self._settings, self._tls_context))
+
+
+class SmtpSession:
+    """Sends messages over one connection, which the first opens and any failure ends."""
+
+    def __init__(self, settings: Settings, tls_context: ssl.SSLContext) -> None:
+        self._settings = settings
+        self._tls_context = tls_context
+        self._connection: smtplib.SMTP | None = None
+
     def send(self, message: EmailMessage) -> None:
-        # Errors omit the server's reply text, which can quote the recipient's address.
         try:
-            with self._connect() as connection:
-                self._start_session(connection)
-                connection.send_message(message)
-        except smtplib.SMTPRecipientsRefused as error:
-            reply_code = min(code for code, _text in error.recipients.values())
-            raise _create_refusal_error("recipient", reply_code) from None
-        except smtplib.SMTPDataError as error:
-            raise _create_refusal_error("message", error.smtp_code) from None
-        except smtplib.SMTPResponseException as error:
-            raise MailDeliveryError(f"{type(error).__name__}: reply {error.smtp_code}") from None
+            if self._connection is None:
+                self._connection = self._connect()
+                self._log_in(self._connection)
+            self._connection.send_message(message)
         except OSError as error:
-            raise MailDeliveryError(f"{type(error).__name__}: {error}") from None
+            self.close()
+            raise _convert_error(error) from None
+
+    def close(self) -> None:
+        connection, self._connection = self._connection, None
+        if connection is not None:
+            # The messages are already accepted, so a failed QUIT must not have them sent again.
+            with closing(connection), suppress(OSError):
+                connection.quit()
 
     def _connect(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.smtp_port
@@ -40,12 +52,25 @@ class SmtpMailer:
             )
         return smtplib.SMTP(host, port, local_hostname, timeout=timeout)
 
-    def _start_session(self, connection: smtplib.SMTP) -> None:
+    def _log_in(self, connection: smtplib.SMTP) -> None:
         settings = self._settings
         if settings.smtp_security == "starttls":
             connection.starttls(context=self._tls_context)
         if settings.smtp_username is not None and settings.smtp_password is not None:
             connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+
+
+def _convert_error(error: OSError) -> MailDeliveryError:
+    """The result omits the server's reply text, which can quote the recipient's address."""
+    match error:
+        case smtplib.SMTPRecipientsRefused(recipients=recipients):
+            return _create_refusal_error("recipient", min(code for code, _ in recipients.values()))
+        case smtplib.SMTPDataError(smtp_code=reply_code):
+            return _create_refusal_error("message", reply_code)
+        case smtplib.SMTPResponseException(smtp_code=reply_code):
+            return MailDeliveryError(f"{type(error).__name__}: reply {reply_code}")
+        case _:
+            return MailDeliveryError(f"{type(error).__name__}: {error}")
 
 
 def _create_refusal_error(refused_part: str, reply_code: int) -> MailDeliveryError:

@@ -10,8 +10,7 @@ from sqlalchemy import select
 from stillin.games.models import MemberRecord
 from stillin.mail.compose import compose_message
 from stillin.notifications.categories import is_alert_allowed
-from stillin.notifications.mail_queue import URGENT_TYPES
-from stillin.notifications.models import NotificationRecord
+from stillin.notifications.models import URGENT_TYPES, NotificationRecord
 from stillin.notifications.reminders import select_members_without_pick
 from stillin.notifications.rendering import StoredNotification, load_notifications, load_renderer
 from stillin.notifications.unsubscribe import create_unsubscribe_url

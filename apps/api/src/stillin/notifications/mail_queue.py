@@ -10,20 +10,12 @@ from datetime import datetime, timedelta
 from sqlalchemy import BigInteger, any_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from stillin.notifications.models import NotificationRecord
-from stillin.rules.events import NoticeType
+from stillin.notifications.models import IS_URGENT, NotificationRecord
 from stillin.runtime import Context
 
 LEASE_DURATION = timedelta(minutes=5)
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(minutes=15)
-# These ask for a pick by a deadline, so they go ahead of any backlog of results.
-URGENT_TYPES = (
-    NoticeType.LOCK_REMINDER,
-    NoticeType.ORGANISER_REMINDER,
-    NoticeType.REPICK_NEEDED,
-    NoticeType.PICK_CLEARED,
-)
 UPDATE_DUE_TIME = (
     update(NotificationRecord)
     .where(NotificationRecord.id == any_(bindparam("ids", type_=ARRAY(BigInteger))))
@@ -35,19 +27,17 @@ UPDATE_DUE_TIME = (
 def lease_due_mail(context: Context, limit: int) -> list[int]:
     """Lease up to `limit` due rows, and return their ids in the order to send them."""
     now = context.clock.now()
-    notification_ids = context.db.scalars(
+    select_due = (
         select(NotificationRecord.id)
         .where(NotificationRecord.mail_due_at <= now)
-        .order_by(
-            NotificationRecord.type.not_in(URGENT_TYPES),
-            NotificationRecord.mail_due_at,
-            NotificationRecord.id,
-        )
-        .limit(limit)
+        .order_by(NotificationRecord.mail_due_at, NotificationRecord.id)
         .with_for_update(skip_locked=True)
-    ).all()
+    )
+    urgent_ids = context.db.scalars(select_due.where(IS_URGENT).limit(limit)).all()
+    other_ids = context.db.scalars(select_due.where(~IS_URGENT).limit(limit - len(urgent_ids)))
+    notification_ids = [*urgent_ids, *other_ids]
     set_mail_due_time(context, notification_ids, now + LEASE_DURATION)
-    return list(notification_ids)
+    return notification_ids
 
 
 def set_mail_due_time(

@@ -1,14 +1,25 @@
 from datetime import datetime
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stillin.db.base import Base, Id
+from stillin.db.expressions import inline_enum
 from stillin.db.json_type import TypedJson
 from stillin.rules.events import Details, NoticeType
 
 DETAILS_ADAPTER = TypeAdapter(Details)
+# These ask for a pick by a deadline, so they go ahead of any backlog of results.
+URGENT_TYPES = (
+    NoticeType.LOCK_REMINDER,
+    NoticeType.ORGANISER_REMINDER,
+    NoticeType.REPICK_NEEDED,
+    NoticeType.PICK_CLEARED,
+)
+# A change to `URGENT_TYPES` needs a migration of the index on this, which Alembic cannot detect.
+IS_URGENT = column("type").in_([inline_enum(each) for each in URGENT_TYPES])
+IS_QUEUED = column("mail_due_at").is_not(None)
 
 
 class NotificationRecord(Base):
@@ -17,7 +28,13 @@ class NotificationRecord(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "id"),
-        Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
+        Index("ix_notifications_mail", "mail_due_at", "id", postgresql_where=IS_QUEUED),
+        Index(
+            "ix_notifications_urgent_mail",
+            "mail_due_at",
+            "id",
+            postgresql_where=IS_QUEUED & IS_URGENT,
+        ),
         # Account deletion redacts names from the free text of a game's notifications.
         Index("ix_notifications_free_text", "game_id", postgresql_where=text("details ? 'text'")),
     )
