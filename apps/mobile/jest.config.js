@@ -1,14 +1,25 @@
 // Dates in tests are shown in the zone of the app's main audience, on any machine.
 process.env.TZ = "Europe/London";
 
-// Packages that ship Flow need Babel. SWC compiles the other packages many times faster.
-const FLOW_PACKAGES =
-  "react-native/|@react-native/|@react-native-community/|react-native-view-shot/";
-const ESM_PACKAGES =
-  "expo(?!-router/build/)|@expo|react-native-|@react-native-|@gorhom/|@shopify/|@?tamagui/|standard-navigation/";
+const ALL_TESTS = "<rootDir>/test/**/*.test.ts?(x)";
+// Every screen, and everything that depends on the platform: adapters, controls, links, navigation.
+const PLATFORM_TESTS = [
+  "**/test/{adapters,ui}/*.test.ts?(x)",
+  "**/test/**/{screens,entry,route-guards,warm-links}.test.tsx",
+];
 
-// Lazy imports, like Metro's inline requires, skip the modules that a test file never uses.
-function createSwcTransform(parser) {
+const UNCOMPILED_PACKAGES =
+  "expo(?!-router/build/)|@expo|@?react-native|@gorhom/|@shopify/|@?tamagui/|standard-navigation/";
+
+const TYPESCRIPT = { syntax: "typescript" };
+const TSX = { syntax: "typescript", tsx: true };
+const FLOW = { syntax: "flow", jsx: true, components: true, enums: true };
+
+// Like Metro's inline requires, lazy imports skip the modules that a test file never uses.
+const LAZY_IMPORTS = { patterns: [".*"] };
+
+// SWC compiles many times faster than the preset's Babel.
+function createSwcTransform(parser, lazy = false) {
   return [
     "@swc/jest",
     {
@@ -17,18 +28,17 @@ function createSwcTransform(parser) {
         target: "es2022",
         transform: { react: { runtime: "automatic" }, useDefineForClassFields: false },
       },
-      module: { type: "commonjs", lazy: { patterns: [".*"] } },
+      module: { type: "commonjs", lazy },
     },
   ];
 }
 
-function createProject(platform) {
+function createProject(displayName, platform, testMatch) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const swcPath = `/node_modules/(?!.*/node_modules/)(?!${FLOW_PACKAGES}).+`;
   return {
     ...preset,
-    displayName: platform,
-    testMatch: ["<rootDir>/test/**/*.test.ts?(x)"],
+    displayName,
+    testMatch,
     resolver: "react-native-worklets/jest/resolver",
     globals: { EXPO_OS: platform },
     moduleNameMapper: {
@@ -39,15 +49,13 @@ function createProject(platform) {
         .replace(/x\.js$/, () => "$1.js"),
     },
     transform: {
-      [`${swcPath}\\.ts$`]: createSwcTransform({ syntax: "typescript" }),
-      [`${swcPath}\\.tsx$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
-      [`${swcPath}\\.js$`]: createSwcTransform({ syntax: "ecmascript", jsx: true }),
+      "/mobile/test/.+\\.tsx?$": createSwcTransform(TSX),
+      "\\.ts$": createSwcTransform(TYPESCRIPT, LAZY_IMPORTS),
+      "\\.tsx$": createSwcTransform(TSX, LAZY_IMPORTS),
+      "\\.js$": createSwcTransform(FLOW, LAZY_IMPORTS),
       ...preset.transform,
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${FLOW_PACKAGES}|${ESM_PACKAGES})`,
-      "/node_modules/@react-native/babel-preset/",
-    ],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES})`],
     setupFiles: [
       "<rootDir>/test/support/platform.js",
       ...preset.setupFiles,
@@ -64,7 +72,15 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ["ios", "android"].map(createProject),
+  projects: [
+    createProject("ios", "ios", [ALL_TESTS]),
+    createProject("android", "android", PLATFORM_TESTS),
+    // `npm test` leaves this project to CI.
+    createProject("android-extended", "android", [
+      ALL_TESTS,
+      ...PLATFORM_TESTS.map((pattern) => `!${pattern}`),
+    ]),
+  ],
   // The first test in a file also pays for transforming the modules of its route.
   testTimeout: 120_000,
 };

@@ -1,10 +1,10 @@
 import { render, screen } from "@testing-library/react-native";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
-import { AppRegistry } from "react-native";
 
 import { findHomeTab, signIn, stubSignIn } from "./auth/steps";
 import { waitUntilIdle } from "./support/actions";
 import { setLaunchHref } from "./support/device";
+import { createWritableModule } from "./support/writable-module";
 
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
@@ -30,7 +30,7 @@ jest.mock("expo-network", () => ({
 
 it("mounts the production entry with the native adapters and signs in", async () => {
   process.env.EXPO_PUBLIC_API_URL = "https://api.test";
-  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  const registerComponent = jest.spyOn(createWritableModule("AppRegistry"), "registerComponent");
   jest.mocked(getItemAsync).mockResolvedValue(null);
   setLaunchHref("/");
   stubSignIn();

@@ -3,12 +3,13 @@ import { File, Paths } from "expo-file-system";
 import { notificationAsync, selectionAsync } from "expo-haptics";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { shareAsync } from "expo-sharing";
-import { Appearance, Share } from "react-native";
+import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 import { nativeAdapters } from "@/lib/adapters/native";
 
 import { setAppState } from "../support/device";
+import { createWritableModule } from "../support/writable-module";
 
 jest.mock("expo-haptics");
 jest.mock("expo-network");
@@ -49,7 +50,7 @@ it("plays haptics", () => {
 });
 
 it("removes the colour scheme override for the system preference", () => {
-  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  const setColorScheme = jest.spyOn(createWritableModule("Appearance"), "setColorScheme");
   appearance.setColorScheme("dark");
   appearance.setColorScheme("system");
 

@@ -1,7 +1,7 @@
-import type { Claim } from "@stillin/api-client/claims";
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../support/actions";
+import { buildClaim } from "../support/builders/claim";
 import { buildGame, buildMember, stubGame } from "../support/builders/game";
 import type { GameOverrides } from "../support/builders/game";
 import { buildInvite } from "../support/builders/invite";
@@ -12,14 +12,6 @@ import { TEAM_IDS } from "../support/builders/season";
 import { setAppState } from "../support/device";
 import { renderApp } from "../support/render-app";
 import { server } from "../support/stub-server";
-
-const CLAIM: Claim = {
-  gameId: null,
-  gameName: "Office League",
-  guestName: "Grandad",
-  organiserName: "Priya",
-  refusal: null,
-};
 
 function stubFinishedGame(overrides: GameOverrides) {
   const rounds = [buildRoundSummary(), buildRoundSummary({ gameweek: 20, state: "void" })];
@@ -32,7 +24,7 @@ function stubFinishedGame(overrides: GameOverrides) {
 
 describe("claiming an entry", () => {
   test("opens the game after the confirmation", async () => {
-    server.reply("get", "/claims/{token}", CLAIM);
+    server.reply("get", "/claims/{token}", buildClaim());
     server.reply("post", "/claims/{token}/accept", stubGame());
     await renderApp("/claim/token-1");
     expect(screen.getByText("Priya has been picking for Grandad")).toBeOnTheScreen();
@@ -41,10 +33,10 @@ describe("claiming an entry", () => {
   });
 
   test("shows the refusal when the link is used after the preview", async () => {
-    server.reply("get", "/claims/{token}", CLAIM);
+    server.reply("get", "/claims/{token}", buildClaim());
     await renderApp("/claim/token-1");
     server.fail("post", "/claims/{token}/accept", 409, "claim_used");
-    server.reply("get", "/claims/{token}", { ...CLAIM, guestName: null, refusal: "claim_used" });
+    server.reply("get", "/claims/{token}", buildClaim({ guestName: null, refusal: "claim_used" }));
     await pressButton("Confirm");
     expect(screen.getByText(/already been used/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull();

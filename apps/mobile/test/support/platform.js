@@ -1,2 +1,2 @@
-// Babel inlines this variable. Packages that bypass Babel read it at run time.
+// Metro inlines this variable. In Jest, packages read it at run time.
 process.env["EXPO_OS"] = globalThis.EXPO_OS;

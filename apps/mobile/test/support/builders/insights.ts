@@ -1,7 +1,11 @@
-import type { TeamStatistics, UpcomingFixture } from "@stillin/api-client/insights";
+import type {
+  FixtureInsights,
+  TeamStatistics,
+  UpcomingFixture,
+} from "@stillin/api-client/insights";
 
 import { server } from "../stub-server";
-import { TEAM_IDS } from "./season";
+import { buildFixture, TEAM_IDS } from "./season";
 
 export const INSIGHTS_METADATA = {
   seasonId: 1,
@@ -48,4 +52,23 @@ export function stubInsights(
 ): void {
   server.reply("get", "/fixtures/upcoming", { ...INSIGHTS_METADATA, items: fixtures });
   server.reply("get", "/table", { ...INSIGHTS_METADATA, items: statistics });
+}
+
+export const NO_MEETINGS = { homeTeamWinCount: 0, drawCount: 0, awayTeamWinCount: 0, matches: [] };
+export const HULL_STATISTICS = buildTeamStatistics({
+  teamId: TEAM_IDS.hull,
+  position: 13,
+  homeRecord: "4W 2D 4L",
+});
+
+export function stubFixtureInsights(overrides: Partial<FixtureInsights> = {}) {
+  server.reply("get", "/fixtures/{fixture_id}/insights", {
+    ...INSIGHTS_METADATA,
+    fixture: buildFixture(),
+    forecast: buildUpcomingFixture().forecast,
+    home: HULL_STATISTICS,
+    away: buildTeamStatistics(),
+    headToHead: NO_MEETINGS,
+    ...overrides,
+  });
 }
