@@ -157,7 +157,7 @@ describe("recap text", () => {
 
 test("describeWin names every winner of a shared win", () => {
   expect(describeWin(buildGame({ winnerNames: ["Sam", "Dan"] }), 3, true)).toEqual({
-    title: "You share the win",
+    title: "You share the\u00a0win",
     detail: "Sam and Dan shared the win after 3 rounds of Office League.",
   });
 });

@@ -69,7 +69,7 @@ describe("the hero", () => {
     [
       "through",
       buildSettledGame({ outcome: "win", verdict: "through", fixture: buildScore(3, 0) }),
-      ["You're through", "Arsenal won 3–0.", "Make pick"],
+      ["You're through", "Arsenal won 3–\u20600.", "Make pick"],
     ],
     [
       "repick needed",
@@ -87,12 +87,12 @@ describe("the hero", () => {
         { outcome: "loss", verdict: "lifeLost", fixture: buildScore(0, 1) },
         { extraLives: 2, me: { livesLeft: 1 } },
       ),
-      ["You lost a life", /^Arsenal lost 0–1/, "1 extra life left"],
+      ["You lost a life", /^Arsenal lost 0–\u20601/, "1 extra life left"],
     ],
     [
       "out",
       buildEliminatedGame({ outcome: "draw", fixture: buildScore(1, 1) }),
-      ["You're out", /^Arsenal drew 1–1/, "Fixtures"],
+      ["You're out", /^Arsenal drew 1–\u20601/, "Fixtures"],
     ],
     [
       "void round",

@@ -87,7 +87,7 @@ describe("History", () => {
     expect(screen.getByLabelText("2 left after gameweek 20")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /Gameweek 21/ })).toHaveTextContent(/Results late/);
     expect(screen.getByRole("button", { name: /Gameweek 20/ })).toHaveTextContent(
-      /Arsenal drew 1–1.*1 out/,
+      /Arsenal drew 1–\u20601.*1 out/,
     );
     expect(screen.getByRole("button", { name: /Gameweek 19/ })).toHaveTextContent(/Void/);
   });
@@ -126,7 +126,7 @@ describe("a round's detail", () => {
     const picks = [buildRoundPick({ outcome: "draw", verdict: "out", source: "auto" })];
     await renderRound({ state: "settled", fixtures: [DRAW], picks });
 
-    expect(screen.getByText("Arsenal drew 1–1 Away at Hull")).toBeOnTheScreen();
+    expect(screen.getByText("Arsenal drew 1–\u20601 Away at Hull")).toBeOnTheScreen();
     expect(
       screen.getByText("A draw means out in this game · Picked automatically"),
     ).toBeOnTheScreen();
@@ -146,7 +146,7 @@ describe("a round's detail", () => {
     });
 
     expect(screen.getByText("Out, as it stands")).toBeOnTheScreen();
-    expect(screen.getByText(/Hull are losing 0–2/)).toBeOnTheScreen();
+    expect(screen.getByText(/Hull are losing 0–\u20602/)).toBeOnTheScreen();
     expect(screen.getByText("Grandad")).toBeOnTheScreen();
     expect(screen.getByText(/Shown when the repick closes/)).toBeOnTheScreen();
   });

@@ -54,7 +54,7 @@ test.each<[Partial<RoundPick>, string]>([
 test.each<[Partial<RoundPick>, string | null]>([
   [{ outcome: "win", verdict: "through" }, null],
   [{ outcome: "draw", verdict: "out" }, "A draw means out in this game"],
-  [{ outcome: "postponed", verdict: "through" }, "A postponement survives in this game"],
+  [{ outcome: "postponed", verdict: "through" }, "A postponement is enough in this game"],
   [{ absence: "missed", outcome: null, verdict: "lifeLost" }, "No pick costs a life in this game"],
   [{ outcome: "loss", verdict: "allOut" }, "Back in, as everyone went out"],
   [{ outcome: "loss", verdict: "out", isReinstated: true }, "Put back in by the organiser"],

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     paddingVertical: space[2],
     borderRadius: radius.round,
   },
-  large: { minHeight: 50, paddingHorizontal: space[5] },
+  large: { minHeight: 50, paddingHorizontal: space[3] },
   small: { paddingHorizontal: space[4] },
   ghost: { paddingHorizontal: space[1] },
   grow: { flex: 1, paddingHorizontal: space[2] },

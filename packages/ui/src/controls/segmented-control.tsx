@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** `radio` is a form field and shows `label`; `tabs` uses it as the accessible name only. */
   variant?: "tabs" | "radio";
+  /** Keeps the `label` of a `radio` as the accessible name only. */
+  isLabelHidden?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -31,6 +33,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   value,
   onChange,
   variant = "tabs",
+  isLabelHidden = false,
   disabled = false,
   testID,
 }: SegmentedControlProps<Value>) {
@@ -38,7 +41,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   const isRadio = variant === "radio";
   return (
     <YStack gap={6}>
-      {isRadio && <FieldLabel>{label}</FieldLabel>}
+      {isRadio && !isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View
         role={isRadio ? "radiogroup" : "tablist"}
         aria-label={label}

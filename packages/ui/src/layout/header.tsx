@@ -1,14 +1,25 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { PropsWithChildren, ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { XStack, YStack } from "tamagui";
 
 import { IconButton } from "../controls/button";
 import { Text } from "../primitives/text";
 import { COMPACT_FONT_SCALE } from "../theme/metrics";
-import { useIsCompact } from "./use-is-compact";
 
-/** A longer title is set smaller and, on a compact screen, on its own line below the buttons. */
+/** A longer title is set smaller, on up to two lines. */
 const MAX_TITLE_LENGTH = 22;
+/** The back button, three actions and the margins. */
+const MAX_BUTTONS_WIDTH = 188;
+/** The width that each character needs for a long title to fit on two lines. */
+const TWO_LINE_CHARACTER_WIDTH = 5;
+
+/** True if `title` would take over two lines between the buttons, so it goes below them. */
+function useIsTooLong(title: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  return title.length * TWO_LINE_CHARACTER_WIDTH * scale > width - MAX_BUTTONS_WIDTH;
+}
 
 interface HeaderProps {
   title: string;
@@ -25,9 +36,17 @@ export function Header({
   children,
 }: PropsWithChildren<HeaderProps>) {
   const isLarge = variant === "large";
-  const isLong = title.length > MAX_TITLE_LENGTH;
-  const isStacked = useIsCompact() && isLong && Boolean(actions);
-  const inlineVariant = isLong ? "strong" : "subtitle";
+  const isStacked = useIsTooLong(title) && Boolean(actions);
+  const heading = (
+    <Text
+      role="heading"
+      variant={isLarge ? "title" : "subtitle"}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      {...(title.length > MAX_TITLE_LENGTH && { fontSize: 13, lineHeight: 17 })}
+    >
+      {title}
+    </Text>
+  );
   return (
     <YStack>
       <XStack
@@ -38,22 +57,14 @@ export function Header({
       >
         {back && <IconButton icon={ChevronLeft} label={back.label} onPress={back.onPress} />}
         <YStack flex={1} paddingVertical="$1">
-          {!isStacked && (
-            <Text
-              role="heading"
-              variant={isLarge ? "title" : inlineVariant}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {title}
-            </Text>
-          )}
+          {!isStacked && heading}
         </YStack>
         {actions}
       </XStack>
       {isStacked && (
-        <Text role="heading" variant="strong" paddingHorizontal="$4" paddingBottom="$2">
-          {title}
-        </Text>
+        <YStack paddingHorizontal="$4" paddingBottom="$2">
+          {heading}
+        </YStack>
       )}
       {children ? (
         <YStack gap="$3" paddingHorizontal="$4" paddingBottom="$3">

@@ -57,7 +57,22 @@ const VARIANT_WEIGHTS: Record<TextVariant, FontWeight> = {
 
 const LARGE_VARIANTS = new Set<TextVariant>(["display", "countdown", "title"]);
 
-export function Text({ variant = "body", weight = VARIANT_WEIGHTS[variant], ...props }: TextProps) {
+const WORD_JOINER = "\u2060";
+const ZERO_WIDTH_SPACE = "\u200b";
+
+/** Forbids a line break inside a score, and allows one before the @ of a long e-mail address. */
+function addLineBreakHints(text: string): string {
+  return text
+    .replace(/(\d–)(\d)/g, `$1${WORD_JOINER}$2`)
+    .replace(/(\S{12})@/g, `$1${ZERO_WIDTH_SPACE}@`);
+}
+
+export function Text({
+  variant = "body",
+  weight = VARIANT_WEIGHTS[variant],
+  children,
+  ...props
+}: TextProps) {
   return (
     <StyledText
       variant={variant}
@@ -66,7 +81,9 @@ export function Text({ variant = "body", weight = VARIANT_WEIGHTS[variant], ...p
       maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? COMPACT_FONT_SCALE : undefined}
       aria-level={props.role === "heading" ? 2 : undefined}
       {...props}
-    />
+    >
+      {typeof children === "string" ? addLineBreakHints(children) : children}
+    </StyledText>
   );
 }
 
