@@ -2,7 +2,6 @@ import { hasErrorCode } from "@stillin/api-client";
 import { useAcceptClaim, useClaim } from "@stillin/api-client/claims";
 import type { Claim } from "@stillin/api-client/claims";
 import {
-  Avatar,
   Banner,
   Button,
   EmptyState,
@@ -14,6 +13,7 @@ import {
   ListRow,
   Screen,
   Skeleton,
+  SkeletonRows,
   Text,
   useToast,
 } from "@stillin/ui";
@@ -21,6 +21,7 @@ import { router } from "expo-router";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Shirt from "lucide-react-native/icons/shirt";
 import Unlink from "lucide-react-native/icons/unlink";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
@@ -58,7 +59,7 @@ function ClaimPreview({
         </Text>
         {guestName !== null && (
           <HeroPanel>
-            <Avatar name={guestName} />
+            <IconCircle icon={UserRound} />
             <Text flex={1}>{t("claim.entry", { organiserName, guestName })}</Text>
           </HeroPanel>
         )}
@@ -114,7 +115,12 @@ export function ClaimScreen({ token }: { token: string }) {
   if (hasErrorCode(query.error, "unknown_claim")) {
     return (
       <Screen header={header}>
-        <EmptyState icon={Unlink} title={t("claim.unknown")} message={t("errors.unknown_claim")}>
+        <EmptyState
+          icon={Unlink}
+          tone="warning"
+          title={t("claim.unknown")}
+          message={t("errors.unknown_claim")}
+        >
           <ExitButton gameId={null} />
         </EmptyState>
       </Screen>
@@ -128,7 +134,12 @@ export function ClaimScreen({ token }: { token: string }) {
       <QueryState
         query={query}
         namespace="organiser"
-        skeleton={<Skeleton height={170} radius={22} />}
+        skeleton={
+          <>
+            <Skeleton height={170} radius={22} />
+            <SkeletonRows count={BENEFITS.length} />
+          </>
+        }
       >
         {(loadedClaim) => <ClaimPreview claim={loadedClaim} />}
       </QueryState>

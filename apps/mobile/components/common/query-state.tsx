@@ -1,6 +1,7 @@
 import { isAccessDenied, useConnectionState } from "@stillin/api-client";
 import { ErrorState, SkeletonGroup, SkeletonRows, YStack } from "@stillin/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -54,6 +55,7 @@ export function QueryState<Data>({
           message={
             isConnected ? getErrorMessage(query.error, namespace) : t("connection.notCached")
           }
+          {...(!isConnected && { icon: WifiOff, tone: "warning" })}
           retryLabel={t("actions.retry")}
           isRetrying={query.isFetching}
           onRetry={() => void query.refetch()}

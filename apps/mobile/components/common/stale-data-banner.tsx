@@ -1,4 +1,4 @@
-import { useConnectionState, useServerTimeStore } from "@stillin/api-client";
+import { useConnectionState, useIsConnected, useServerTimeStore } from "@stillin/api-client";
 import { Banner } from "@stillin/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -10,14 +10,20 @@ interface StaleDataBannerProps {
   query: Pick<UseQueryResult, "dataUpdatedAt" | "isError" | "refetch">;
 }
 
-/** Shows when `query` was last fetched, while there is no connection or its refetch has failed. */
+/** True while `query` has data, and there is no connection or its refetch has failed. */
+export function useIsStale(query: StaleDataBannerProps["query"]): boolean {
+  const isConnected = useIsConnected();
+  // Read last: React Query re-renders the owner of `query` for each property that has been read.
+  return (!isConnected || query.isError) && query.dataUpdatedAt !== 0;
+}
+
+/** Shows when `query` was last fetched, while it is stale. */
 export function StaleDataBanner({ query }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const connection = useConnectionState();
   const offsetMs = useServerTimeStore((state) => state.offsetMs);
-  if (connection === "connected" && !query.isError) return null;
-  // Read last: React Query re-renders the owner of `query` for each property that has been read.
-  if (query.dataUpdatedAt === 0) return null;
+  const isStale = useIsStale(query);
+  if (!isStale) return null;
 
   const time = formatRelativeDateTime(query.dataUpdatedAt + offsetMs);
   const reason = t(`connection.${connection === "connected" ? "refreshFailed" : connection}`);

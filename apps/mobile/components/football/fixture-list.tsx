@@ -1,5 +1,13 @@
 import type { Fixture } from "@stillin/api-client/season";
-import { FixtureRow, ListGroup, SectionLabel, Text, YStack } from "@stillin/ui";
+import {
+  FixtureRow,
+  ListGroup,
+  SectionLabel,
+  Skeleton,
+  SkeletonRows,
+  Text,
+  YStack,
+} from "@stillin/ui";
 import { router } from "expo-router";
 import { Fragment } from "react";
 
@@ -55,6 +63,15 @@ function FixtureItem({ fixture, isPicked, getTeam }: FixtureItemProps) {
         </Text>
       )}
     </YStack>
+  );
+}
+
+export function FixtureListSkeleton() {
+  return (
+    <>
+      <Skeleton height={14} width={150} />
+      <SkeletonRows count={7} shape="fixture" />
+    </>
   );
 }
 

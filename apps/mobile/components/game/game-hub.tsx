@@ -1,13 +1,15 @@
-import { isAccessDenied } from "@stillin/api-client";
+import { hasErrorCode, isAccessDenied } from "@stillin/api-client";
 import { hasGameAccess, useGame } from "@stillin/api-client/games";
-import { Screen, Skeleton, SkeletonRows } from "@stillin/ui";
+import { Screen, Skeleton } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "../common/back-header";
 import { QueryState } from "../common/query-state";
 import { StaleDataBanner } from "../common/stale-data-banner";
+import { FixtureListSkeleton } from "../football/fixture-list";
 import { GameActions } from "./game-actions";
 import { GameContext } from "./game-context";
+import { GameNotFound } from "./game-not-found";
 import { GameTabs } from "./game-tabs";
 
 /** Loads a game and provides it to its tabs. */
@@ -17,6 +19,13 @@ export function GameHub({ gameId }: { gameId: string }) {
   const visibleGame = isAccessDenied(query.error) ? undefined : query.data;
   const hasActions = visibleGame && hasGameAccess(visibleGame);
 
+  if (hasErrorCode(query.error, "game_not_found")) {
+    return (
+      <Screen header={<BackHeader title={t("title")} />}>
+        <GameNotFound />
+      </Screen>
+    );
+  }
   return (
     <Screen
       variant="fixed"
@@ -35,7 +44,7 @@ export function GameHub({ gameId }: { gameId: string }) {
           <>
             <Skeleton height={40} radius={14} />
             <Skeleton height={210} radius={22} />
-            <SkeletonRows count={5} />
+            <FixtureListSkeleton />
           </>
         }
       >

@@ -8,7 +8,6 @@ import type { PlayersLeftPoint } from "@/lib/game/standings";
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 4;
 const MIN_BAR_WIDTH = 40;
-const MAX_BAR_WIDTH = 96;
 
 /** A bar per point. Bars that do not fit scroll sideways, starting at the latest. */
 export function PlayersLeftChart({ points }: { points: PlayersLeftPoint[] }) {
@@ -33,7 +32,6 @@ export function PlayersLeftChart({ points }: { points: PlayersLeftPoint[] }) {
           aria-label={t(gameweek === null ? "chart.startBar" : "chart.bar", { gameweek, count })}
           flexGrow={1}
           width={MIN_BAR_WIDTH * fontScale}
-          maxWidth={MAX_BAR_WIDTH}
           gap="$1"
         >
           <Text variant="strong" fontSize={13} textAlign="center">

@@ -14,6 +14,7 @@ import {
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import Lock from "lucide-react-native/icons/lock";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
@@ -99,6 +100,7 @@ export function GameCard({ game }: { game: Game }) {
       <SplitRow>
         <XStack alignItems="center" gap={10} flexGrow={1} flexBasis={MIN_SUMMARY_WIDTH * fontScale}>
           {teamId ? <Shirt shirt={getTeam(teamId).shirt} /> : null}
+          {game.me.status === "eliminated" && title ? <IconCircle icon={X} tone="danger" /> : null}
           {needsPick && <IconCircle icon={Clock} tone="warning" />}
           {lockedGameweek && !teamId ? <IconCircle icon={Lock} tone="neutral" /> : null}
           <YStack flex={1}>

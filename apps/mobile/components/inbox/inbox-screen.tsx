@@ -4,7 +4,7 @@ import { Button, Header, Screen, XStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
-import { StaleDataBanner } from "@/components/common/stale-data-banner";
+import { StaleDataBanner, useIsStale } from "@/components/common/stale-data-banner";
 import { useErrorToast } from "@/lib/use-error-toast";
 
 import { InboxList } from "./inbox-list";
@@ -30,10 +30,9 @@ function MarkAllReadButton({ newestId }: { newestId: string }) {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const isConnected = useIsConnected();
   const query = useInbox();
   const newestId = query.data?.unreadCount ? query.data.items[0]?.id : undefined;
-  const isStale = query.data !== undefined && (!isConnected || query.isError);
+  const isStale = useIsStale(query);
 
   return (
     <Screen

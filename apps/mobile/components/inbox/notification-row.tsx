@@ -22,14 +22,16 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       <XStack gap="$3" paddingHorizontal={14} paddingVertical="$3" alignItems="flex-start">
         <IconCircle {...NOTIFICATION_ICONS[type]} />
         <YStack flex={1} gap={2}>
-          <XStack gap="$2" alignItems="center">
+          <XStack gap="$2" alignItems="flex-start">
             <Text variant="caption" weight="semibold" flex={1}>
               {gameName}
             </Text>
-            <Text variant="caption">{time}</Text>
-            {!isRead && (
-              <YStack width={9} height={9} borderRadius="$round" backgroundColor="$accent" />
-            )}
+            <XStack gap="$2" alignItems="center">
+              <Text variant="caption">{time}</Text>
+              {!isRead && (
+                <YStack width={9} height={9} borderRadius="$round" backgroundColor="$accent" />
+              )}
+            </XStack>
           </XStack>
           <Text variant="strong" weight={isRead ? "semibold" : "bold"}>
             {title}

@@ -42,18 +42,18 @@ export function StatisticsComparison({ left, right }: Record<"left" | "right", T
           paddingHorizontal={14}
           paddingVertical="$1"
         >
-          <XStack minWidth={102}>
+          <XStack flex={1} flexBasis={0}>
             <MetricValue metric={metric} statistics={left} />
           </XStack>
           <Text
             variant="caption"
-            flex={1}
+            flexShrink={1}
             textAlign="center"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {t(`statistics.${metric}`)}
           </Text>
-          <XStack minWidth={102} justifyContent="flex-end">
+          <XStack flex={1} flexBasis={0} justifyContent="flex-end">
             <MetricValue metric={metric} statistics={right} />
           </XStack>
         </XStack>

@@ -21,6 +21,7 @@ function ClosedInvite({ game }: { game: Game }) {
   return (
     <EmptyState
       icon={DoorClosed}
+      tone="neutral"
       title={t("closed.title")}
       message={t(`closed.${reason}`, { name: game.name, deadline })}
     >
@@ -36,7 +37,8 @@ function ClosedInvite({ game }: { game: Game }) {
 function InviteContent({ game }: { game: Game }) {
   const { t } = useTranslation("errors");
   const hasDeadlinePassed = useHasPassed(game.joinDeadline);
-  if (game.joinCode === null) return <EmptyState icon={DoorClosed} title={t("member_removed")} />;
+  if (game.joinCode === null)
+    return <EmptyState icon={DoorClosed} tone="neutral" title={t("member_removed")} />;
   if (game.state !== "open" || hasDeadlinePassed) return <ClosedInvite game={game} />;
   return (
     <>

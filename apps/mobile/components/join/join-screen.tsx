@@ -74,7 +74,12 @@ export function JoinScreen({ code }: { code: string }) {
   if (hasErrorCode(query.error, "unknown_code")) {
     return (
       <Screen header={header}>
-        <EmptyState icon={TicketX} title={t("unknown.title")} message={t("unknown.body")}>
+        <EmptyState
+          icon={TicketX}
+          tone="warning"
+          title={t("unknown.title")}
+          message={t("unknown.body")}
+        >
           <AnotherCodeButton />
         </EmptyState>
       </Screen>

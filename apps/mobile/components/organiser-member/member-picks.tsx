@@ -1,7 +1,7 @@
 import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
 import type { OwnPick } from "@stillin/api-client/picks";
-import { ListGroup, ListRow, Shirt, Text } from "@stillin/ui";
+import { ListGroup, ListRow, Shirt } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { usePickEntrySheet } from "@/components/organiser/use-pick-entry-sheet";
@@ -54,7 +54,8 @@ export function MemberPicks({ game, member, picks }: MemberPicksProps) {
   const { t } = useTranslation("organiser");
   const { sheet, openSheet } = usePickEntrySheet(game);
   const entries = listPickEntries(game, member, picks);
-  const isWaiting = game.nextRound !== null && member.status === "alive" && !member.hasPicked;
+  const { nextRound } = game;
+  const isWaiting = nextRound !== null && member.status === "alive" && !member.hasPicked;
   return (
     <>
       {entries.length > 0 && (
@@ -65,7 +66,13 @@ export function MemberPicks({ game, member, picks }: MemberPicksProps) {
         </ListGroup>
       )}
       {entries.length === 0 && isWaiting && member.id !== game.me.memberId && (
-        <Text variant="caption">{t("pickEntry.notAllowed", { name: member.displayName })}</Text>
+        <ListGroup>
+          <ListRow
+            leading={<Shirt shirt={null} />}
+            title={t("pickEntry.missing", { gameweek: nextRound.gameweek })}
+            subtitle={t("pickEntry.notAllowed", { name: member.displayName })}
+          />
+        </ListGroup>
       )}
       {sheet}
     </>

@@ -6,11 +6,13 @@ import type { RulingStatus } from "@stillin/api-client/rulings";
 import {
   Avatar,
   Badge,
+  COMPACT_FONT_SCALE,
   EmptyState,
   Screen,
   ScreenScroll,
   SegmentedControl,
   SkeletonRows,
+  SplitRow,
   Text,
   XStack,
   YStack,
@@ -44,15 +46,20 @@ function MemberHeading({ game, member }: MemberProps) {
     <XStack gap="$3" alignItems="center" paddingVertical="$1">
       <Avatar name={member.displayName} size={56} />
       <YStack flex={1} gap={2}>
-        <Text role="heading" variant="headline">
-          {member.displayName}
-        </Text>
+        <SplitRow>
+          <Text
+            role="heading"
+            variant="headline"
+            maxWidth="100%"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {member.displayName}
+          </Text>
+          <Badge {...getStatusBadge(member, game)} />
+        </SplitRow>
         <Text variant="caption">
           {[describeMember(member, game), joinedText].filter(Boolean).join(" · ")}
         </Text>
-      </YStack>
-      <YStack>
-        <Badge {...getStatusBadge(member, game)} />
       </YStack>
     </XStack>
   );
@@ -129,6 +136,7 @@ export function MemberScreen({ gameId, memberId }: { gameId: string; memberId: s
           ) : (
             <EmptyState
               icon={UserX}
+              tone="neutral"
               title={t("member.missing.title")}
               message={t("member.missing.body")}
             />

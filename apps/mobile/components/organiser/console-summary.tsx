@@ -1,5 +1,5 @@
 import type { Game } from "@stillin/api-client/games";
-import { Banner, HeroCard } from "@stillin/ui";
+import { Banner, HeroCard, SplitRow } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { RematchCard } from "@/components/rematch/rematch-card";
@@ -21,7 +21,9 @@ function IdleHero({ game }: { game: Game }) {
   }[game.state];
   return (
     <HeroCard>
-      <HeroTitle {...text} />
+      <SplitRow>
+        <HeroTitle {...text} />
+      </SplitRow>
     </HeroCard>
   );
 }

@@ -3,6 +3,8 @@ import type { Game } from "@stillin/api-client/games";
 import type { Member } from "@stillin/api-client/members";
 import { Avatar, Badge, Button, EmptyState, ListRow, SearchField, YStack } from "@stillin/ui";
 import { router } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -48,6 +50,7 @@ export function MembersTab({
   const { t } = useTranslation("organiser");
   const [searchText, setSearchText] = useState("");
   const rows = searchMembers(members, searchText);
+  const isSearching = searchText !== "";
   const emptyKey = members.length === 0 ? "members.empty" : "members.noMatch";
 
   return (
@@ -58,23 +61,30 @@ export function MembersTab({
       header={
         <>
           {header}
-          <YStack paddingBottom="$3">
-            <SearchField
-              label={t("members.search")}
-              clearLabel={t("members.clearSearch")}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          </YStack>
+          {members.length > 0 && (
+            <YStack paddingBottom="$3">
+              <SearchField
+                label={t("members.search")}
+                clearLabel={t("members.clearSearch")}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </YStack>
+          )}
         </>
       }
       footer={
         <>
           {rows.length === 0 && (
-            <EmptyState title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.body`)} />
+            <EmptyState
+              icon={isSearching ? SearchX : UserRoundPlus}
+              tone={isSearching ? "neutral" : "success"}
+              title={t(`${emptyKey}.title`)}
+              message={t(`${emptyKey}.body`)}
+            />
           )}
-          <AddGuest gameId={game.id} refusal={overview.guestRefusal} />
-          {overview.canCancel && (
+          {!isSearching && <AddGuest gameId={game.id} refusal={overview.guestRefusal} />}
+          {!isSearching && overview.canCancel && (
             <Button
               variant="ghostDestructive"
               label={t("cancelGame")}

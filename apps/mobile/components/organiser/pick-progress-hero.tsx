@@ -33,6 +33,7 @@ interface PickProgressProps {
   progress: PickProgress;
 }
 
+/** A child of a `SplitRow`: in a column, its `flexBasis` would be a height. */
 export function HeroTitle({ title, detail }: { title: string; detail: string | null }) {
   const { fontScale } = useWindowDimensions();
   return (
@@ -103,11 +104,12 @@ export function PickProgressHero(props: PickProgressProps) {
   const { lockAt, unpickedMembers } = props.progress;
   const time = formatWeekdayTime(lockAt);
   const count = unpickedMembers.length;
+  const completeTitle = t(props.game.aliveCount > 0 ? "hero.allPicked" : "hero.noPlayers");
   return (
     <HeroCard>
       <SplitRow rowGap="$3">
         <HeroTitle
-          title={count > 0 ? t("hero.unpicked", { count }) : t("hero.allPicked")}
+          title={count > 0 ? t("hero.unpicked", { count }) : completeTitle}
           detail={t("hero.lock", { time })}
         />
         <RemindButton {...props} />

@@ -27,7 +27,7 @@ interface PickSheetProps {
   member?: { id: string; displayName: string };
 }
 
-const SKELETON = <SkeletonRows count={9} />;
+const SKELETON = <SkeletonRows count={12} />;
 
 export function PickSheet({
   isOpen,

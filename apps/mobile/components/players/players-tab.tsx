@@ -1,6 +1,6 @@
 import { invalidateGame } from "@stillin/api-client";
 import { useMembers } from "@stillin/api-client/members";
-import { Button, Skeleton, SkeletonRows, Text } from "@stillin/ui";
+import { Button, EmptyState, Skeleton, SkeletonRows } from "@stillin/ui";
 import { router } from "expo-router";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { useState } from "react";
@@ -23,6 +23,14 @@ export function PlayersTab() {
   const query = useMembers(game.id, usePickPolling(game));
   const getTeam = useTeamLookup(game.seasonId);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const inviteButton = game.state === "open" && (
+    <Button
+      variant="secondary"
+      icon={UserRoundPlus}
+      label={t("invite")}
+      onPress={() => router.push(`/games/${game.id}/invite`)}
+    />
+  );
 
   return (
     <QueryState
@@ -39,7 +47,7 @@ export function PlayersTab() {
       {(members) => (
         <>
           <SectionedList
-            header={<PlayersSummary game={game} />}
+            header={members.length > 0 && <PlayersSummary game={game} />}
             sections={groupMembers(members, game.me.memberId).map((group) => ({
               key: group.status,
               title: t(`sections.${group.status}`, { count: group.members.length }),
@@ -54,21 +62,13 @@ export function PlayersTab() {
               />
             )}
             footer={
-              <>
-                {members.length === 0 && (
-                  <Text color="$muted" textAlign="center" paddingVertical="$4">
-                    {t("empty")}
-                  </Text>
-                )}
-                {game.state === "open" && (
-                  <Button
-                    variant="secondary"
-                    icon={UserRoundPlus}
-                    label={t("inviteMore")}
-                    onPress={() => router.push(`/games/${game.id}/invite`)}
-                  />
-                )}
-              </>
+              members.length === 0 ? (
+                <EmptyState icon={UserRoundPlus} title={t("empty.title")} message={t("empty.body")}>
+                  {inviteButton}
+                </EmptyState>
+              ) : (
+                inviteButton
+              )
             }
             onRefresh={() => invalidateGame(game.id)}
           />

@@ -61,6 +61,7 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
       <Screen header={header}>
         <EmptyState
           icon={CalendarOff}
+          tone="neutral"
           title={t("noRecap")}
           message={t("errors.round_not_settled")}
         />

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
-import { StaleDataBanner } from "@/components/common/stale-data-banner";
+import { StaleDataBanner, useIsStale } from "@/components/common/stale-data-banner";
 
 import { RoundDetail } from "./round-detail";
 
@@ -27,6 +27,7 @@ export function RoundScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
   const { t } = useTranslation("history");
   const gameQuery = useGame(gameId);
   const roundQuery = useRound(gameId, gameweek);
+  const isStale = useIsStale(roundQuery);
   const shareButton = roundQuery.data?.state === "settled" && (
     <IconButton
       icon={Share}
@@ -40,7 +41,7 @@ export function RoundScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
       variant="fixed"
       header={
         <BackHeader title={t("gameweek", { gameweek })} actions={shareButton}>
-          <StaleDataBanner query={roundQuery} />
+          {isStale && <StaleDataBanner query={roundQuery} />}
         </BackHeader>
       }
     >

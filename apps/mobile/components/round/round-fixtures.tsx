@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { usePickPolling } from "@/lib/game/pick-polling";
 
 import { QueryState } from "../common/query-state";
-import { FixtureList } from "../football/fixture-list";
+import { FixtureList, FixtureListSkeleton } from "../football/fixture-list";
 
 export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number }) {
   const { t } = useTranslation("game");
@@ -18,14 +18,15 @@ export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number
   const myPick = [repick, nextRound, latestRound].find(
     (round) => round?.gameweek === gameweek,
   )?.myPick;
-  const caption = hasPickedCount
-    ? t("fixtures.pickedCount", { picked: nextRound.pickedCount, total: game.aliveCount })
-    : t("header.gameweek", { gameweek });
+  const caption =
+    hasPickedCount && game.aliveCount > 0
+      ? t("fixtures.pickedCount", { picked: nextRound.pickedCount, total: game.aliveCount })
+      : t("header.gameweek", { gameweek });
 
   return (
     <>
       <SectionHeading title={t("fixtures.title")} caption={caption} />
-      <QueryState query={query} hasBanner={false}>
+      <QueryState query={query} hasBanner={false} skeleton={<FixtureListSkeleton />}>
         {(fixtures) =>
           fixtures.length === 0 ? (
             <Banner message={t("fixtures.empty")} />

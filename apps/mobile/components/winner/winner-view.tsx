@@ -28,6 +28,9 @@ import { markWinSeen } from "@/lib/recap/winner-redirect";
 import { describeWin } from "@/lib/recap/winner-text";
 import { useShare } from "@/lib/share";
 
+/** Above this count the shirts shrink, so that the picks of a whole season fit on the screen. */
+const MAX_LARGE_SHIRT_COUNT = 21;
+
 function TrophyMedal() {
   const isCompact = useIsCompact();
   return (
@@ -64,14 +67,14 @@ function WinningPicks({ game }: { game: Game }) {
       flexWrap="wrap"
       justifyContent="center"
       columnGap={6}
-      rowGap="$3"
+      rowGap="$2"
     >
       {teams.map((team, index) => (
         <ShirtTag
           key={index}
           shirt={team.shirt}
           label={team.shortName}
-          size={isCompact ? 32 : 40}
+          size={isCompact || teams.length > MAX_LARGE_SHIRT_COUNT ? 28 : 40}
         />
       ))}
     </XStack>

@@ -34,6 +34,15 @@ describe("the console", () => {
     expect(screen.getByText("Only the game's organiser can do this.")).toBeOnTheScreen();
   });
 
+  test("does not say that everyone has picked in a game without players", async () => {
+    stubConsole({
+      game: { ...OPEN_GAME.game, aliveCount: 0, playerCount: 0 },
+      overview: { pickProgress: { gameweek: 21, lockAt: LOCK_AT, unpickedMembers: [] } },
+    });
+    await renderApp(CONSOLE_HREF);
+    expect(screen.getByText("Waiting for players")).toBeOnTheScreen();
+  });
+
   test("replaces Remind once the reminders are sent", async () => {
     stubConsole();
     await renderApp(CONSOLE_HREF);

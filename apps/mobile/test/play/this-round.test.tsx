@@ -289,3 +289,10 @@ test("a non-playing organiser only follows the game after a handover", async () 
   expect(screen.getByText("You're following this game, not playing in it.")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Manage game" })).toBeNull();
 });
+
+test("a game that the user is not in offers Home instead of a retry", async () => {
+  server.fail("get", "/games/{game_id}", 404, "game_not_found");
+  await renderApp(GAME_HREF);
+  expect(screen.getByRole("button", { name: "Go to my games" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Try again" })).not.toBeOnTheScreen();
+});

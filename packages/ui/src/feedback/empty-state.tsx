@@ -6,6 +6,7 @@ import { YStack } from "tamagui";
 import { Button } from "../controls/button";
 import { IconCircle, type IconComponent } from "../primitives/icon";
 import { Text } from "../primitives/text";
+import type { Tone } from "../theme/palettes";
 
 const ICON_SIZE = 72;
 
@@ -13,6 +14,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   icon?: IconComponent;
+  tone?: Tone;
   illustration?: ReactNode;
   testID?: string;
 }
@@ -21,6 +23,7 @@ export function EmptyState({
   title,
   message,
   icon,
+  tone = "success",
   illustration,
   testID,
   children,
@@ -36,7 +39,7 @@ export function EmptyState({
       paddingBottom={56}
     >
       <YStack alignItems="center" gap="$5">
-        {icon ? <IconCircle icon={icon} tone="success" size={ICON_SIZE} /> : illustration}
+        {icon ? <IconCircle icon={icon} tone={tone} size={ICON_SIZE} /> : illustration}
         <YStack gap={10} alignSelf="stretch">
           <Text role="heading" variant="headline" fontSize={22} lineHeight={28} textAlign="center">
             {title}
@@ -53,7 +56,7 @@ export function EmptyState({
   );
 }
 
-interface ErrorStateProps extends Pick<EmptyStateProps, "title" | "message" | "testID"> {
+interface ErrorStateProps extends Omit<EmptyStateProps, "illustration"> {
   retryLabel: string;
   onRetry: () => void;
   isRetrying?: boolean;
@@ -61,10 +64,7 @@ interface ErrorStateProps extends Pick<EmptyStateProps, "title" | "message" | "t
 
 export function ErrorState({ retryLabel, onRetry, isRetrying, ...props }: ErrorStateProps) {
   return (
-    <EmptyState
-      {...props}
-      illustration={<IconCircle icon={CloudAlert} tone="danger" size={ICON_SIZE} />}
-    >
+    <EmptyState icon={CloudAlert} tone="danger" {...props}>
       <Button label={retryLabel} icon={RotateCw} onPress={onRetry} loading={isRetrying} />
     </EmptyState>
   );

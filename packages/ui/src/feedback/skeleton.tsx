@@ -49,23 +49,48 @@ export function SkeletonGroup({ label, children }: PropsWithChildren<{ label: st
   );
 }
 
-export function SkeletonRows({ count }: { count: number }) {
+const ROW_SHAPES = {
+  /** A picture, two lines of text and a badge. */
+  list: (
+    <>
+      <Skeleton height={36} width={36} />
+      <YStack flex={1} gap="$2">
+        <Skeleton height={12} width="55%" />
+        <Skeleton height={10} width="35%" />
+      </YStack>
+      <Skeleton height={24} width={56} />
+    </>
+  ),
+  /** Two teams on either side of a time or a score. */
+  fixture: (
+    <>
+      <Skeleton height={12} width="20%" />
+      <Skeleton height={26} width={26} />
+      <Skeleton height={14} width={44} />
+      <Skeleton height={26} width={26} />
+      <Skeleton height={12} width="20%" />
+    </>
+  ),
+};
+
+interface SkeletonRowsProps {
+  count: number;
+  shape?: keyof typeof ROW_SHAPES;
+}
+
+export function SkeletonRows({ count, shape = "list" }: SkeletonRowsProps) {
   return (
     <ListGroup>
       {Array.from({ length: count }, (_, index) => (
         <XStack
           key={index}
           alignItems="center"
+          justifyContent="center"
           gap={10}
           paddingHorizontal={14}
           paddingVertical={10}
         >
-          <Skeleton height={36} width={36} />
-          <YStack flex={1} gap="$2">
-            <Skeleton height={12} width="55%" />
-            <Skeleton height={10} width="35%" />
-          </YStack>
-          <Skeleton height={24} width={56} />
+          {ROW_SHAPES[shape]}
         </XStack>
       ))}
     </ListGroup>
