@@ -1,5 +1,6 @@
 """docs/rules.md, rule 5.6."""
 
+from datetime import timedelta
 from functools import partial
 
 import pytest
@@ -90,6 +91,88 @@ def test_5_6_late_correction_waits_for_the_organiser(game, season, apply_action)
     assert game.list_notice_types("Bob")[-1] == "correctionPending"
     apply_action(apply_correction, gameweek=1)
     assert list(game.get_statuses().values()) == ["eliminated", "alive", "alive", "alive"]
+
+
+@pytest.fixture
+def late_correction(game, season):
+    season.lock(2)
+    reverse_result(season)
+
+
+def list_pending_notices(game):
+    """Return the bodies of Cat's notices of a pending correction, oldest first."""
+    items = game.users["Cat"].get_json("/notifications")["items"]
+    return [each["body"] for each in reversed(items) if each["type"] == "correctionPending"]
+
+
+@pytest.mark.parametrize(
+    ("team_id", "score"), [(F, (3, 1)), (B, (4, 1))], ids=["same fixture", "other fixture"]
+)
+def test_5_6_second_late_correction_that_changes_no_outcome_tells_nobody(
+    game, season, late_correction, team_id, score
+):
+    season.set_result(1, team_id, *score)
+
+    season.run_job()
+
+    assert len(list_pending_notices(game)) == 1
+    assert game.get_view()["pendingCorrectionGameweeks"] == [1]
+
+
+def test_5_6_second_late_correction_of_a_fixture_without_pickers_tells_nobody(create_game, season):
+    game = create_game("Ann", "Bob", "Cat")
+    game.save_picks(1, Ann=A, Bob=F, Cat=C)
+    season.play(1)
+    season.lock(2)
+    reverse_result(season)
+    season.set_result(1, B, 0, 1)
+
+    season.run_job()
+
+    assert len(list_pending_notices(game)) == 1
+
+
+@pytest.mark.parametrize(
+    ("team_id", "expected_score"), [(F, "Team A 1–1 Team F"), (B, "Team B 1–1 Team E")]
+)
+def test_5_6_second_late_correction_that_changes_an_outcome_gives_its_own_score(
+    game, season, late_correction, team_id, expected_score
+):
+    season.set_result(1, team_id, 1, 1)
+
+    season.run_job()
+
+    _, second_body = list_pending_notices(game)
+    assert expected_score in second_body
+
+
+@pytest.fixture
+def withdrawn_result(app, create_game, season):
+    """The game whose round 1 settled on the operator's 1-0 for A, which they then cleared."""
+    game = create_game("Ann", "Bob", "Cat", "Dan")
+    game.save_picks(1, Ann=A, Bob=B, Cat=C, Dan=F)
+    season.lock(1)
+    season.set_result(1, B, 1, 0)
+    season.set_result(1, C, 1, 0)
+    season.feed.get_fixture(1, A).score = (0, 0)
+    season.advance_to(season.get_lock_time(1) + timedelta(hours=12))
+    for arguments in (["correct", "TMA", "TMF", "1-0"], ["clear", "TMA", "TMF"]):
+        assert app.test_cli_runner().invoke(args=["feed", *arguments]).exit_code == 0
+        season.run_job()
+    return game
+
+
+def test_5_6_live_score_does_not_replace_a_withdrawn_result(withdrawn_result):
+    statuses = withdrawn_result.get_statuses()
+
+    assert list(statuses.values()) == ["alive", "alive", "alive", "eliminated"]
+
+
+def test_5_6_result_that_replaces_a_withdrawn_one_is_a_correction(withdrawn_result, season):
+    reverse_result(season)
+
+    statuses = withdrawn_result.get_statuses()
+    assert list(statuses.values()) == ["eliminated", "alive", "alive", "alive"]
 
 
 def test_5_6_correction_returns_a_life(create_game, season):

@@ -119,6 +119,7 @@ def save_gameweeks(db: Session, old: Calendar, new: Calendar) -> None:
             "previous_kickoff": fixture.previous_kickoff,
             "rescheduled_revision": fixture.rescheduled_revision,
             "is_late_return": fixture.is_late_return,
+            "outcome_revision": fixture.outcome_revision,
         }
         for gameweek in changed
         for fixture in gameweek.fixtures

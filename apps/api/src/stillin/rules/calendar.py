@@ -36,10 +36,16 @@ class Fixture:
     rescheduled_revision: int = 0
     # Postponed at the lock and restored after it: counts for existing picks, takes no new ones.
     is_late_return: bool = False
+    # Calendar revision that last changed or withdrew the outcome of this fixture's result.
+    outcome_revision: int = 0
 
     @property
     def is_postponed(self) -> bool:
         return self.status is FixtureStatus.POSTPONED
+
+    @property
+    def is_complete(self) -> bool:
+        return self.status in (FixtureStatus.FINISHED, FixtureStatus.POSTPONED)
 
     @property
     def is_playable(self) -> bool:
@@ -83,8 +89,7 @@ class Gameweek:
 
     @cached_property
     def is_complete(self) -> bool:
-        final_statuses = (FixtureStatus.FINISHED, FixtureStatus.POSTPONED)
-        return all(fixture.status in final_statuses for fixture in self.fixtures)
+        return all(fixture.is_complete for fixture in self.fixtures)
 
     @cached_property
     def fixtures_by_id(self) -> Mapping[int, Fixture]:

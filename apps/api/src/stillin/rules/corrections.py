@@ -3,12 +3,12 @@
 from dataclasses import replace
 from datetime import datetime
 
-from stillin.rules.calendar import Calendar, Gameweek
+from stillin.rules.calendar import Calendar, Fixture, Gameweek
 from stillin.rules.consequences import compare_games
 from stillin.rules.ending import revise_game
 from stillin.rules.enums import GameState, MemberStatus, Outcome, Verdict
 from stillin.rules.events import AuditAction, AuditEvent, Details, Notice, NoticeType
-from stillin.rules.settlement import get_fixture_outcome, settle_round
+from stillin.rules.settlement import get_fixture_outcome, is_awaiting_result, settle_round
 from stillin.rules.state import Game, Member
 
 
@@ -22,8 +22,11 @@ def handle_corrections(game: Game, calendar: Calendar, now: datetime) -> Game:
     ]
     for current in corrected_rounds:
         gameweek = calendar.gameweeks[current.gameweek]
-        if not any(is_affected(member, gameweek) for member in game.members):
+        fixture = _find_corrected_fixture(game, gameweek)
+        if fixture is None:
             game = game.with_round(replace(current, has_pending_correction=False))
+            continue
+        if current.has_pending_correction and fixture.outcome_revision <= game.calendar_revision:
             continue
         resettled = resettle_round(game, calendar, now, current.gameweek)
         details = describe_correction(game, resettled, gameweek)
@@ -37,15 +40,14 @@ def handle_corrections(game: Game, calendar: Calendar, now: datetime) -> Game:
 
 
 def describe_correction(before: Game, resettled: Game, gameweek: Gameweek) -> Details:
-    """Return the first corrected result, from the home team's side, and the affected members.
+    """Return the latest corrected result, from the home team's side, and the affected members.
 
     Through the all-out rule, a correction also affects members who picked other fixtures.
     """
-    pickers = [member for member in before.members if is_affected(member, gameweek)]
-    fixture_ids = {member.picks[gameweek.number].fixture_id for member in pickers}
-    fixture = next((each for each in gameweek.fixtures if each.id in fixture_ids), None)
+    fixture = _find_corrected_fixture(before, gameweek)
     if fixture is None:
         return Details(gameweek=gameweek.number)
+    pickers = [member for member in before.members if is_affected(member, gameweek)]
     consequence = compare_games(before, resettled)
     member_ids = [*(each.id for each in pickers), *consequence.out_ids, *consequence.returning_ids]
     return Details(
@@ -63,6 +65,9 @@ def is_affected(member: Member, gameweek: Gameweek) -> bool:
     """Return whether the member's settled outcome differs from their fixture's result."""
     pick = member.picks.get(gameweek.number)
     if pick is None or pick.verdict is None or pick.is_overridden or _is_set_by_organiser(member):
+        return False
+    # A withdrawn result stands until another replaces it.
+    if is_awaiting_result(pick, gameweek):
         return False
     # A fixture that returns for other games after this round settled is not a correction.
     return pick.outcome not in (Outcome.POSTPONED, get_fixture_outcome(pick, gameweek))
@@ -119,6 +124,17 @@ def rewind_member(member: Member, number: int) -> Member:
         lives_lost=member.lives_lost - sum(pick.verdict is Verdict.LIFE_LOST for pick in undone),
         picks={**member.picks, **{pick.gameweek: replace(pick, verdict=None) for pick in undone}},
     )
+
+
+def _find_corrected_fixture(game: Game, gameweek: Gameweek) -> Fixture | None:
+    """Return, of the affected members' fixtures, the one whose outcome changed last."""
+    fixture_ids = {
+        member.picks[gameweek.number].fixture_id
+        for member in game.members
+        if is_affected(member, gameweek)
+    }
+    fixtures = (each for each in gameweek.fixtures if each.id in fixture_ids)
+    return max(fixtures, key=lambda each: each.outcome_revision, default=None)
 
 
 def _is_set_by_organiser(member: Member) -> bool:

@@ -126,6 +126,12 @@ def _update_gameweek(
             is_late_return = is_closed and _was_absent_at_lock(stored, old)
             fixtures.append(_update_listing(stored, listing, revision, is_late_return))
     is_corrected = any(map(_is_result_changed, old.fixtures, fixtures))
+    fixtures = [
+        replace(fixture, outcome_revision=revision)
+        if _is_outcome_changed(stored, fixture)
+        else fixture
+        for stored, fixture in zip(old.fixtures, fixtures, strict=True)
+    ]
     if not is_closed:
         fixtures.extend(_mark_added(calendar, listing) for listing in listings_by_id.values())
 
@@ -161,6 +167,7 @@ def _update_listing(
         previous_kickoff=stored.kickoff if is_moved else stored.previous_kickoff,
         rescheduled_revision=revision if is_rescheduled else stored.rescheduled_revision,
         is_late_return=is_late_return,
+        outcome_revision=stored.outcome_revision,
     )
     return stored if updated == stored else replace(updated, updated_at=listing.updated_at)
 
@@ -192,9 +199,17 @@ def _was_absent_at_lock(stored: Fixture, gameweek: Gameweek) -> bool:
 
 def _is_result_changed(old: Fixture, new: Fixture) -> bool:
     if old.status is not FixtureStatus.FINISHED:
-        return False
+        # Rounds can have settled on a withdrawn result, so what replaces it is a correction.
+        is_withdrawn = old.outcome_revision > 0 and not old.is_complete
+        return is_withdrawn and new.is_complete
     team_id = old.home_team_id
     return new.status is not old.status or new.get_score(team_id) != old.get_score(team_id)
+
+
+def _is_outcome_changed(old: Fixture, new: Fixture) -> bool:
+    team_id = old.home_team_id
+    is_same = new.status is old.status and new.get_outcome(team_id) is old.get_outcome(team_id)
+    return not is_same and _is_result_changed(old, new)
 
 
 def _keep_gameweeks_closed(old: Calendar, new: Calendar, now: datetime) -> Calendar:

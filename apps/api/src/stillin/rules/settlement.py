@@ -80,6 +80,10 @@ def get_fixture_outcome(pick: Pick, gameweek: Gameweek) -> Outcome | None:
     return gameweek.fixtures_by_id[pick.fixture_id].get_outcome(pick.team_id)
 
 
+def is_awaiting_result(pick: Pick, gameweek: Gameweek) -> bool:
+    return pick.fixture_id is not None and not gameweek.fixtures_by_id[pick.fixture_id].is_complete
+
+
 def get_verdict(
     outcome: Outcome | None, absence: Absence | None, lives_lost: int, rules: Rules
 ) -> Verdict:

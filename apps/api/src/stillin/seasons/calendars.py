@@ -87,4 +87,5 @@ def _convert_listing(listing: ListingRecord, fixture: FixtureRecord) -> Fixture:
         previous_kickoff=listing.previous_kickoff,
         rescheduled_revision=listing.rescheduled_revision,
         is_late_return=listing.is_late_return,
+        outcome_revision=listing.outcome_revision,
     )

@@ -108,3 +108,4 @@ class ListingRecord(Base):
     previous_kickoff: Mapped[datetime | None]
     rescheduled_revision: Mapped[int]
     is_late_return: Mapped[bool]
+    outcome_revision: Mapped[int] = mapped_column(server_default="0")

@@ -1,15 +1,13 @@
 from datetime import datetime, timedelta
 
 from stillin.rules.calendar import Calendar, Fixture, Gameweek
-from stillin.rules.enums import FixtureStatus
 from stillin.seasons.schemas import FixtureView, GameweekView, NewDate
 
 RESULT_OVERDUE_AFTER = timedelta(hours=3)
 
 
 def is_fixture_overdue(fixture: Fixture, now: datetime) -> bool:
-    is_awaited = fixture.status in (FixtureStatus.SCHEDULED, FixtureStatus.LIVE)
-    return is_awaited and now - fixture.kickoff > RESULT_OVERDUE_AFTER
+    return not fixture.is_complete and now - fixture.kickoff > RESULT_OVERDUE_AFTER
 
 
 def is_gameweek_overdue(gameweek: Gameweek, now: datetime) -> bool:
