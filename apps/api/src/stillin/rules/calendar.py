@@ -92,6 +92,10 @@ class Gameweek:
         return all(fixture.is_complete for fixture in self.fixtures)
 
     @cached_property
+    def has_result(self) -> bool:
+        return any(fixture.status is FixtureStatus.FINISHED for fixture in self.fixtures)
+
+    @cached_property
     def fixtures_by_id(self) -> Mapping[int, Fixture]:
         return {fixture.id: fixture for fixture in self.fixtures}
 

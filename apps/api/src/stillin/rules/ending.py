@@ -1,4 +1,4 @@
-"""Finishing, cancelling and reopening a game (rules 5.4 and 6.3)."""
+"""Finishing, cancelling and reopening a game (rules 5.4, 5.7 and 6.3)."""
 
 from collections.abc import Callable
 from dataclasses import replace
@@ -32,7 +32,8 @@ def end_if_one_is_left(game: Game) -> Game:
 
 def get_season_end_time(game: Game, calendar: Calendar) -> datetime | None:
     """Return when the season ends for an active game, or None if it has more to play."""
-    if game.list_unsettled_rounds() or calendar.list_playable_from(game.next_gameweek):
+    playable = [] if calendar.is_superseded else calendar.list_playable_from(game.next_gameweek)
+    if playable or game.list_unsettled_rounds():
         return None
     last_settled_at = max(
         (each.settled_at for each in game.rounds if each.settled_at and not each.is_void),

@@ -1,4 +1,4 @@
-"""Locking a gameweek, and standing in for a missing pick (rules 2.2, 3.4 and 4.7)."""
+"""Locking a gameweek, and standing in for a missing pick (rules 2.2, 3.4, 4.7 and 5.7)."""
 
 from dataclasses import replace
 from datetime import datetime
@@ -29,7 +29,8 @@ def lock_gameweek(game: Game, calendar: Calendar, gameweek: Gameweek, now: datet
 
 def void_unplayable_rounds(game: Game, calendar: Calendar, now: datetime) -> Game:
     for current in game.list_unsettled_rounds():
-        if not calendar.gameweeks[current.gameweek].is_playable:
+        gameweek = calendar.gameweeks[current.gameweek]
+        if not gameweek.is_playable or (calendar.is_superseded and not gameweek.has_result):
             game = game.with_round(replace(current, is_void=True, settled_at=now))
     return game
 

@@ -37,6 +37,8 @@ def _update_window(
 ) -> Pick:
     if pick.fixture_id is None:
         return pick
+    if calendar.is_superseded:
+        return replace(pick, repick_closes_at=None)
     is_postponed = gameweek.fixtures_by_id[pick.fixture_id].is_postponed
     if is_postponed and not pick.is_postponed:
         closes_at = _find_close_time(member, calendar, gameweek, now)

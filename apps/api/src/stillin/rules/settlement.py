@@ -1,4 +1,4 @@
-"""Settling a round (rules 5.1 to 5.3 and 5.5)."""
+"""Settling a round (rules 5.1 to 5.3, 5.5 and 5.7)."""
 
 from dataclasses import replace
 from datetime import datetime
@@ -15,15 +15,15 @@ from stillin.rules.enums import (
     PostponeRule,
     Verdict,
 )
-from stillin.rules.participation import enter_round, reconcile_picks
+from stillin.rules.participation import create_bye, enter_round, reconcile_picks
 from stillin.rules.repicks import list_window_close_times
 from stillin.rules.state import Game, Member, Pick, Round, Rules
 
 
 def settle_due_rounds(game: Game, calendar: Calendar, now: datetime) -> Game:
     for current in game.list_unsettled_rounds():
-        is_complete = calendar.gameweeks[current.gameweek].is_complete
-        if not game.is_live or not is_complete or list_window_close_times(game, current.gameweek):
+        is_final = calendar.is_superseded or calendar.gameweeks[current.gameweek].is_complete
+        if not game.is_live or not is_final or list_window_close_times(game, current.gameweek):
             break
         game = settle_round(game, calendar, replace(current, settled_at=now))
     return game
@@ -53,6 +53,8 @@ def judge_member(member: Member, current: Round, gameweek: Gameweek, rules: Rule
     """Set the outcome and verdict of the member's pick. Their status does not change yet."""
     member = enter_round(member, current)
     pick = member.picks[current.gameweek]
+    if pick.outcome is Outcome.PENDING and is_awaiting_result(pick, gameweek):
+        pick = create_bye(current, pick)
     outcome = (
         get_fixture_outcome(pick, gameweek) if pick.outcome is Outcome.PENDING else pick.outcome
     )

@@ -69,7 +69,7 @@ def update_open_game(game: Game, calendar: Calendar, now: datetime) -> Game:
     """Follow the locks to the start gameweek, and start or cancel the game at its deadline."""
     candidates = calendar.list_gameweeks_from(game.earliest_gameweek)
     first = next((each for each in candidates if each.lock_at > game.join_deadline), None)
-    if first is None:
+    if first is None or calendar.is_superseded:
         return cancel_game(game, EndReason.SEASON_END)
     game = replace(game, start_gameweek=first.number, next_gameweek=first.number)
     if now < game.join_deadline:
