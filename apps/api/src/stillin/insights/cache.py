@@ -4,7 +4,6 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 
-from stillin.errors import ApiError
 from stillin.forecast.model import SeasonModel
 from stillin.history.results import load_results
 from stillin.insights.models import InsightsRecord
@@ -12,21 +11,17 @@ from stillin.insights.team_stats import compute_table
 from stillin.rules.enums import FixtureStatus
 from stillin.runtime import Context
 from stillin.seasons.models import FixtureRecord, SeasonRecord
+from stillin.seasons.service import get_season_calendar
 
 LEAGUE_TIME_ZONE = ZoneInfo("Europe/London")
 
 
 def get_insights(context: Context, season_id: int) -> InsightsRecord:
-    record = context.db.get(InsightsRecord, season_id)
-    if record is None:
-        raise create_not_ready_error()
-    return record
-
-
-def create_not_ready_error() -> ApiError:
-    return ApiError(
-        409, "insights_not_ready", "The job has not yet computed the season's insights."
-    )
+    """Return the cached row. A new season's is computed here if the job has not yet run."""
+    if record := context.db.get(InsightsRecord, season_id):
+        return record
+    refresh_insights(context)
+    return context.db.get_one(InsightsRecord, season_id)
 
 
 def refresh_insights(context: Context, *, include_current: bool = False) -> None:
@@ -45,7 +40,7 @@ def refresh_insights(context: Context, *, include_current: bool = False) -> None
 
 def _refresh_season(context: Context, season: SeasonRecord) -> None:
     db, now = context.db, context.clock.now()
-    calendar = context.calendars.get_calendar(db, season.id, season.revision)
+    calendar = get_season_calendar(context, season)
     team_ids = [team.id for team in calendar.teams]
     results = load_results(db, season)
     model = SeasonModel(results, season.start_year, team_ids)

@@ -1,4 +1,4 @@
-from stillin.insights.cache import create_not_ready_error
+from stillin.errors import ApiError
 from stillin.insights.schemas import FixtureInsights, LeagueTable, UpcomingFixtureList
 from stillin.insights.service import (
     build_fixture_insights,
@@ -39,5 +39,5 @@ def get_fixture_insights(fixture_id: int) -> FixtureInsights:
 def _get_season_id(query: SeasonQuery) -> int:
     season = find_season(get_context(), query.season_id)
     if season is None:
-        raise create_not_ready_error()
+        raise ApiError(409, "insights_not_ready", "No season has been imported.")
     return season.id
