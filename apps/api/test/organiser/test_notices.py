@@ -49,3 +49,12 @@ def test_edit_names_what_changed(console):
 
     expected = "The organiser changed the extra lives and whether they play."
     assert get_body(console, "Bob", "gameEdited") == expected
+
+
+def test_announcement_reaches_a_former_organiser_who_does_not_play(game, console):
+    console.request_json("PATCH", "", {"isOrganiserPlaying": False})
+    console.hand_over("Bob")
+
+    game.users["Bob"].request_json("PUT", f"{game.path}/announcement", {"text": "Pay by Friday"})
+
+    assert get_body(console, "Ann", "announcement") == "Pay by Friday"
