@@ -31,6 +31,8 @@ LIBRARY_LOG_LEVELS = {
     "engineio": logging.WARNING,
     "httpx": logging.WARNING,
     "socketio": logging.WARNING,
+    # SQLAlchemy names a pool's logger after its class.
+    "stillin.db.pool": logging.WARNING,
     "werkzeug": logging.WARNING,
 }
 
