@@ -18,8 +18,11 @@ interface QueryStateProps<Data> {
   namespace?: Namespace;
   /** False if the screen shows a `StaleDataBanner` elsewhere. */
   hasBanner?: boolean;
-  /** Adds the screen margins to the skeleton and the error, for a `Screen` of variant `fixed`. */
-  hasMargins?: boolean;
+  /**
+   * `fixed` is for the body of a `Screen` of that variant. The skeleton and the error get the
+   * screen margins, and the banner is left to the screen.
+   */
+  variant?: "scroll" | "fixed";
   children: (data: Data) => ReactNode;
 }
 
@@ -28,8 +31,8 @@ export function QueryState<Data>({
   query,
   skeleton = <SkeletonRows count={5} />,
   namespace,
-  hasBanner = true,
-  hasMargins = false,
+  variant = "scroll",
+  hasBanner = variant === "scroll",
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
@@ -46,7 +49,7 @@ export function QueryState<Data>({
 
   const isConnected = connection === "connected";
   return (
-    <YStack flexGrow={1} paddingHorizontal={hasMargins ? "$4" : 0}>
+    <YStack flexGrow={1} paddingHorizontal={variant === "fixed" ? "$4" : 0}>
       {isConnected && !query.isError ? (
         <SkeletonGroup label={t("loading")}>{skeleton}</SkeletonGroup>
       ) : (

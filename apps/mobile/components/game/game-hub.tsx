@@ -38,8 +38,7 @@ export function GameHub({ gameId }: { gameId: string }) {
     >
       <QueryState
         query={query}
-        hasBanner={false}
-        hasMargins
+        variant="fixed"
         skeleton={
           <>
             <Skeleton height={40} radius={14} />

@@ -33,8 +33,7 @@ export function HistoryTab() {
   return (
     <QueryState
       query={query}
-      hasBanner={false}
-      hasMargins
+      variant="fixed"
       skeleton={
         <>
           <Skeleton height={190} radius={18} />

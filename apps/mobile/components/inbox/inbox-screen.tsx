@@ -48,7 +48,7 @@ export function InboxScreen() {
         </Header>
       }
     >
-      <QueryState query={query} hasBanner={false} hasMargins>
+      <QueryState query={query} variant="fixed">
         {({ items }) => <InboxList items={items} query={query} />}
       </QueryState>
     </Screen>

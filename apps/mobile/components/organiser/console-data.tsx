@@ -24,8 +24,7 @@ export interface ConsoleSectionProps extends ConsoleProps {
 
 const STATE_PROPS = {
   namespace: "organiser",
-  hasBanner: false,
-  hasMargins: true,
+  variant: "fixed",
   skeleton: (
     <>
       <Skeleton height={84} radius={22} />

@@ -13,8 +13,7 @@ import { PlannerUnavailable } from "./planner-unavailable";
 
 const QUERY_STATE_PROPS = {
   namespace: "planner",
-  hasBanner: false,
-  hasMargins: true,
+  variant: "fixed",
   skeleton: (
     <YStack gap="$3">
       <Skeleton height={250} radius={radius.card} />

@@ -35,8 +35,7 @@ export function PlayersTab() {
   return (
     <QueryState
       query={query}
-      hasBanner={false}
-      hasMargins
+      variant="fixed"
       skeleton={
         <>
           <Skeleton height={86} radius={18} />

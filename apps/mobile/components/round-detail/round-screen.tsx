@@ -13,8 +13,7 @@ import { RoundDetail } from "./round-detail";
 
 const STATE_PROPS = {
   namespace: "history",
-  hasBanner: false,
-  hasMargins: true,
+  variant: "fixed",
   skeleton: (
     <>
       <Skeleton height={160} radius={22} />
