@@ -3,10 +3,11 @@ import { hasGameAccess, useGame } from "@stillin/api-client/games";
 import { Screen, Skeleton } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
-import { BackHeader } from "../common/back-header";
-import { QueryState } from "../common/query-state";
-import { StaleDataBanner } from "../common/stale-data-banner";
-import { FixtureListSkeleton } from "../football/fixture-list";
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
+import { StaleDataBanner } from "@/components/common/stale-data-banner";
+import { FixtureListSkeleton } from "@/components/football/fixture-list";
+
 import { GameActions } from "./game-actions";
 import { GameContext } from "./game-context";
 import { GameNotFound } from "./game-not-found";

@@ -3,10 +3,9 @@ import { IconCircle, ListGroup, ListRow, SectionLabel } from "@stillin/ui";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { END_ICONS } from "@/components/game/end-icons";
 import { getEndKind } from "@/lib/game/hero-state";
 import { describeWinners } from "@/lib/game/status-text";
-
-import { END_ICONS } from "../game/end-icons";
 
 function FinishedGameRow({ game }: { game: Game }) {
   const { t } = useTranslation("home");

@@ -18,6 +18,7 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
+import { Countdown } from "@/components/common/countdown";
 import { describePickResult } from "@/lib/football/pick-text";
 import { useTeamLookup } from "@/lib/football/teams";
 import type { TeamLookup } from "@/lib/football/teams";
@@ -25,7 +26,6 @@ import { canPlay, getPrimaryWindow } from "@/lib/game/pick-window";
 import { i18n } from "@/lib/i18n";
 import { formatWeekdayTime } from "@/lib/time/format";
 
-import { Countdown } from "../common/countdown";
 import { PlayerCount, StatusBadge } from "./game-facts";
 
 const MIN_SUMMARY_WIDTH = 190;

@@ -13,6 +13,9 @@ import { router } from "expo-router";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useTranslation } from "react-i18next";
 
+import { Countdown } from "@/components/common/countdown";
+import { OfflineHint, PickButton } from "@/components/pick/pick-button";
+import { ProvisionalStatus, Scoreboard } from "@/components/round/locked-hero";
 import { useTeamLookup } from "@/lib/football/teams";
 import { getHeroState } from "@/lib/game/hero-state";
 import { getPrimaryWindow } from "@/lib/game/pick-window";
@@ -21,9 +24,6 @@ import { describeOwnPick } from "@/lib/game/status-text";
 import { usePickInsights } from "@/lib/pick/pick-insights";
 import { formatWeekdayTime } from "@/lib/time/format";
 
-import { Countdown } from "../common/countdown";
-import { OfflineHint, PickButton } from "../pick/pick-button";
-import { ProvisionalStatus, Scoreboard } from "../round/locked-hero";
 import { PlayerCount, StatusBadge } from "./game-facts";
 
 const MIN_FACTS_WIDTH = 96;

@@ -6,12 +6,12 @@ import Plus from "lucide-react-native/icons/plus";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
+import { QueryState } from "@/components/common/query-state";
+import { SampleBadge } from "@/components/football/sample-badge";
+import { PermissionCard } from "@/components/notifications/permission-card";
 import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
 import { splitGames } from "@/lib/game/game-order";
 
-import { QueryState } from "../common/query-state";
-import { SampleBadge } from "../football/sample-badge";
-import { PermissionCard } from "../notifications/permission-card";
 import { FinishedGames } from "./finished-games";
 import { GameCard } from "./game-card";
 import { HomeHero } from "./home-hero";

@@ -5,12 +5,12 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
 import { replaceComparedTeam, selectComparedTeams, SIDES } from "@/lib/football/comparison";
 import type { Side, TeamIdPair } from "@/lib/football/comparison";
 import { useTeamLookup } from "@/lib/football/teams";
 
-import { BackHeader } from "../common/back-header";
-import { QueryState } from "../common/query-state";
 import { HeroTeam } from "./hero-team";
 import { InsightsSkeleton } from "./insights-screen";
 import { NextFixtures } from "./next-fixtures";

@@ -5,10 +5,10 @@ import { router } from "expo-router";
 import Columns2 from "lucide-react-native/icons/columns-2";
 import { useTranslation } from "react-i18next";
 
+import { BackHeader } from "@/components/common/back-header";
+import { QueryState } from "@/components/common/query-state";
 import { useTeamLookup } from "@/lib/football/teams";
 
-import { BackHeader } from "../common/back-header";
-import { QueryState } from "../common/query-state";
 import { HeadToHeadList } from "./head-to-head-list";
 import { MatchHero } from "./match-hero";
 import { ForecastBasis } from "./planning-aid";

@@ -6,6 +6,7 @@ import { Banner, SegmentedControl, Sheet, SkeletonRows, useToast } from "@stilli
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { QueryState } from "@/components/common/query-state";
 import { useAdapters } from "@/lib/adapters/context";
 import { useTeamLookup } from "@/lib/football/teams";
 import { usePickInsights } from "@/lib/pick/pick-insights";
@@ -13,7 +14,6 @@ import { resolveSelection } from "@/lib/pick/team-choices";
 import type { Selection, SortOrder } from "@/lib/pick/team-choices";
 import { formatWeekdayTime } from "@/lib/time/format";
 
-import { QueryState } from "../common/query-state";
 import { PickFooter } from "./pick-footer";
 import { TeamList } from "./team-list";
 

@@ -3,14 +3,13 @@ import { Badge, ListRow, RadioMark, Shirt, Text, useIsCompact, YStack } from "@s
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TeamForm } from "@/components/insights/team-form";
 import { describeOpponent } from "@/lib/football/fixture-text";
 import { formatProbability } from "@/lib/football/forecast";
 import type { TeamLookup } from "@/lib/football/teams";
 import type { PickInsights } from "@/lib/pick/pick-insights";
 import type { TeamChoice } from "@/lib/pick/team-choices";
 import { formatWeekdayTime } from "@/lib/time/format";
-
-import { TeamForm } from "../insights/team-form";
 
 interface RowProps {
   choice: TeamChoice;

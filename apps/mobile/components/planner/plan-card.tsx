@@ -15,12 +15,12 @@ import {
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { Countdown } from "@/components/common/countdown";
 import { useTeamLookup } from "@/lib/football/teams";
 import { formatList } from "@/lib/name-list";
 import { useHasPassed } from "@/lib/time/clock";
 import { useErrorToast } from "@/lib/use-error-toast";
 
-import { Countdown } from "../common/countdown";
 import { PlanStrip } from "./plan-strip";
 import { SuggestButton } from "./suggest-button";
 

@@ -8,12 +8,12 @@ import { Banner, Button, Sheet, Text, useToast, XStack } from "@stillin/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { QueryState } from "@/components/common/query-state";
 import { useTeamLookup } from "@/lib/football/teams";
 import { findOption, listWeekOptions } from "@/lib/planner/plan-options";
 import { formatDateTime } from "@/lib/time/format";
 import { useErrorToast } from "@/lib/use-error-toast";
 
-import { QueryState } from "../common/query-state";
 import { PlanOptionList } from "./plan-option-list";
 import { useSaveOption } from "./use-save-option";
 

@@ -7,12 +7,12 @@ import { SectionHeading, Text, YStack } from "@stillin/ui";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ForecastBasis, PlanningAidBadge } from "@/components/insights/planning-aid";
 import { useTeamLookup } from "@/lib/football/teams";
 import { findDirectOption, listGridRows } from "@/lib/planner/plan-grid";
 import type { GridCell } from "@/lib/planner/plan-grid";
 import { useStableCallback } from "@/lib/use-stable-callback";
 
-import { ForecastBasis, PlanningAidBadge } from "../insights/planning-aid";
 import { PlanCard } from "./plan-card";
 import { usePlanEditor } from "./plan-editor";
 import { PlanGrid } from "./plan-grid";

@@ -4,10 +4,10 @@ import { usePlan } from "@stillin/api-client/plans";
 import { useTeams } from "@stillin/api-client/season";
 import { radius, Skeleton, YStack } from "@stillin/ui";
 
+import { QueryState } from "@/components/common/query-state";
+import { useCurrentGame } from "@/components/game/game-context";
 import { getUnavailableReason } from "@/lib/planner/plan-status";
 
-import { QueryState } from "../common/query-state";
-import { useCurrentGame } from "../game/game-context";
 import { PlannerBoard } from "./planner-board";
 import { PlannerUnavailable } from "./planner-unavailable";
 

@@ -18,12 +18,12 @@ import {
 } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { PlanningAidBadge } from "@/components/insights/planning-aid";
 import { describeOpponent } from "@/lib/football/fixture-text";
 import { formatProbability } from "@/lib/football/forecast";
 import { useTeamLookup } from "@/lib/football/teams";
 import { useErrorToast } from "@/lib/use-error-toast";
 
-import { PlanningAidBadge } from "../insights/planning-aid";
 import { GameweekLabel } from "./gameweek-label";
 import { usePlanFeedback } from "./use-plan-feedback";
 

@@ -15,6 +15,8 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
+import { Countdown } from "@/components/common/countdown";
+import { OfflineHint, PickButton } from "@/components/pick/pick-button";
 import { useTeamLookup } from "@/lib/football/teams";
 import { getResultKind } from "@/lib/game/hero-state";
 import type { LatestRound } from "@/lib/game/hero-state";
@@ -22,8 +24,6 @@ import { canPlay } from "@/lib/game/pick-window";
 import { countMissingPlayers } from "@/lib/game/player-limits";
 import { describeOwnPick } from "@/lib/game/status-text";
 
-import { Countdown } from "../common/countdown";
-import { OfflineHint, PickButton } from "../pick/pick-button";
 import type { PickPanelProps } from "./pick-panel";
 
 const MIN_SUMMARY_WIDTH = 120;

@@ -4,7 +4,7 @@ import type { IconComponent } from "@stillin/ui";
 import Heart from "lucide-react-native/icons/heart";
 import { useTranslation } from "react-i18next";
 
-import { Countdown } from "../common/countdown";
+import { Countdown } from "@/components/common/countdown";
 
 /** A longer hero title would wrap at the title size. */
 const MAX_TITLE_LENGTH = 15;

@@ -19,13 +19,12 @@ import {
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { QueryState } from "@/components/common/query-state";
 import { getOutcomeBadge } from "@/lib/football/pick-text";
 import { useTeamLookup } from "@/lib/football/teams";
 import { countVerdicts, groupPicks } from "@/lib/game/pick-groups";
 import type { PickGroup } from "@/lib/game/pick-groups";
 import { i18n } from "@/lib/i18n";
-
-import { QueryState } from "../common/query-state";
 
 const BADGE_COLUMN_WIDTH = 88;
 

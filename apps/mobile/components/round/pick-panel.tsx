@@ -3,12 +3,11 @@ import type { OwnPick } from "@stillin/api-client/picks";
 import { HeroPanel, Shirt, Text, useIsCompact, YStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { OfflineHint, PickButton } from "@/components/pick/pick-button";
 import { describeOpponent } from "@/lib/football/fixture-text";
 import { describePickSource } from "@/lib/football/pick-text";
 import { useTeamLookup } from "@/lib/football/teams";
 import type { PickWindow } from "@/lib/game/pick-window";
-
-import { OfflineHint, PickButton } from "../pick/pick-button";
 
 export interface PickPanelProps {
   game: Game;

@@ -10,6 +10,8 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
+import { Countdown } from "@/components/common/countdown";
+import { END_ICONS } from "@/components/game/end-icons";
 import { useTeamLookup } from "@/lib/football/teams";
 import type { EndKind, LatestRound, ResultKind } from "@/lib/game/hero-state";
 import { getNextWindow } from "@/lib/game/pick-window";
@@ -21,8 +23,6 @@ import {
 } from "@/lib/game/status-text";
 import { formatRelativeDateTime } from "@/lib/time/format";
 
-import { Countdown } from "../common/countdown";
-import { END_ICONS } from "../game/end-icons";
 import { HeroMessage, LivesLeft, RoundHeader } from "./hero-parts";
 import { PickPanel } from "./pick-panel";
 import type { PickPanelProps } from "./pick-panel";

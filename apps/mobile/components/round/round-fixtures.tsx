@@ -4,10 +4,9 @@ import { useFixtures } from "@stillin/api-client/season";
 import { Banner, SectionHeading } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { QueryState } from "@/components/common/query-state";
+import { FixtureList, FixtureListSkeleton } from "@/components/football/fixture-list";
 import { usePickPolling } from "@/lib/game/pick-polling";
-
-import { QueryState } from "../common/query-state";
-import { FixtureList, FixtureListSkeleton } from "../football/fixture-list";
 
 export function RoundFixtures({ game, gameweek }: { game: Game; gameweek: number }) {
   const { t } = useTranslation("game");

@@ -1,16 +1,16 @@
 import { invalidateGame, queryClient, queryKeys } from "@stillin/api-client";
 import { ScreenScroll } from "@stillin/ui";
 
+import { useCurrentGame } from "@/components/game/game-context";
+import { PermissionCard } from "@/components/notifications/permission-card";
+import { PickSheet } from "@/components/pick/pick-sheet";
+import { PlanAheadOffer } from "@/components/planner/plan-ahead-offer";
+import { RematchCard } from "@/components/rematch/rematch-card";
 import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
 import { getFixtureGameweek, getHeroState } from "@/lib/game/hero-state";
 import { getNextWindow, listPickWindows } from "@/lib/game/pick-window";
 import { useWinnerRedirect } from "@/lib/recap/winner-redirect";
 
-import { useCurrentGame } from "../game/game-context";
-import { PermissionCard } from "../notifications/permission-card";
-import { PickSheet } from "../pick/pick-sheet";
-import { PlanAheadOffer } from "../planner/plan-ahead-offer";
-import { RematchCard } from "../rematch/rematch-card";
 import { InviteLink, LatestRoundLink, NextRoundCard } from "./adjacent-rounds";
 import { PickDistribution } from "./pick-distribution";
 import { RoundFixtures } from "./round-fixtures";
