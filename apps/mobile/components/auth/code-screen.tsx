@@ -6,13 +6,13 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
+import { StepHeading } from "@/components/common/step-heading";
 import { useAdapters } from "@/lib/adapters/context";
 import { codeFormSchema, SIGN_IN_CODE_LENGTH } from "@/lib/auth-schemas";
 import { getErrorMessage, getFieldErrorMessage } from "@/lib/error-messages";
 import { startSession } from "@/lib/session";
 
 import { ResendCodeButton } from "./resend-code-button";
-import { StepHeading } from "./step-heading";
 
 export function CodeScreen({ email }: { email: string }) {
   const { t } = useTranslation("auth");

@@ -2,11 +2,11 @@ import { Button, Header, Screen } from "@stillin/ui";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
+import { StepHeading } from "@/components/common/step-heading";
 import { useAdapters } from "@/lib/adapters/context";
 import { signOut } from "@/lib/session";
 
 import { DisplayNameField, useDisplayNameForm } from "./display-name-form";
-import { StepHeading } from "./step-heading";
 
 export function NameScreen() {
   const { t } = useTranslation(["auth", "common"]);

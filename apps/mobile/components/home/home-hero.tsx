@@ -15,7 +15,8 @@ import { useTranslation } from "react-i18next";
 
 import { Countdown } from "@/components/common/countdown";
 import { OfflineHint, PickButton } from "@/components/pick/pick-button";
-import { ProvisionalStatus, Scoreboard } from "@/components/round/locked-hero";
+import { ProvisionalStatus } from "@/components/round/provisional-status";
+import { Scoreboard } from "@/components/round/scoreboard";
 import { useTeamLookup } from "@/lib/football/teams";
 import { getHeroState } from "@/lib/game/hero-state";
 import { getPrimaryWindow } from "@/lib/game/pick-window";

@@ -12,7 +12,7 @@ import type { Side, TeamIdPair } from "@/lib/football/comparison";
 import { useTeamLookup } from "@/lib/football/teams";
 
 import { HeroTeam } from "./hero-team";
-import { InsightsSkeleton } from "./insights-screen";
+import { InsightsSkeleton } from "./insights-skeleton";
 import { NextFixtures } from "./next-fixtures";
 import { ForecastBasis, PlanningAidBadge } from "./planning-aid";
 import { StatisticsComparison } from "./statistics-comparison";

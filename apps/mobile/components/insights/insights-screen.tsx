@@ -1,6 +1,6 @@
 import { useFixtureInsights } from "@stillin/api-client/insights";
 import type { FixtureInsights } from "@stillin/api-client/insights";
-import { Button, radius, Screen, Skeleton, SkeletonRows } from "@stillin/ui";
+import { Button, Screen } from "@stillin/ui";
 import { router } from "expo-router";
 import Columns2 from "lucide-react-native/icons/columns-2";
 import { useTranslation } from "react-i18next";
@@ -10,6 +10,7 @@ import { QueryState } from "@/components/common/query-state";
 import { useTeamLookup } from "@/lib/football/teams";
 
 import { HeadToHeadList } from "./head-to-head-list";
+import { InsightsSkeleton } from "./insights-skeleton";
 import { MatchHero } from "./match-hero";
 import { ForecastBasis } from "./planning-aid";
 import { StatisticsComparison } from "./statistics-comparison";
@@ -33,15 +34,6 @@ function InsightsContent({ insights }: { insights: FixtureInsights }) {
         }
       />
       {forecast && <ForecastBasis source={insights} />}
-    </>
-  );
-}
-
-export function InsightsSkeleton() {
-  return (
-    <>
-      <Skeleton height={210} radius={radius.hero} />
-      <SkeletonRows count={4} />
     </>
   );
 }

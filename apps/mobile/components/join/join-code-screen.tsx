@@ -5,8 +5,8 @@ import Ticket from "lucide-react-native/icons/ticket";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StepHeading } from "@/components/auth/step-heading";
 import { BackHeader } from "@/components/common/back-header";
+import { StepHeading } from "@/components/common/step-heading";
 import { getErrorMessage } from "@/lib/error-messages";
 import { extractJoinCode, JOIN_CODE_LENGTH } from "@/lib/invite-link";
 

@@ -8,7 +8,8 @@ import { listMissingGuestPicks } from "@/lib/organiser/pick-entry";
 
 import type { ConsoleSectionProps } from "./console-data";
 import { GuestPicks } from "./guest-picks";
-import { HeroTitle, PickProgressHero } from "./pick-progress-hero";
+import { HeroTitle } from "./hero-title";
+import { PickProgressHero } from "./pick-progress-hero";
 
 function IdleHero({ game }: { game: Game }) {
   const { t } = useTranslation("organiser");

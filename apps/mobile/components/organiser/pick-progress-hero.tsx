@@ -17,33 +17,19 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import Check from "lucide-react-native/icons/check";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import { formatNameList } from "@/lib/name-list";
 import { useShare } from "@/lib/share";
 import { formatDateTime, formatWeekdayTime } from "@/lib/time/format";
 import { useErrorToast } from "@/lib/use-error-toast";
 
-const MAX_NAME_COUNT = 6;
+import { HeroTitle } from "./hero-title";
 
-const MIN_TITLE_WIDTH = 110;
+const MAX_NAME_COUNT = 6;
 
 interface PickProgressProps {
   game: Game;
   progress: PickProgress;
-}
-
-/** A child of a `SplitRow`: in a column, its `flexBasis` would be a height. */
-export function HeroTitle({ title, detail }: { title: string; detail: string | null }) {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <YStack gap={2} flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH * fontScale}>
-      <Text role="heading" variant="subtitle">
-        {title}
-      </Text>
-      {detail ? <Text variant="caption">{detail}</Text> : null}
-    </YStack>
-  );
 }
 
 function RemindButton({ game, progress: { unpickedMembers } }: PickProgressProps) {

@@ -13,7 +13,7 @@ import type { EntryGroup } from "@/lib/game/round-entries";
 
 import { EntryRow } from "./entry-row";
 import { PendingCorrection } from "./pending-correction";
-import { RoundHero } from "./round-hero";
+import { RoundTotalsHero } from "./round-totals-hero";
 
 const VERDICT_GROUPS = new Set<EntryGroup>(["out", "lifeLost", "allOut", "through"]);
 
@@ -33,7 +33,7 @@ export function RoundDetail({ round, game }: { round: Round; game: Game }) {
     <SectionedList
       header={
         <>
-          <RoundHero round={round} game={game} groups={groups} />
+          <RoundTotalsHero round={round} game={game} groups={groups} />
           {round.hasPendingCorrection && (
             <PendingCorrection round={round} game={game} getTeam={getTeam} />
           )}

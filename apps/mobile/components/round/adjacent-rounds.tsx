@@ -12,7 +12,6 @@ import {
 } from "@stillin/ui";
 import { router } from "expo-router";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
 import { Countdown } from "@/components/common/countdown";
@@ -21,7 +20,6 @@ import { useTeamLookup } from "@/lib/football/teams";
 import { getResultKind } from "@/lib/game/hero-state";
 import type { LatestRound } from "@/lib/game/hero-state";
 import { canPlay } from "@/lib/game/pick-window";
-import { countMissingPlayers } from "@/lib/game/player-limits";
 import { describeOwnPick } from "@/lib/game/status-text";
 
 import type { PickPanelProps } from "./pick-panel";
@@ -94,26 +92,6 @@ export function LatestRoundLink({ game, round, hasResult }: LatestRoundLinkProps
         }
         hasChevron
         onPress={() => router.push(`/games/${game.id}/rounds/${gameweek}`)}
-      />
-    </ListGroup>
-  );
-}
-
-export function InviteLink({ game }: { game: Game }) {
-  const { t } = useTranslation("game");
-  const missingCount = countMissingPlayers(game);
-  return (
-    <ListGroup>
-      <ListRow
-        title={t("open.invite")}
-        subtitle={
-          missingCount > 0
-            ? t("open.needsPlayers", { count: missingCount })
-            : t("open.code", { code: game.joinCode })
-        }
-        leading={<IconCircle icon={UserPlus} tone={missingCount > 0 ? "warning" : "info"} />}
-        hasChevron
-        onPress={() => router.push(`/games/${game.id}/invite`)}
       />
     </ListGroup>
   );

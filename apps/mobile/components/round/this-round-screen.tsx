@@ -11,7 +11,8 @@ import { getFixtureGameweek, getHeroState } from "@/lib/game/hero-state";
 import { getNextWindow, listPickWindows } from "@/lib/game/pick-window";
 import { useWinnerRedirect } from "@/lib/recap/winner-redirect";
 
-import { InviteLink, LatestRoundLink, NextRoundCard } from "./adjacent-rounds";
+import { LatestRoundLink, NextRoundCard } from "./adjacent-rounds";
+import { InviteLink } from "./invite-link";
 import { PickDistribution } from "./pick-distribution";
 import { RoundFixtures } from "./round-fixtures";
 import { RoundHero } from "./round-hero";

@@ -2,7 +2,7 @@ import type { User } from "@stillin/api-client/me";
 import { ListGroup, SectionLabel, SwitchRow } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
-import { PermissionExplanation } from "@/components/notifications/permission-card";
+import { PermissionExplanation } from "@/components/notifications/permission-explanation";
 import { useNotificationPermission } from "@/lib/notifications/permission";
 
 import { PermissionDeniedCard } from "./permission-denied-card";

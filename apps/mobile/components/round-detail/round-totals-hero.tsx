@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { groupRoundEntries } from "@/lib/game/round-entries";
 import { formatDateTime } from "@/lib/time/format";
 
-interface RoundHeroProps {
+interface RoundTotalsHeroProps {
   round: Round;
   game: Game;
   groups: ReturnType<typeof groupRoundEntries>;
@@ -17,7 +17,7 @@ function getMessageKey({ state, isOverdue, isAllOut }: Round, { allOutRule }: Ga
   return state === "settled" && isAllOut ? allOutRule : state;
 }
 
-export function RoundHero({ round, game, groups }: RoundHeroProps) {
+export function RoundTotalsHero({ round, game, groups }: RoundTotalsHeroProps) {
   const { t } = useTranslation("history");
   const hasTotals = round.state === "settled" || round.state === "locked";
   const totals = groups.filter(({ group, entries }) => group !== "void" && entries.length > 0);
