@@ -96,7 +96,7 @@ class DemoBuilder:
         self._member_ids[script.name] = {name: member.id for name, member in members}
 
     def _place_scripted_picks(self, context: Context, script: GameScript, number: int) -> None:
-        results = self._feed.foresee_results(number)
+        results = self._feed.get_final_results(number)
         winner_count = script.winner_counts[number - script.start_gameweek]
         preferences = {
             name: set(results.winner_ids if index < winner_count else results.loser_ids)

@@ -44,8 +44,8 @@ FIXTURES_ADAPTER = TypeAdapter(list[FixtureEntry])
 
 
 @dataclass(frozen=True)
-class KnownResults:
-    """The teams of one gameweek by their eventual result, which the demo's players foresee."""
+class FinalResults:
+    """The teams of one gameweek by their final result, whether or not it has been played."""
 
     winner_ids: list[int]
     loser_ids: list[int]
@@ -80,8 +80,8 @@ class DemoFeed:
     def list_kickoffs(self, gameweek: int) -> list[datetime]:
         return [each.kickoff_time for each in self._list_results(gameweek) if each.kickoff_time]
 
-    def foresee_results(self, gameweek: int) -> KnownResults:
-        results = KnownResults([], [])
+    def get_final_results(self, gameweek: int) -> FinalResults:
+        results = FinalResults([], [])
         for each in self._list_results(gameweek):
             margin = (each.team_h_score or 0) - (each.team_a_score or 0)
             if margin:
@@ -92,13 +92,13 @@ class DemoFeed:
 
     def fetch_documents(self) -> FeedDocuments:
         now = self._clock.now()
-        fixtures = [self._reveal(each, now) for each in self._results]
+        fixtures = [self._create_entry(each, now) for each in self._results]
         return FeedDocuments(self._teams_json, FIXTURES_ADAPTER.dump_json(fixtures), True)
 
     def _list_results(self, gameweek: int) -> list[FixtureEntry]:
         return [each for each in self._results if each.event == gameweek]
 
-    def _reveal(self, result: FixtureEntry, now: datetime) -> FixtureEntry:
+    def _create_entry(self, result: FixtureEntry, now: datetime) -> FixtureEntry:
         entry = result.model_copy()
         if result is self._moved and now < self._weekend_start + MOVE_OFFSET:
             entry.kickoff_time = self._weekend_start + timedelta(hours=2.5)
@@ -107,10 +107,10 @@ class DemoFeed:
         progress = (now - entry.kickoff_time) / MATCH_DURATION if entry.kickoff_time else -1
         entry.started = progress >= 0
         entry.finished_provisional = entry.finished = progress >= 1
-        entry.team_h_score = _reveal_goals(result.team_h_score, progress)
-        entry.team_a_score = _reveal_goals(result.team_a_score, progress)
+        entry.team_h_score = _interpolate_goals(result.team_h_score, progress)
+        entry.team_a_score = _interpolate_goals(result.team_a_score, progress)
         return entry
 
 
-def _reveal_goals(final_goals: int | None, progress: float) -> int | None:
+def _interpolate_goals(final_goals: int | None, progress: float) -> int | None:
     return None if final_goals is None or progress < 0 else round(final_goals * min(progress, 1))

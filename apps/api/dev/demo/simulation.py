@@ -23,7 +23,7 @@ from stillin.users.models import UserRecord
 LAST_GAMEWEEK = 38
 # On Saturday afternoon one match is over, five are in play and four are still to come.
 LIVE_OFFSET = timedelta(hours=3, minutes=45)
-FILLER_COUNT = 5
+ADDED_PLAYER_COUNT = 5
 WINNING_PICK_RATE = 0.6
 
 
@@ -75,7 +75,7 @@ class Simulation:
             .where(UserRecord.id.is_(None) | (is_demo_user & (UserRecord.id != own_user_id)))
             .order_by(MemberRecord.join_sequence)
         )
-        results, random = self.feed.foresee_results(number), Random(number)
+        results, random = self.feed.get_final_results(number), Random(number)
         preferences = {
             member_id: results.winner_ids if random.random() < WINNING_PICK_RATE else ()
             for member_id in member_ids
@@ -87,4 +87,4 @@ def _fill_open_game(context: Context, record: GameRecord) -> None:
     """Add simulated players to a game that would otherwise be cancelled."""
     players = select(func.count()).where(MemberRecord.game_id == record.id, MemberRecord.is_playing)
     if record.state is GameState.OPEN and context.db.scalars(players).one() < MIN_PLAYER_COUNT:
-        add_players(context, record, SIMULATED_NAMES[:FILLER_COUNT])
+        add_players(context, record, SIMULATED_NAMES[:ADDED_PLAYER_COUNT])

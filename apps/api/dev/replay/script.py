@@ -12,7 +12,7 @@ from stillin.feed.source import FeedDocuments
 MATCH_DURATION = timedelta(hours=2)
 POSTPONEMENT_PROBABILITY = 0.8
 # Relative frequencies of what happens to a postponed match.
-SEQUEL_WEIGHTS = {"rescheduled": 6, "restored": 2, "undated": 1}
+RESOLUTION_WEIGHTS = {"rescheduled": 6, "restored": 2, "undated": 1}
 
 
 @dataclass(frozen=True)
@@ -118,17 +118,19 @@ class SeasonScript:
                     latest = (match.kickoff or lock_time) + HOUR - lock_time
                     offset = self._random.choice([-10 * HOUR, latest]) * self._random.random()
                     at = (lock_time + offset).replace(second=0, microsecond=0)
-                    [sequel] = self._random.choices([*SEQUEL_WEIGHTS], [*SEQUEL_WEIGHTS.values()])
-                    self._postpone_match(match, number, at, sequel)
+                    [resolution] = self._random.choices(
+                        [*RESOLUTION_WEIGHTS], [*RESOLUTION_WEIGHTS.values()]
+                    )
+                    self._postpone_match(match, number, at, resolution)
 
-    def _postpone_match(self, match: Match, gameweek: int, at: datetime, sequel: str) -> None:
+    def _postpone_match(self, match: Match, gameweek: int, at: datetime, resolution: str) -> None:
         self.amendments.append(Amendment(at, replace(match, gameweek=None, kickoff=None)))
         announced_at = at + self._random.choice([1, 3, 12]) * HOUR
         later_numbers = [n for n in self.kickoffs if self.get_lock_time(n) > announced_at + HOUR]
         later_numbers = [number for number in later_numbers if number > gameweek]
-        if sequel == "restored" and match.kickoff and announced_at < match.kickoff:
+        if resolution == "restored" and match.kickoff and announced_at < match.kickoff:
             self.amendments.append(Amendment(announced_at, match))
-        elif sequel != "undated" and later_numbers:
+        elif resolution != "undated" and later_numbers:
             number = self._random.choice(later_numbers)
             # The longest delay can pass the next lock, so that two rounds are unsettled at once.
             kickoff = self.kickoffs[number][-1] + timedelta(days=self._random.choice([1, 2, 6]))

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from stillin.feed.parser import FeedTeam
 from stillin.feed.store import StoredSeason, save_gameweeks, save_matches, save_teams
 from stillin.games.models import GameRecord
-from stillin.games.progress import catch_up_season, wake_games
+from stillin.games.progress import advance_season_games, mark_games_due
 from stillin.realtime.events import GameEvent, publish_game_events
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import LIVE_STATES
@@ -66,11 +66,11 @@ def _prepare_games(context: Context, old: Calendar, *, include_finished: bool) -
     The games advance under `old` to exactly that instant, and are due again from it.
     """
     # A pick can be accepted until its game is locked, so the instant is read after this call.
-    catch_up_season(context, old, include_finished)
+    advance_season_games(context, old, include_finished)
     now = context.clock.now()
     frozen_context = replace(context, clock=_FrozenClock(now))
-    catch_up_season(frozen_context, old, include_finished)
-    wake_games(frozen_context, old.season_id, include_finished)
+    advance_season_games(frozen_context, old, include_finished)
+    mark_games_due(frozen_context, old.season_id, include_finished)
     return now
 
 

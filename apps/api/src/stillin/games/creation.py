@@ -22,7 +22,7 @@ def create_game_record(
     context: Context, user_id: str, game_input: GameInput, *, is_deduplicated: bool = True
 ) -> GameRecord:
     db = context.db
-    # The share lock keeps an import from changing the calendar without waking the new game.
+    # The share lock keeps an import from changing the calendar without making the new game due.
     season = db.scalar(
         SELECT_CURRENT_SEASON.with_for_update(read=True).execution_options(populate_existing=True)
     )

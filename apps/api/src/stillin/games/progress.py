@@ -61,7 +61,7 @@ def preview_change(context: Context, record: GameRecord, change: Change) -> tupl
     return _preview_changes(context, {record: change})[0]
 
 
-def catch_up_season(context: Context, calendar: Calendar, include_finished: bool) -> None:
+def advance_season_games(context: Context, calendar: Calendar, include_finished: bool) -> None:
     """Lock a season's games and advance them under `calendar`, before an import replaces it."""
     condition = _match_season_games(calendar.season_id, include_finished)
     records = context.db.scalars(select_locked_games().where(condition)).all()
@@ -70,7 +70,7 @@ def catch_up_season(context: Context, calendar: Calendar, include_finished: bool
         _advance_batch(context, due[index : index + BATCH_SIZE], calendar)
 
 
-def wake_games(context: Context, season_id: int, include_finished: bool) -> None:
+def mark_games_due(context: Context, season_id: int, include_finished: bool) -> None:
     """Make a season's games due, after an import has changed its calendar."""
     context.db.execute(
         update(GameRecord)

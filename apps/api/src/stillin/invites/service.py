@@ -49,7 +49,7 @@ def get_invite_view(context: Context, user_id: str, game: GameRecord) -> InviteV
 
 
 def join_game(context: Context, user_id: str, game_id: str) -> None:
-    """Add the user as a player. The game's row lock serialises the last seat and the deadline."""
+    """Add the user as a player. The capacity and deadline checks hold the game's row lock."""
     game = context.db.scalars(select_locked_games().where(GameRecord.id == game_id)).one()
     refusal = get_invite_view(context, user_id, game).refusal
     if refusal is not None:

@@ -14,11 +14,11 @@ from stillin.organiser.actions import record_action
 from stillin.organiser.models import OrganiserReminderRecord
 from stillin.organiser.rematch import find_rematch
 from stillin.organiser.schemas import ConsoleView, PickProgress, UnpickedMember
+from stillin.rules.capacity import require_guests_allowed
 from stillin.rules.enums import GameState, MemberStatus, Role
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, Details, NoticeType
 from stillin.rules.organiser import find_voidable_round, share_win
-from stillin.rules.seats import require_guest_seat
 from stillin.runtime import Context
 
 
@@ -34,7 +34,7 @@ def get_console_view(context: Context, access: Access) -> ConsoleView:
         can_change_status=not is_cancelled,
         can_cancel=game.is_live,
         can_play_again=not game.is_live and find_rematch(context, access.game) is None,
-        guest_refusal=_find_refusal(lambda: require_guest_seat(game, calendar)),
+        guest_refusal=_find_refusal(lambda: require_guests_allowed(game, calendar)),
         shared_win_refusal=_find_refusal(lambda: share_win(game, calendar, now, reason=""))
         if game.is_live
         else "game_not_active",

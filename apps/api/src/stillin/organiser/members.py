@@ -11,10 +11,10 @@ from stillin.organiser.previews import require_field
 from stillin.organiser.rulings import apply_ruling, create_status_ruling
 from stillin.organiser.schemas import MemberUpdate
 from stillin.realtime.events import publish_member_removal
+from stillin.rules.capacity import require_guests_allowed
 from stillin.rules.enums import MemberStatus, Role
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, Details, NoticeType
-from stillin.rules.seats import require_guest_seat
 from stillin.runtime import Context
 
 
@@ -41,13 +41,13 @@ def create_guest(context: Context, access: Access, name: str) -> str:
     """Add a guest and return their member id. A repeated request returns the same guest."""
     now = context.clock.now()
     for member in get_member_list(context, access).items:
-        is_namesake = member.display_name.casefold() == name.casefold()
-        if member.is_guest and is_namesake and member.status is not MemberStatus.REMOVED:
+        has_same_name = member.display_name.casefold() == name.casefold()
+        if member.is_guest and has_same_name and member.status is not MemberStatus.REMOVED:
             if now - member.joined_at < DUPLICATE_WINDOW:
                 return member.id
             message = "Another guest has this displayName."
             raise RuleViolationError("guest_name_taken", message, "displayName")
-    require_guest_seat(load_game_without_picks(context.db, access.game), access.calendar)
+    require_guests_allowed(load_game_without_picks(context.db, access.game), access.calendar)
     guest = MemberRecord(game_id=access.game.id, guest_name=name, joined_at=now)
     context.db.add(guest)
     context.db.flush()

@@ -27,7 +27,7 @@ def get_consequence_view(
     names = load_member_names(context, after.id)
     target = after.get_member(ruling.target.id) if ruling.target else None
 
-    def name_members(member_ids: tuple[str, ...]) -> list[NamedMember]:
+    def list_named_members(member_ids: tuple[str, ...]) -> list[NamedMember]:
         return [NamedMember(id=each, display_name=names[each]) for each in member_ids]
 
     return ConsequenceView(
@@ -35,9 +35,9 @@ def get_consequence_view(
         has_changed=consequence.has_changed,
         state=after.state,
         is_reopening=(before.state, after.state) == (GameState.FINISHED, GameState.ACTIVE),
-        winners=name_members(consequence.winner_ids),
-        members_out=name_members(consequence.out_ids),
-        members_back_in=name_members(consequence.returning_ids),
+        winners=list_named_members(consequence.winner_ids),
+        members_out=list_named_members(consequence.out_ids),
+        members_back_in=list_named_members(consequence.returning_ids),
         bye_count=consequence.bye_count,
         status=target.status if target else None,
         lives_left=after.rules.extra_lives - target.lives_lost if target else None,

@@ -30,7 +30,7 @@ def get_recap_view(context: Context, access: Access, number: int) -> RecapView:
         if each.eliminated_gameweek is None or each.eliminated_gameweek > number
     ]
 
-    def name_member(member: Member) -> NamedMember:
+    def create_named_member(member: Member) -> NamedMember:
         return NamedMember(id=member.id, display_name=names[member.id])
 
     def create_entry(member: Member) -> RecapEntry:
@@ -62,9 +62,9 @@ def get_recap_view(context: Context, access: Access, number: int) -> RecapView:
             create_entry(each) for each in players if picks[each.id].verdict is Verdict.LIFE_LOST
         ],
         popular_pick=_find_popular_pick(list(picks.values()), calendar),
-        members_left=[name_member(each) for each in members_left],
+        members_left=[create_named_member(each) for each in members_left],
         winners=[
-            name_member(each)
+            create_named_member(each)
             for each in players
             if each.status is MemberStatus.WINNER and number == played_numbers[-1]
         ],

@@ -32,12 +32,14 @@ def compare_games(before: Game, after: Game) -> Consequence:
         winner_ids=() if winner_ids == before.list_member_ids(MemberStatus.WINNER) else winner_ids,
         out_ids=tuple(new.id for old, new in pairs if old.is_in_play and not new.is_in_play),
         returning_ids=tuple(new.id for _, new in returning),
-        affected_ids=tuple(new.id for old, new in pairs if _get_record(old) != _get_record(new)),
+        affected_ids=tuple(
+            new.id for old, new in pairs if _summarise_member(old) != _summarise_member(new)
+        ),
         bye_count=max((_count_new_byes(old, new) for old, new in returning), default=0),
     )
 
 
-def _get_record(member: Member) -> object:
+def _summarise_member(member: Member) -> object:
     picks = member.picks.items()
     results = {number: (pick.team_id, pick.outcome) for number, pick in picks if pick.locked_at}
     return member.status, member.lives_lost, results

@@ -95,7 +95,7 @@ def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -
         if is_affected(member, gameweek):
             pick = member.picks[number]
             member = member.with_pick(replace(pick, outcome=get_fixture_outcome(pick, gameweek)))
-        return rewind_member(member, number)
+        return undo_verdicts(member, number)
 
     def replay_rounds(revised: Game) -> Game:
         rounds = [each for each in revised.rounds if each.has_result and each.gameweek >= number]
@@ -111,7 +111,7 @@ def resettle_round(game: Game, calendar: Calendar, now: datetime, number: int) -
     return revise_game(game, calendar, now, replay_rounds, is_replay=True)
 
 
-def rewind_member(member: Member, number: int) -> Member:
+def undo_verdicts(member: Member, number: int) -> Member:
     """Undo the verdicts from gameweek `number` on. A status that the organiser set is kept."""
     was_out_before = member.eliminated_gameweek is not None and member.eliminated_gameweek < number
     if was_out_before or _is_set_by_organiser(member):

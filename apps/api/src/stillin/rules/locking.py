@@ -1,4 +1,4 @@
-"""Locking a gameweek, and standing in for a missing pick (rules 2.2, 3.4, 4.7 and 5.7)."""
+"""Locking a gameweek, with the fallback for a missing pick (rules 2.2, 3.4, 4.7 and 5.7)."""
 
 from dataclasses import replace
 from datetime import datetime
@@ -18,7 +18,7 @@ def lock_gameweek(game: Game, calendar: Calendar, gameweek: Gameweek, now: datet
     def lock_member(member: Member) -> Member:
         if not member.is_alive:
             return member
-        pick = member.picks.get(gameweek.number) or _choose_stand_in(
+        pick = member.picks.get(gameweek.number) or _choose_fallback_pick(
             game, member, calendar, gameweek, now
         )
         return member.with_pick(replace(pick, locked_at=now))
@@ -35,7 +35,7 @@ def void_unplayable_rounds(game: Game, calendar: Calendar, now: datetime) -> Gam
     return game
 
 
-def _choose_stand_in(
+def _choose_fallback_pick(
     game: Game, member: Member, calendar: Calendar, gameweek: Gameweek, now: datetime
 ) -> Pick:
     options = list_eligible_options(member, calendar, gameweek, now)

@@ -9,12 +9,12 @@ from datetime import datetime
 
 from stillin.rules import ending
 from stillin.rules.calendar import Calendar
-from stillin.rules.corrections import resettle_round, rewind_member, update_pending_corrections
+from stillin.rules.capacity import count_players, require_capacity
+from stillin.rules.corrections import resettle_round, undo_verdicts, update_pending_corrections
 from stillin.rules.eligibility import get_used_team_ids
 from stillin.rules.enums import EndReason, GameState, MemberStatus, Outcome, PickSource, Verdict
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.participation import create_bye
-from stillin.rules.seats import count_players, require_free_seat
 from stillin.rules.settlement import apply_verdict, judge_member
 from stillin.rules.state import Game, Member, Pick, Round
 
@@ -29,7 +29,7 @@ def set_member_status(
     if game.state is GameState.OPEN and status is MemberStatus.ELIMINATED:
         raise RuleViolationError("game_not_started", "No member of an open game can be eliminated.")
     if previous is MemberStatus.REMOVED:
-        require_free_seat(count_players(game))
+        require_capacity(count_players(game))
 
     def change_status(revised: Game) -> Game:
         member = revised.get_member(member_id)
@@ -68,9 +68,9 @@ def override_outcome(
         if outcome is Outcome.VOID:
             pick = replace(create_bye(current, pick), verdict=pick.verdict)
         else:
-            pick = replace(_name_team(member, pick, calendar, team_id), outcome=outcome)
+            pick = replace(_assign_team(member, pick, calendar, team_id), outcome=outcome)
         member = member.with_pick(replace(pick, is_overridden=True, is_reinstated=False))
-        member = rewind_member(replace(member, is_out_by_organiser=False), gameweek)
+        member = undo_verdicts(replace(member, is_out_by_organiser=False), gameweek)
         for later in revised.rounds:
             if member.is_alive and later.has_result and later.gameweek >= gameweek:
                 member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
@@ -107,8 +107,8 @@ def void_round(game: Game, calendar: Calendar, now: datetime, *, gameweek: int) 
 
     def undo_round(revised: Game) -> Game:
         voided = Round(gameweek, current.locked_at, settled_at=now, is_void=True)
-        rewound = revised.map_members(lambda member: rewind_member(member, gameweek))
-        return _clear_unplayed_verdicts(rewound.with_round(voided))
+        restored = revised.map_members(lambda member: undo_verdicts(member, gameweek))
+        return _clear_unplayed_verdicts(restored.with_round(voided))
 
     return ending.revise_game(game, calendar, now, undo_round, is_replay=True)
 
@@ -143,7 +143,7 @@ def _reinstate_member(member: Member, game: Game) -> Member:
     return replace(member, eliminated_gameweek=None, is_out_by_organiser=False)
 
 
-def _name_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | None) -> Pick:
+def _assign_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | None) -> Pick:
     if team_id is None or team_id == pick.team_id:
         return pick
     if team_id not in {team.id for team in calendar.teams}:
@@ -167,7 +167,7 @@ def _name_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | No
 
 
 def _clear_unplayed_verdicts(game: Game) -> Game:
-    """Undo verdicts in rounds that no longer count, which `rewind_member` keeps for a member whose
+    """Undo verdicts in rounds that no longer count, which `undo_verdicts` keeps for a member whose
     status the organiser set."""
     played_numbers = {each.gameweek for each in game.rounds if each.has_result}
 

@@ -10,15 +10,15 @@ def count_players(game: Game) -> int:
     return sum(member.status is not MemberStatus.REMOVED for member in game.members)
 
 
-def require_free_seat(player_count: int) -> None:
+def require_capacity(player_count: int) -> None:
     if player_count >= MAX_PLAYER_COUNT:
         raise RuleViolationError("game_full", f"The game has {MAX_PLAYER_COUNT} players.")
 
 
-def require_guest_seat(game: Game, calendar: Calendar) -> None:
+def require_guests_allowed(game: Game, calendar: Calendar) -> None:
     if not game.is_live:
         raise RuleViolationError("game_over", f"The game is {game.state}.")
     playable = calendar.list_playable_from(game.start_gameweek)
     if playable and playable[0].number < game.next_gameweek:
         raise RuleViolationError("first_round_locked", "The game's first round has locked.")
-    require_free_seat(count_players(game))
+    require_capacity(count_players(game))
