@@ -6,14 +6,13 @@
 import json
 from datetime import UTC, datetime, timedelta
 from random import Random
-from zoneinfo import ZoneInfo
 
 from stillin.feed.clubs import load_clubs
 from stillin.feed.live_source import SAMPLE_FIXTURES_PATH, SAMPLE_TEAMS_PATH
 from stillin.feed.source import FeedDocuments
+from stillin.seasons.league import LEAGUE_TIME_ZONE
 
-UK_TIME_ZONE = ZoneInfo("Europe/London")
-BUNDLED_FIRST_KICKOFF = datetime(2026, 8, 22, 12, 30, tzinfo=UK_TIME_ZONE)
+BUNDLED_FIRST_KICKOFF = datetime(2026, 8, 22, 12, 30, tzinfo=LEAGUE_TIME_ZONE)
 # The clubs of 2026-27. A club earlier in this order tends to score more.
 CLUB_CODES = (3, 43, 14, 8, 1, 7, 4, 6, 36, 91, 31, 94, 11, 54, 17, 56, 2, 40, 9, 88)
 # From a Saturday at 12:30: five at 15:00, one at 17:30, two on Sunday and one on Monday.
@@ -37,7 +36,7 @@ def generate_sample_season(
         for index, club in enumerate(clubs)
     ]
     # Arithmetic in UK time keeps each kickoff's local time across clock changes.
-    start = first_kickoff.astimezone(UK_TIME_ZONE)
+    start = first_kickoff.astimezone(LEAGUE_TIME_ZONE)
     fixtures: list[JsonObject] = []
     for week_index, pairs in enumerate(_generate_pairings()):
         for (home_id, away_id), hours in zip(pairs, KICKOFF_OFFSET_HOURS, strict=True):

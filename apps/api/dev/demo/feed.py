@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, time, timedelta
 
-from pydantic import BaseModel, TypeAdapter
-
-from seed.sample_season import MATCH_DURATION, UK_TIME_ZONE, generate_sample_season
+from seed.sample_season import MATCH_DURATION, generate_sample_season
 from stillin.clock import Clock
+from stillin.feed.documents import FIXTURES_ADAPTER, FixtureEntry, parse_fixtures, parse_teams
 from stillin.feed.source import FeedDocuments
+from stillin.seasons.league import LEAGUE_TIME_ZONE
 
 # The gameweek that picks are open for when the demo is created.
 DEMO_GAMEWEEK = 21
@@ -15,32 +15,6 @@ SATURDAY = 5
 # In that gameweek one kickoff moves beforehand, and one match is called off after the lock.
 MOVED_FIXTURE_INDEX, MOVE_OFFSET = 0, timedelta(days=-6)
 POSTPONED_FIXTURE_INDEX, POSTPONEMENT_OFFSET = 6, timedelta(hours=3)
-
-
-class FixtureEntry(BaseModel):
-    id: int
-    code: int
-    event: int | None
-    kickoff_time: datetime | None
-    team_h: int
-    team_a: int
-    team_h_score: int | None
-    team_a_score: int | None
-    started: bool | None
-    finished_provisional: bool
-    finished: bool
-
-
-class TeamEntry(BaseModel):
-    id: int
-    code: int
-
-
-class TeamsDocument(BaseModel):
-    teams: list[TeamEntry]
-
-
-FIXTURES_ADAPTER = TypeAdapter(list[FixtureEntry])
 
 
 @dataclass(frozen=True)
@@ -53,9 +27,9 @@ class FinalResults:
 
 def choose_first_kickoff(now: datetime) -> datetime:
     """Return a first kickoff that puts `DEMO_GAMEWEEK` on the next Saturday with time to pick."""
-    earliest = (now + timedelta(hours=3)).astimezone(UK_TIME_ZONE)
+    earliest = (now + timedelta(hours=3)).astimezone(LEAGUE_TIME_ZONE)
     saturday = earliest.date() + timedelta(days=(SATURDAY - earliest.weekday()) % 7)
-    kickoff = datetime.combine(saturday, time(12, 30), UK_TIME_ZONE)
+    kickoff = datetime.combine(saturday, time(12, 30), LEAGUE_TIME_ZONE)
     week_count = DEMO_GAMEWEEK - (1 if kickoff > earliest else 2)
     return kickoff - timedelta(weeks=week_count)
 
@@ -65,8 +39,8 @@ class DemoFeed:
         documents = generate_sample_season(first_kickoff, datetime.max.replace(tzinfo=UTC))
         self._clock = clock
         self._teams_json = documents.teams_json
-        self._results = FIXTURES_ADAPTER.validate_json(documents.fixtures_json)
-        teams = TeamsDocument.model_validate_json(documents.teams_json).teams
+        self._results = parse_fixtures(documents.fixtures_json)
+        teams = parse_teams(documents.teams_json)
         self._team_ids = {team.id: team.code for team in teams}
         fixtures = self._list_results(DEMO_GAMEWEEK)
         self._moved = fixtures[MOVED_FIXTURE_INDEX]

@@ -11,6 +11,7 @@ from stillin.rules.calendar import Calendar
 from stillin.rules.enums import FixtureStatus
 from stillin.rules.schedule import Match
 from stillin.runtime import Context
+from stillin.seasons.service import get_season_calendar
 
 
 class CorrectionError(Exception):
@@ -83,7 +84,7 @@ def _lock_fixture(context: Context, query: FixtureQuery) -> tuple[StoredSeason, 
     if record is None:
         raise CorrectionError("No season has been imported.")
     season = lock_season(context.db, record)
-    calendar = context.calendars.get_calendar(context.db, record.id, record.revision)
+    calendar = get_season_calendar(context, record)
     team_ids = _get_team_id(calendar, query.home), _get_team_id(calendar, query.away)
     fixture_ids = [
         fixture_id

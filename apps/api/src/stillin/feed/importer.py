@@ -11,7 +11,6 @@ from stillin.feed.source import FeedError
 from stillin.feed.store import (
     StoredSeason,
     find_current_season,
-    format_season,
     insert_season,
     list_changed_teams,
     list_corrections,
@@ -23,6 +22,7 @@ from stillin.rules.calendar import Calendar
 from stillin.rules.enums import FixtureStatus
 from stillin.rules.schedule import Match, Matches, update_calendar
 from stillin.runtime import Context
+from stillin.seasons.league import format_season
 from stillin.seasons.models import FixtureRecord, SeasonRecord
 
 

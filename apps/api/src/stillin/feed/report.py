@@ -7,8 +7,9 @@ from sqlalchemy.orm import Session, aliased
 
 from stillin.feed.models import CorrectionRecord
 from stillin.feed.state import get_feed_status
-from stillin.feed.store import find_current_season, format_season
+from stillin.feed.store import find_current_season
 from stillin.rules.enums import FixtureStatus
+from stillin.seasons.league import format_season
 from stillin.seasons.models import FixtureRecord, TeamRecord
 from stillin.seasons.views import RESULT_OVERDUE_AFTER
 

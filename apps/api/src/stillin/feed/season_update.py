@@ -20,6 +20,7 @@ from stillin.rules.schedule import (
     update_calendar,
 )
 from stillin.runtime import Context
+from stillin.seasons.service import get_season_calendar
 
 
 @dataclass(frozen=True)
@@ -43,7 +44,7 @@ def update_season(
     if matches == season.matches and not changed_teams and is_superseded == record.is_superseded:
         return False
     # This transaction has not changed the season yet, so its calendar is safe to cache.
-    old = context.calendars.get_calendar(db, record.id, record.revision)
+    old = get_season_calendar(context, record)
     base = replace(old, is_superseded=is_superseded)
     new = update_calendar(base, matches, context.clock.now())
     # Team names set the order of automatic assignment.

@@ -32,10 +32,6 @@ class StoredSeason:
     fixture_ids: Mapping[int, int]
 
 
-def format_season(start_year: int) -> str:
-    return f"{start_year}-{(start_year + 1) % 100:02}"
-
-
 def find_current_season(db: Session) -> SeasonRecord | None:
     return db.scalar(SELECT_CURRENT_SEASON)
 

@@ -10,6 +10,7 @@ from stillin.forecast.accuracy import score_base_rates, score_model, tune_parame
 from stillin.forecast.model import DEFAULT_PARAMETERS, Parameters
 from stillin.forecast.survival import measure_survival
 from stillin.history.parser import HistoryError, HistorySeason, read_seasons
+from stillin.seasons.league import format_season
 
 
 @click.command()
@@ -74,7 +75,7 @@ def _print_survival(
 
 def _format_span(seasons: Sequence[HistorySeason]) -> str:
     years = sorted({seasons[0].start_year, seasons[-1].start_year})
-    return " to ".join(f"{year}-{(year + 1) % 100:02}" for year in years)
+    return " to ".join(map(format_season, years))
 
 
 if __name__ == "__main__":

@@ -6,6 +6,7 @@ from itertools import groupby
 import structlog
 from sqlalchemy import ColumnElement, Select, func, select, update
 
+from stillin.batches import split_into_batches
 from stillin.games.loading import StoredGame, load_games_to_advance, load_whole_games
 from stillin.games.models import GameRecord
 from stillin.games.saving import save_games
@@ -66,8 +67,8 @@ def advance_season_games(context: Context, calendar: Calendar, include_finished:
     condition = _match_season_games(calendar.season_id, include_finished)
     records = context.db.scalars(select_locked_games().where(condition)).all()
     due = [record for record in records if is_due(context, record)]
-    for index in range(0, len(due), BATCH_SIZE):
-        _advance_batch(context, due[index : index + BATCH_SIZE], calendar)
+    for batch in split_into_batches(due, BATCH_SIZE):
+        _advance_batch(context, batch, calendar)
 
 
 def mark_games_due(context: Context, season_id: int, include_finished: bool) -> None:

@@ -10,6 +10,7 @@ from stillin.db.bulk import upsert_rows
 from stillin.history.models import HistoryResultRecord
 from stillin.rules.enums import FixtureStatus
 from stillin.rules.results import MatchResult
+from stillin.seasons.league import LEAGUE_TIME_ZONE
 from stillin.seasons.models import FixtureRecord, SeasonRecord
 
 SELECT_HISTORY = select(
@@ -39,7 +40,7 @@ def load_results(
     feed_query = (
         select(
             SeasonRecord.start_year,
-            cast(func.timezone("Europe/London", FixtureRecord.kickoff), Date),
+            cast(func.timezone(LEAGUE_TIME_ZONE.key, FixtureRecord.kickoff), Date),
             FixtureRecord.home_team_id,
             FixtureRecord.away_team_id,
             # A check constraint gives every finished fixture a score.

@@ -1,7 +1,5 @@
 """Computes and loads each season's cached TeamStats and forecasts."""
 
-from zoneinfo import ZoneInfo
-
 from sqlalchemy import func, select
 
 from stillin.forecast.model import SeasonModel
@@ -10,10 +8,9 @@ from stillin.insights.models import InsightsRecord
 from stillin.insights.team_stats import compute_table
 from stillin.rules.enums import FixtureStatus
 from stillin.runtime import Context
+from stillin.seasons.league import LEAGUE_TIME_ZONE
 from stillin.seasons.models import FixtureRecord, SeasonRecord
 from stillin.seasons.service import get_season_calendar
-
-LEAGUE_TIME_ZONE = ZoneInfo("Europe/London")
 
 
 def get_insights(context: Context, season_id: int) -> InsightsRecord:

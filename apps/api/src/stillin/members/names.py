@@ -1,4 +1,5 @@
-from sqlalchemy import case, func
+from sqlalchemy import case, func, select
+from sqlalchemy.orm import Session
 
 from stillin.games.models import MemberRecord
 from stillin.users.models import UserRecord
@@ -12,3 +13,12 @@ MEMBER_NAME = func.coalesce(
     MemberRecord.guest_name,
     case((MemberRecord.user_id.is_(None), FORMER_PLAYER_NAME), else_=UNNAMED_PLAYER_NAME),
 )
+
+
+def load_member_names(db: Session, game_id: str) -> dict[str, str]:
+    rows = db.execute(
+        select(MemberRecord.id, MEMBER_NAME)
+        .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
+        .where(MemberRecord.game_id == game_id)
+    )
+    return dict(rows.all())

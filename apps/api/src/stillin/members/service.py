@@ -5,7 +5,7 @@ from stillin.db.expressions import inline_enum
 from stillin.games.access import Access
 from stillin.games.models import MemberRecord
 from stillin.members.names import MEMBER_NAME
-from stillin.members.schemas import MemberList
+from stillin.members.schemas import MemberList, MemberView
 from stillin.picks.models import PickRecord
 from stillin.realtime.events import GameEvent, publish_game_events, publish_member_removal
 from stillin.rules.enums import GameState, Outcome
@@ -64,6 +64,10 @@ def get_member_list(context: Context, access: Access) -> MemberList:
     )
     hidden = {} if access.is_organiser else {"organiser_note": None}
     return MemberList.model_validate({"items": [{**row, **hidden} for row in rows.mappings()]})
+
+
+def get_member_view(context: Context, access: Access, member_id: str) -> MemberView:
+    return next(each for each in get_member_list(context, access).items if each.id == member_id)
 
 
 def leave_open_game(context: Context, access: Access, user_id: str) -> None:

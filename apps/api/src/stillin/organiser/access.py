@@ -1,16 +1,10 @@
-"""Access checks and member lookups for the organiser's routes."""
-
-from sqlalchemy import select
+"""Access checks for the organiser's routes."""
 
 from stillin.errors import ApiError
 from stillin.games.access import Access, get_access, lock_access
 from stillin.games.models import MemberRecord
-from stillin.members.names import MEMBER_NAME
-from stillin.members.schemas import MemberView
-from stillin.members.service import get_member_list
 from stillin.rules.errors import RuleViolationError
 from stillin.runtime import Context
-from stillin.users.models import UserRecord
 
 
 def get_organiser_access(context: Context, game_id: str, user_id: str) -> Access:
@@ -32,19 +26,6 @@ def get_player(context: Context, access: Access, member_id: str) -> MemberRecord
 def require_not_deleted(member: MemberRecord) -> None:
     if member.user_id is None and member.guest_name is None:
         raise RuleViolationError("account_deleted", "The member has deleted their account.")
-
-
-def get_member_view(context: Context, access: Access, member_id: str) -> MemberView:
-    return next(each for each in get_member_list(context, access).items if each.id == member_id)
-
-
-def load_member_names(context: Context, game_id: str) -> dict[str, str]:
-    rows = context.db.execute(
-        select(MemberRecord.id, MEMBER_NAME)
-        .outerjoin(UserRecord, UserRecord.id == MemberRecord.user_id)
-        .where(MemberRecord.game_id == game_id)
-    )
-    return dict(rows.all())
 
 
 def _require_organiser(access: Access) -> Access:

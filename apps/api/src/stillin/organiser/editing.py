@@ -13,7 +13,7 @@ from stillin.organiser.schemas import GameUpdate
 from stillin.picks.models import PickRecord
 from stillin.plans.models import PlanRecord
 from stillin.rate_limits.limiter import Counter, Limit, check_limits, record_hits
-from stillin.rules.capacity import count_players, require_capacity
+from stillin.rules.capacity import require_capacity
 from stillin.rules.enums import GameState, MemberStatus
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.events import AuditAction, Details, NoticeType
@@ -91,7 +91,7 @@ def _toggle_organiser_playing(context: Context, access: Access) -> None:
         context.db.execute(delete(PickRecord).where(PickRecord.member_id == member.id))
         context.db.execute(delete(PlanRecord).where(PlanRecord.member_id == member.id))
     else:
-        require_capacity(count_players(load_game_without_picks(context.db, access.game)))
+        require_capacity(load_game_without_picks(context.db, access.game))
     member.is_playing = not member.is_playing
     member.status, member.status_reason = MemberStatus.ALIVE, None
 

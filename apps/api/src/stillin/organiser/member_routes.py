@@ -5,8 +5,9 @@ from stillin.games.access import lock_access
 from stillin.games.schemas import GameView
 from stillin.games.views import get_game_view
 from stillin.members.schemas import MemberView
+from stillin.members.service import get_member_view
 from stillin.organiser import claims, members, picks
-from stillin.organiser.access import get_member_view, get_organiser_access, lock_organiser_access
+from stillin.organiser.access import get_organiser_access, lock_organiser_access
 from stillin.organiser.schemas import (
     ClaimLinkView,
     ClaimView,

@@ -7,9 +7,9 @@ from stillin.games.models import MemberRecord
 from stillin.members.service import get_member_list
 from stillin.organiser.access import get_player, require_not_deleted
 from stillin.organiser.actions import record_action
-from stillin.organiser.previews import require_field
 from stillin.organiser.rulings import apply_ruling, create_status_ruling
 from stillin.organiser.schemas import MemberUpdate
+from stillin.organiser.validation import require_field
 from stillin.realtime.events import publish_member_removal
 from stillin.rules.capacity import require_guests_allowed
 from stillin.rules.enums import MemberStatus, Role

@@ -6,7 +6,7 @@ from flask import Response
 from stillin.auth.guard import public
 from stillin.errors import ApiError
 from stillin.organiser.claims import get_claim_view
-from stillin.pages.rendering import render_page
+from stillin.pages.rendering import render_link_page, render_page
 from stillin.web.request_context import get_context
 
 blueprint = APIBlueprint("claim_pages", __name__, enable_openapi=False)
@@ -19,14 +19,8 @@ def get_claim_page(token: str) -> Response:
     claim = get_claim_view(context, token, user_id=None)
     if claim.refusal is not None:
         raise ApiError(410, claim.refusal, "The claim link can no longer be used.")
-    values = {
-        "claim": claim,
-        "token": token,
-        "public_url": context.settings.public_url,
-        "app_store_url": context.settings.app_store_url,
-        "play_store_url": context.settings.play_store_url,
-    }
-    return render_page("organiser/templates/claim.html", values)
+    values = {"claim": claim, "token": token}
+    return render_link_page(context.settings, "organiser/templates/claim.html", values)
 
 
 @blueprint.errorhandler(ApiError)

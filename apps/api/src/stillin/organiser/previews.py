@@ -1,18 +1,16 @@
 """The consequence of a ruling, for the confirmation that precedes it."""
 
-from typing import TypeVar
-
 from stillin.games.access import Access
 from stillin.games.progress import preview_change
+from stillin.members.names import load_member_names
 from stillin.organiser import rulings
-from stillin.organiser.access import get_player, load_member_names
+from stillin.organiser.access import get_player
 from stillin.organiser.schemas import ConsequenceView, NamedMember, RulingPreviewInput, RulingType
+from stillin.organiser.validation import require_field
 from stillin.rules.consequences import compare_games
 from stillin.rules.enums import GameState, MemberStatus, Outcome
 from stillin.rules.errors import RuleViolationError
 from stillin.runtime import Context
-
-T = TypeVar("T")
 
 
 def get_consequence_view(
@@ -24,7 +22,7 @@ def get_consequence_view(
     except RuleViolationError as error:
         return ConsequenceView(refusal=error.code, state=access.game.state)
     consequence = compare_games(before, after)
-    names = load_member_names(context, after.id)
+    names = load_member_names(context.db, after.id)
     target = after.get_member(ruling.target.id) if ruling.target else None
 
     def list_named_members(member_ids: tuple[str, ...]) -> list[NamedMember]:
@@ -43,12 +41,6 @@ def get_consequence_view(
         lives_left=after.rules.extra_lives - target.lives_lost if target else None,
         affects_organiser=access.member.id in consequence.affected_ids,
     )
-
-
-def require_field(value: T | None, name: str) -> T:
-    if value is None:
-        raise RuleViolationError("invalid_input", f"{name} is required.", name)
-    return value
 
 
 def _create_ruling(context: Context, access: Access, request: RulingPreviewInput) -> rulings.Ruling:

@@ -4,7 +4,7 @@ from collections import Counter
 
 from stillin.games.access import Access
 from stillin.games.loading import load_whole_game
-from stillin.organiser.access import load_member_names
+from stillin.members.names import load_member_names
 from stillin.organiser.schemas import NamedMember, PopularPick, RecapEntry, RecapView
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import MemberStatus, Verdict
@@ -19,7 +19,7 @@ def get_recap_view(context: Context, access: Access, number: int) -> RecapView:
     current = game.find_round(number)
     if current is None or not current.has_result:
         raise RuleViolationError("round_not_settled", f"Gameweek {number} has no settled round.")
-    names = load_member_names(context, game.id)
+    names = load_member_names(context.db, game.id)
     players = [each for each in game.members if each.status is not MemberStatus.REMOVED]
     players.sort(key=lambda each: names[each.id].casefold())
     picks = {each.id: each.picks.get(number, Pick(number)) for each in players}

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from stillin.auth.guard import public
 from stillin.errors import ApiError
 from stillin.games.models import GameRecord
-from stillin.pages.rendering import render_page
+from stillin.pages.rendering import render_link_page, render_page
 from stillin.rate_limits.join_codes import check_join_code_guesses, record_join_code_miss
 from stillin.rules.join_codes import parse_join_code
 from stillin.web.request_context import get_context, get_runtime
@@ -30,14 +30,8 @@ def get_invite_page(code: str) -> Response:
     if game_name is None:
         record_join_code_miss(context, user_id=None)
         return render_page("pages/templates/unknown_invite.html", {}, 404)
-    values = {
-        "game_name": game_name,
-        "join_code": join_code,
-        "public_url": context.settings.public_url,
-        "app_store_url": context.settings.app_store_url,
-        "play_store_url": context.settings.play_store_url,
-    }
-    return render_page("pages/templates/invite.html", values)
+    values = {"game_name": game_name, "join_code": join_code}
+    return render_link_page(context.settings, "pages/templates/invite.html", values)
 
 
 @blueprint.errorhandler(ApiError)

@@ -11,7 +11,7 @@ from stillin.plans.schemas import GameweekPlanRequest, MemberPlan, PlanRequest, 
 from stillin.plans.views import create_member_plan_view
 from stillin.rules.calendar import Calendar
 from stillin.rules.errors import RuleViolationError
-from stillin.rules.picking import require_alive_member
+from stillin.rules.preconditions import require_alive_member, require_known_team
 from stillin.rules.state import Plan
 from stillin.runtime import Context
 
@@ -65,8 +65,7 @@ def _load_for_writing(context: Context, access: Access, gameweeks: Iterable[int]
 
 def _create_plan(calendar: Calendar, gameweek: int, request: PlanRequest) -> Plan:
     team_id, fixture_id = request.team_id, request.fixture_id
-    if all(team.id != team_id for team in calendar.teams):
-        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    require_known_team(calendar, team_id)
     fixtures = calendar.gameweeks[gameweek].fixtures_by_team_id.get(team_id, [])
     if fixture_id is not None and all(fixture.id != fixture_id for fixture in fixtures):
         message = f"Fixture {fixture_id} is not a fixture of team {team_id} in gameweek {gameweek}."

@@ -8,7 +8,6 @@ from stillin.plans.schemas import PlanSuggestion, SuggestedWeek
 from stillin.plans.views import list_week_views
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import DrawRule
-from stillin.rules.picking import require_alive_member
 from stillin.rules.plans import (
     Candidate,
     SurvivalProbabilities,
@@ -18,6 +17,7 @@ from stillin.rules.plans import (
     project_weeks,
     suggest_plan,
 )
+from stillin.rules.preconditions import require_alive_member
 from stillin.runtime import Context
 
 

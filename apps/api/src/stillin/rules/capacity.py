@@ -3,22 +3,19 @@
 from stillin.rules.calendar import Calendar
 from stillin.rules.enums import MemberStatus
 from stillin.rules.errors import RuleViolationError
+from stillin.rules.preconditions import require_live_game
 from stillin.rules.state import MAX_PLAYER_COUNT, Game
 
 
-def count_players(game: Game) -> int:
-    return sum(member.status is not MemberStatus.REMOVED for member in game.members)
-
-
-def require_capacity(player_count: int) -> None:
+def require_capacity(game: Game) -> None:
+    player_count = sum(member.status is not MemberStatus.REMOVED for member in game.members)
     if player_count >= MAX_PLAYER_COUNT:
         raise RuleViolationError("game_full", f"The game has {MAX_PLAYER_COUNT} players.")
 
 
 def require_guests_allowed(game: Game, calendar: Calendar) -> None:
-    if not game.is_live:
-        raise RuleViolationError("game_over", f"The game is {game.state}.")
+    require_live_game(game)
     playable = calendar.list_playable_from(game.start_gameweek)
     if playable and playable[0].number < game.next_gameweek:
         raise RuleViolationError("first_round_locked", "The game's first round has locked.")
-    require_capacity(count_players(game))
+    require_capacity(game)

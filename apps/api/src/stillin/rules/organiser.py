@@ -9,12 +9,13 @@ from datetime import datetime
 
 from stillin.rules import ending
 from stillin.rules.calendar import Calendar
-from stillin.rules.capacity import count_players, require_capacity
+from stillin.rules.capacity import require_capacity
 from stillin.rules.corrections import resettle_round, undo_verdicts, update_pending_corrections
 from stillin.rules.eligibility import get_used_team_ids
 from stillin.rules.enums import EndReason, GameState, MemberStatus, Outcome, PickSource, Verdict
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.participation import create_bye
+from stillin.rules.preconditions import require_known_team, require_live_game
 from stillin.rules.settlement import apply_verdict, judge_member
 from stillin.rules.state import Game, Member, Pick, Round
 
@@ -29,7 +30,7 @@ def set_member_status(
     if game.state is GameState.OPEN and status is MemberStatus.ELIMINATED:
         raise RuleViolationError("game_not_started", "No member of an open game can be eliminated.")
     if previous is MemberStatus.REMOVED:
-        require_capacity(count_players(game))
+        require_capacity(game)
 
     def change_status(revised: Game) -> Game:
         member = revised.get_member(member_id)
@@ -126,8 +127,7 @@ def share_win(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> 
 def cancel_game(game: Game, calendar: Calendar, now: datetime, *, reason: str) -> Game:
     if (game.state, game.end_reason) == (GameState.CANCELLED, EndReason.ORGANISER):
         return game
-    if not game.is_live:
-        raise RuleViolationError("game_over", f"The game is {game.state}.")
+    require_live_game(game)
     return ending.cancel_game(game, EndReason.ORGANISER, reason)
 
 
@@ -146,8 +146,7 @@ def _reinstate_member(member: Member, game: Game) -> Member:
 def _assign_team(member: Member, pick: Pick, calendar: Calendar, team_id: int | None) -> Pick:
     if team_id is None or team_id == pick.team_id:
         return pick
-    if team_id not in {team.id for team in calendar.teams}:
-        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    require_known_team(calendar, team_id)
     # Only earlier rounds count: a later pick of the team is cleared, or stands if it is locked.
     earlier = {number: each for number, each in member.picks.items() if number < pick.gameweek}
     if team_id in get_used_team_ids(replace(member, picks=earlier), calendar, pick.gameweek):

@@ -13,6 +13,7 @@ from stillin.rules.eligibility import (
 from stillin.rules.enums import Ineligibility, PickSource
 from stillin.rules.errors import RuleViolationError
 from stillin.rules.notices import find_cleared_notice
+from stillin.rules.preconditions import require_alive_member, require_known_team
 from stillin.rules.state import Game, Member, create_pick
 
 
@@ -22,13 +23,6 @@ class PickWindow:
     is_repick: bool
     # Only a fixture that kicks off after this can be picked.
     kickoff_cutoff: datetime
-
-
-def require_alive_member(game: Game, member: Member) -> None:
-    if not game.is_live:
-        raise RuleViolationError("game_over", f"The game is {game.state}.")
-    if not member.is_alive:
-        raise RuleViolationError("member_not_alive", f"The member is {member.status}.")
 
 
 def get_pick_window(
@@ -63,8 +57,7 @@ def place_pick(
 ) -> Game:
     member = game.get_member(member_id)
     window = get_pick_window(game, member, calendar, gameweek, now)
-    if all(team.id != team_id for team in calendar.teams):
-        raise RuleViolationError("unknown_team", f"No team has teamId {team_id}.", "teamId")
+    require_known_team(calendar, team_id)
     used_team_ids = get_used_team_ids(member, calendar, gameweek)
     option = get_team_option(
         team_id, used_team_ids, calendar.gameweeks[gameweek], now, window.kickoff_cutoff
