@@ -21,7 +21,7 @@ class SeededPlayer:
     account: Player
     checked: CheckedMember
     # The probability of choosing a team that goes on to win. At 1 the player never forgets.
-    foresight: float
+    accuracy: float
     # The (gameweek, postponed match id) pairs that the player has already acted on.
     decisions: set[tuple[int, int | None]] = field(default_factory=set)
 
@@ -75,11 +75,11 @@ class PickSender:
         if entry and not game.checked.season.is_postponed(entry.choice.match_id, gameweek):
             return
         decision = (gameweek, entry.choice.match_id if entry else None)
-        if decision in player.decisions and player.foresight < 1:
+        if decision in player.decisions and player.accuracy < 1:
             return
         player.decisions.add(decision)
         skip_probability = NO_REPICK_PROBABILITY if entry else NO_PICK_PROBABILITY
-        if player.foresight < 1 and self._random.random() < skip_probability:
+        if player.accuracy < 1 and self._random.random() < skip_probability:
             self.counts["forgotten picks and repicks"] += 1
         elif choices := game.checked.get_legal_choices(player.checked, gameweek, now):
             self._send_pick(game, player, gameweek, self._choose_team(player, choices), now)
@@ -87,17 +87,17 @@ class PickSender:
     def _choose_team(self, player: SeededPlayer, choices: list[Choice]) -> Choice:
         postponed = [choice for choice in choices if choice.match_id in self._postponed_ids]
         winning = [c for c in choices if self._winners.get(c.match_id) == c.team]
-        if player.foresight == 1:
+        if player.accuracy == 1:
             # Using the weakest winner first keeps strong teams for the end of the cycle.
             return min(winning or choices, key=lambda choice: self._win_counts[choice.team])
         if postponed and self._random.random() < POSTPONED_PICK_PROBABILITY:
             return self._random.choice(postponed)
-        is_informed = winning and self._random.random() < player.foresight
+        is_informed = winning and self._random.random() < player.accuracy
         return self._random.choice(winning if is_informed else choices)
 
     def _send_random_request(self, game: SeededGame, gameweek: int, now: datetime) -> None:
         """Send a pick that may be late, early, of a used team, or from a member who is out."""
-        players = [player for player in game.players if player.foresight < 1]
+        players = [player for player in game.players if player.accuracy < 1]
         if choices := game.checked.season.get_choices(gameweek):
             player = self._random.choice(players)
             self._send_pick(game, player, gameweek, self._random.choice(choices), now)

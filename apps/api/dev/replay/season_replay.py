@@ -19,10 +19,10 @@ from stillin.rules.enums import AllOutRule, DrawRule, NoPickRule, PostponeRule, 
 from stillin.seasons.models import FixtureRecord
 
 DEFAULT_RULES = CheckedRules("eliminate", "eliminate", "survive", "reinstateAll", extra_lives=0)
-LARGE_GAME_FORESIGHT = [0.5] * 100
-SMALL_GAME_FORESIGHT = [0.9, 0.9, 0.8, 0.8, 0.7, 0.7, 0.5, 0.2]
+LARGE_GAME_ACCURACIES = [0.5] * 100
+SMALL_GAME_ACCURACIES = [0.9, 0.9, 0.8, 0.8, 0.7, 0.7, 0.5, 0.2]
 # Two players who know every result keep a game going past its 20th pick.
-LONG_GAME_FORESIGHT = [1.0, 1.0, 0.95, 0.9, 0.7, 0.5]
+LONG_GAME_ACCURACIES = [1.0, 1.0, 0.95, 0.9, 0.7, 0.5]
 LONG_GAME_INTERVAL = 5
 SKIPPED_JOB_PROBABILITY = 0.3
 
@@ -89,27 +89,27 @@ class SeasonReplay:
     def _create_games(self) -> list[SeededGame]:
         """Create the 100-member game, then one game per rule combination."""
         first, *later = self._script.kickoffs
-        games = [self._create_game(DEFAULT_RULES, first, LARGE_GAME_FORESIGHT)]
+        games = [self._create_game(DEFAULT_RULES, first, LARGE_GAME_ACCURACIES)]
         combinations = product(DrawRule, NoPickRule, PostponeRule, AllOutRule)
         for index, combination in enumerate(combinations):
             rules = CheckedRules(*combination, extra_lives=self._random.choice([0, 0, 1, 2]))
             if index % LONG_GAME_INTERVAL == 0:
-                games.append(self._create_game(rules, first, LONG_GAME_FORESIGHT))
+                games.append(self._create_game(rules, first, LONG_GAME_ACCURACIES))
             else:
                 gameweek = self._random.choice(later)
-                games.append(self._create_game(rules, gameweek, SMALL_GAME_FORESIGHT))
+                games.append(self._create_game(rules, gameweek, SMALL_GAME_ACCURACIES))
         return games
 
     def _create_game(
-        self, rules: CheckedRules, gameweek: int, foresight: list[float]
+        self, rules: CheckedRules, gameweek: int, accuracies: list[float]
     ) -> SeededGame:
         deadline = self._script.get_lock_time(gameweek) - HOUR
         values = {**asdict(rules), "start_gameweek": gameweek, "join_deadline": deadline}
-        accounts = self._server.create_game(len(foresight), values)
-        checked = CheckedGame(self._season, rules, len(foresight), gameweek)
+        accounts = self._server.create_game(len(accuracies), values)
+        checked = CheckedGame(self._season, rules, len(accuracies), gameweek)
         label = f"Game {'/'.join(map(str, asdict(rules).values()))} from gameweek {gameweek}"
         return SeededGame(
-            label, checked, [*map(SeededPlayer, accounts, checked.members, foresight)]
+            label, checked, [*map(SeededPlayer, accounts, checked.members, accuracies)]
         )
 
     def _print_new_rounds(self, game: SeededGame) -> None:

@@ -45,7 +45,7 @@ def test_101st_join_is_refused(
     assert get_refusal(accept_invite(create_user("Cat"), game)) == (409, "game_full")
 
 
-def test_one_of_two_joins_gets_the_last_seat(create_game, create_user, add_guests, runtime):
+def test_one_of_two_joins_becomes_the_100th_player(create_game, create_user, add_guests, runtime):
     game = create_game("Ann")
     add_guests(game, 98)
 

@@ -10,8 +10,8 @@ from test.conftest import FIRST_KICKOFF
 @pytest.fixture
 def replay(app, database_url, monkeypatch):
     """Six teams play gameweeks 29 to 38, and the large game has ten members."""
-    monkeypatch.setattr("dev.replay.season_replay.LARGE_GAME_FORESIGHT", [0.5] * 10)
-    monkeypatch.setattr("dev.replay.season_replay.SMALL_GAME_FORESIGHT", [0.8] * 3)
+    monkeypatch.setattr("dev.replay.season_replay.LARGE_GAME_ACCURACIES", [0.5] * 10)
+    monkeypatch.setattr("dev.replay.season_replay.SMALL_GAME_ACCURACIES", [0.8] * 3)
     feed = FeedBuilder(FIRST_KICKOFF, team_count=6)
     for fixture in feed.fixtures:
         fixture.gameweek += 28

@@ -45,7 +45,7 @@ def test_edit_is_refused_from_the_deadline_even_before_the_job_runs(game, consol
     assert get_refusal(response) == (409, "game_not_open")
 
 
-def test_organiser_who_stops_playing_loses_their_seat_and_pick(game, console):
+def test_organiser_who_stops_playing_leaves_the_players_and_loses_their_pick(game, console):
     game.save_picks(1, Ann=A)
 
     view = console.request_json("PATCH", "", {"isOrganiserPlaying": False})

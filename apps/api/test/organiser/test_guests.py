@@ -25,7 +25,7 @@ def test_latecomer_can_be_added_until_the_first_lock(game, console, season):
     assert console.get_view()["guestRefusal"] == "first_round_locked"
 
 
-def test_guest_takes_the_last_of_100_seats(console, add_guests):
+def test_guest_can_be_the_100th_player(console, add_guests):
     add_guests(95)
 
     assert console.add_guest("Grandad").status_code == 201

@@ -32,8 +32,7 @@ def preload_user(view: View) -> View:
 def lock_game(view: View) -> View:
     """Lock the path's `game_id` with the session's read, which saves a query. Apply as `public`.
 
-    The view must still check that the user has access to that game. It cannot also use
-    `preload_user`.
+    The view must still check that the user has access to that game.
     """
     locking_views.add(view)
     return view

@@ -38,7 +38,7 @@ SELECT_SESSION_AND_LOCK_GAME = SELECT_SESSION.add_columns(
 class Identity:
     session_id: str
     user_id: str
-    # None unless it was asked for.
+    # None unless it was read with the session.
     user: UserRecord | None
 
 
@@ -69,12 +69,12 @@ def authenticate_token(
         return None
     session_id = claims["sid"]
     parameters = {"session_id": session_id, "game_id": game_id_to_lock}
-    statement = SELECT_SESSION_AND_LOCK_GAME if game_id_to_lock else SELECT_SESSION
-    row = (
-        context.db.execute(SELECT_SESSION_AND_USER, parameters).first()
-        if include_user
-        else context.db.connection().execute(statement, parameters).first()
-    )
+    if game_id_to_lock is not None:
+        row = context.db.connection().execute(SELECT_SESSION_AND_LOCK_GAME, parameters).first()
+    elif include_user:
+        row = context.db.execute(SELECT_SESSION_AND_USER, parameters).first()
+    else:
+        row = context.db.connection().execute(SELECT_SESSION, parameters).first()
     if row is None:
         return None
     last_used_at, user_id = row[0], row[1]
@@ -83,7 +83,7 @@ def authenticate_token(
         return None
     if now - last_used_at >= LAST_USED_RESOLUTION:
         _record_use(context, session_id, now)
-    return Identity(session_id, user_id, row.UserRecord if include_user else None)
+    return Identity(session_id, user_id, getattr(row, "UserRecord", None))
 
 
 def end_session(context: Context, identity: Identity) -> None:
