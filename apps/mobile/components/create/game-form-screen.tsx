@@ -48,7 +48,12 @@ export function GameFormScreen({ game, initialValues, ...options }: GameFormScre
         }
       >
         {() => (
-          <EmptyState icon={CalendarOff} title={t("noSeason.title")} message={t("noSeason.body")} />
+          <EmptyState
+            icon={CalendarOff}
+            tone="neutral"
+            title={t("noSeason.title")}
+            message={t("noSeason.body")}
+          />
         )}
       </QueryState>
     </Screen>

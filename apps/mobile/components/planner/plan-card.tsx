@@ -7,13 +7,14 @@ import {
   Button,
   ListGroup,
   SectionHeading,
+  SplitRow,
   SwitchRow,
   Text,
-  XStack,
   YStack,
 } from "@stillin/ui";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { Countdown } from "@/components/common/countdown";
 import { useTeamLookup } from "@/lib/football/teams";
@@ -23,6 +24,8 @@ import { useErrorToast } from "@/lib/use-error-toast";
 
 import { PlanStrip } from "./plan-strip";
 import { SuggestButton } from "./suggest-button";
+
+const MIN_SUMMARY_WIDTH = 130;
 
 interface PlanCardProps {
   game: Game;
@@ -34,11 +37,12 @@ function CurrentRoundRow({ game, round }: { game: Game; round: NonNullable<Game[
   const { t } = useTranslation("planner");
   const isConnected = useIsConnected();
   const getTeam = useTeamLookup(game.seasonId);
+  const { fontScale } = useWindowDimensions();
   const teamId = round.myPick?.teamId;
 
   return (
-    <XStack alignItems="center" gap="$2" paddingHorizontal={14} paddingVertical={10}>
-      <YStack flex={1}>
+    <SplitRow paddingHorizontal={14} paddingVertical={10}>
+      <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_SUMMARY_WIDTH * fontScale}>
         <Text variant="strong">
           {teamId ? t("round.picked", { team: getTeam(teamId).name }) : t("round.notPicked")}
         </Text>
@@ -57,7 +61,7 @@ function CurrentRoundRow({ game, round }: { game: Game; round: NonNullable<Game[
           onPress={() => router.navigate(`/games/${game.id}?pick=1`)}
         />
       )}
-    </XStack>
+    </SplitRow>
   );
 }
 

@@ -13,6 +13,7 @@ import {
   Sheet,
   Shirt,
   Text,
+  useIsCompact,
   XStack,
   YStack,
 } from "@stillin/ui";
@@ -62,10 +63,11 @@ function SurvivalHero({ game, suggestion }: SuggestionProps) {
 function WeekRow({ week, seasonId }: { week: SuggestedWeek; seasonId: number }) {
   const { t } = useTranslation("planner");
   const getTeam = useTeamLookup(seasonId);
+  const isCompact = useIsCompact();
   const fixtures = useUpcomingFixtures(seasonId).data?.items;
   const { gameweek, survivalProbability } = week;
   const choice = week.pick ?? week.plan;
-  const label = <GameweekLabel gameweek={gameweek} width={44} />;
+  const label = <GameweekLabel gameweek={gameweek} width={50} />;
   if (!choice) return <ListRow leading={label} variant="setting" title={t("suggestion.bye")} />;
 
   const team = getTeam(choice.teamId);
@@ -75,7 +77,12 @@ function WeekRow({ week, seasonId }: { week: SuggestedWeek; seasonId: number }) 
       title={team.name}
       subtitle={fixture && describeOpponent(fixture, team.id, getTeam)}
       leading={
-        <XStack alignItems="center" gap={6} marginLeft={-4}>
+        <XStack
+          flexDirection={isCompact ? "column" : "row"}
+          alignItems="center"
+          columnGap={6}
+          marginLeft={-4}
+        >
           {label}
           <Shirt shirt={team.shirt} size={32} />
         </XStack>

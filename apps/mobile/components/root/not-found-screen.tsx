@@ -7,7 +7,12 @@ export function NotFoundScreen() {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon={Unlink} title={t("notFound.title")} message={t("notFound.body")}>
+      <EmptyState
+        icon={Unlink}
+        tone="warning"
+        title={t("notFound.title")}
+        message={t("notFound.body")}
+      >
         <Button label={t("notFound.action")} onPress={() => router.dismissTo("/")} />
       </EmptyState>
     </Screen>

@@ -42,9 +42,10 @@ export function SettingsScreen() {
         )}
       </QueryState>
 
-      <SectionLabel>{t("appearance")}</SectionLabel>
+      <SectionLabel>{t("theme.label")}</SectionLabel>
       <SegmentedControl
         variant="radio"
+        isLabelHidden
         label={t("theme.label")}
         options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
         value={themePreference}
