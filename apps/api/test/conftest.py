@@ -1,12 +1,20 @@
+import gc
 import os
 import sys
 from datetime import UTC, datetime
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import event
+import structlog
+from psycopg import sql
+from sqlalchemy import event, make_url
 
-from dev.database import DEFAULT_DATABASE_URL, create_temporary_database, delete_all_rows
+from dev.database import (
+    DEFAULT_DATABASE_URL,
+    connect_to_server,
+    create_temporary_database,
+    delete_all_rows,
+)
 from dev.fake_clock import FakeClock
 from dev.fake_mailer import FakeMailer
 from dev.feed_builder import FeedBuilder
@@ -14,8 +22,8 @@ from stillin.app import create_app
 from stillin.db.engine import create_database_engine
 from stillin.jobs.advance_games import advance_games
 from stillin.jobs.import_fixtures import import_fixtures
+from stillin.runtime import Runtime
 from stillin.settings import Settings
-from stillin.web.request_context import get_runtime
 from test.support.api_user import ApiUser
 from test.support.game_driver import GameDriver
 from test.support.season_driver import SeasonDriver
@@ -25,9 +33,24 @@ START_TIME = datetime(2026, 8, 10, 9, 0, tzinfo=UTC)
 FIRST_KICKOFF = datetime(2026, 8, 15, 12, 30, tzinfo=UTC)
 
 
+def pytest_configure():
+    # The default formatter takes seconds to print the local variables of one traceback.
+    renderer = structlog.dev.ConsoleRenderer.get_active()
+    renderer.exception_formatter = structlog.dev.plain_traceback
+
+
+def pytest_collection_finish():
+    """Spare the garbage collector from scanning every imported module again and again."""
+    gc.freeze()
+
+
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
+        # No test crashes PostgreSQL, so a commit need not wait for the disk.
+        statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        with connect_to_server(url) as connection:
+            connection.execute(statement.format(sql.Identifier(make_url(url).database)))
         yield url
 
 
@@ -97,17 +120,27 @@ def statements(engine):
 
 
 @pytest.fixture
-def app(settings, clock, mailer, feed, engine):
-    with patch("stillin.runtime.create_database_engine", return_value=engine):
-        app = create_app(settings, clock, mailer, feed)
-    app.testing = True
+def runtime(settings, clock, mailer, feed, engine):
     delete_all_rows(engine)
+    with patch("stillin.runtime.create_database_engine", return_value=engine):
+        return Runtime(settings, clock, mailer, feed)
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Built once, as compiling the routes takes longer than most tests."""
+    app = create_app(
+        create_settings(database_url), FakeClock(START_TIME), FakeMailer(), FeedBuilder(START_TIME)
+    )
+    app.testing = True
     return app
 
 
 @pytest.fixture
-def runtime(app):
-    return get_runtime(app)
+def app(shared_app, runtime):
+    """The shared app, on this test's `runtime`. To add a hook, use `create_sibling_app`."""
+    with patch.dict(shared_app.extensions, stillin=runtime):
+        yield shared_app
 
 
 @pytest.fixture

@@ -13,6 +13,13 @@ UNAVAILABLE = (503, "service_unavailable")
 
 
 @pytest.fixture
+def app(runtime):
+    """An app that takes new hooks, and turns an exception into a reply."""
+    with create_sibling_app(runtime) as app:
+        yield app
+
+
+@pytest.fixture
 def app_without_database(runtime):
     # A bound socket that does not listen refuses every connection.
     with socket.socket() as closed:
@@ -34,7 +41,6 @@ def test_unreachable_database_gives_503(path, app_without_database, create_user)
 
 def test_connection_lost_at_the_commit_gives_503_and_recovers(app, runtime, create_user):
     user = create_user("Ann")
-    app.testing = False
     terminated_pids = []
 
     # Hooks run in reverse order, so this one precedes the commit.
@@ -53,8 +59,6 @@ def test_connection_lost_at_the_commit_gives_503_and_recovers(app, runtime, crea
 
 
 def test_other_failure_gives_500_without_its_cause(app, create_user):
-    app.testing = False
-
     @app.before_request
     def fail():
         raise RuntimeError("private detail")

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
 
 from stillin.auth.sessions import LAST_USED_RESOLUTION, create_session_token
 from stillin.auth.sign_in import delete_codes
@@ -22,9 +23,9 @@ def test_no_operation_fails_when_its_caller_is_deleted_meanwhile(
                 delete_account(context, user.id, user.email)
 
         # The last hook runs between authentication and the view.
-        app.before_request_funcs[None].append(delete_caller)
-        result = call_operation(user, operation_id, parameters)
-        app.before_request_funcs[None].pop()
+        hooks = [*app.before_request_funcs[None], delete_caller]
+        with patch.dict(app.before_request_funcs, {None: hooks}):
+            result = call_operation(user, operation_id, parameters)
         snapshot.restore()
         return result
 
