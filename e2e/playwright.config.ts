@@ -1,6 +1,7 @@
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "../scripts/find-chromium.mjs";
+import { CHROMIUM_ARGUMENTS } from "./support/chromium-arguments";
 
 export default defineConfig({
   testDir: "tests",
@@ -13,7 +14,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",

@@ -9,7 +9,5 @@ export default defineConfig(baseConfig, {
   timeout: 600_000,
   use: {
     contextOptions: { reducedMotion: "reduce" },
-    // Without a graphics card, software compositing is faster than an emulated one.
-    launchOptions: { ...baseConfig.use?.launchOptions, args: ["--disable-gpu"] },
   },
 });
