@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
-import type { Route } from "@playwright/test";
+import type { Locator, Page, Route } from "@playwright/test";
 
-import { getSkeleton, waitUntilLoaded } from "../support/idle";
-import { getButton, openRoute } from "../support/screen";
+import { waitUntilLoaded } from "../support/idle";
+import { getButton, getText, openRoute, pressButton } from "../support/screen";
 import { captureRoute, captureState } from "./support/capture";
 import { demoTest as test } from "./support/demo-test";
 
@@ -11,13 +11,20 @@ function listGameRoutes(gameRoute: string) {
   return paths.map((path) => [path.replace("/20", ""), `${gameRoute}/${path}`] as const);
 }
 
+const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
+
 function failRequest(route: Route): Promise<void> {
-  return route.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } });
+  return route.fulfill({ status: 500, headers: CORS_HEADERS });
 }
 
 for (const state of ["loading", "error"]) {
   test(state, async ({ demo, openApp }) => {
     const isLoading = state === "loading";
+    const getPlaceholder = (scope: Page | Locator) =>
+      (isLoading
+        ? scope.getByRole("progressbar", { name: "Loading" })
+        : getButton(scope, "Try again")
+      ).first();
     const sam = await demo.signIn("Sam");
     const game = await demo.findGame(sam, "Office League");
     const otherGame = await demo.findGame(sam, "Sunday");
@@ -41,15 +48,23 @@ for (const state of ["loading", "error"]) {
       ["fixtures", "/fixtures"],
       ["inbox", "/inbox"],
       ["insights", "/fixtures/1"],
+      ["compare", "/compare"],
+      ["create", "/games/new"],
+      ["join", `/join/${game.joinCode}`],
+      ["claim", "/claim/token"],
       ["game", `/games/${otherGame.id}`],
+      ...["invite", "rules", "winner"].map((path) => [path, `/games/${otherGame.id}/${path}`]),
       ...listGameRoutes(`/games/${game.id}`),
     ]) {
       if (name !== "home") await openRoute(page, route);
-      await expect(
-        (isLoading ? getSkeleton(page) : getButton(page, "Try again")).first(),
-      ).toBeVisible();
+      await expect(getPlaceholder(page)).toBeVisible();
       await captureState(page, `${state}-${name}`, { isLoading });
     }
+
+    await openRoute(page, `/games/${game.id}`);
+    await pressButton(page, "Make pick");
+    await expect(getPlaceholder(page.locator('[aria-modal="true"]'))).toBeVisible();
+    await captureState(page, `${state}-pick-sheet`, { isLoading });
   });
 }
 
@@ -62,8 +77,9 @@ test("offline", async ({ openDemo }) => {
     inbox: "/inbox",
     settings: "/settings",
     game: gameRoute,
-    planner: `${gameRoute}/planner`,
-    organiser: `${gameRoute}/organiser`,
+    insights: "/fixtures/1",
+    rules: `${gameRoute}/rules`,
+    ...Object.fromEntries(listGameRoutes(gameRoute)),
   });
   for (const [, route] of cachedRoutes) {
     await openRoute(page, route);
@@ -72,4 +88,24 @@ test("offline", async ({ openDemo }) => {
   await page.context().setOffline(true);
   for (const [name, route] of cachedRoutes) await captureRoute(page, `offline-${name}`, route);
   await captureRoute(page, "offline-not-cached", `${gameRoute}/rounds/17`);
+});
+
+test("failed-save", async ({ openDemo }) => {
+  const { page } = await openDemo("Sam");
+  await page.route("**/picks/21", failRequest);
+  await getButton(page, "Make pick").first().click();
+  await page.getByRole("radio").first().click();
+  await pressButton(page, /^Confirm /);
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureState(page, "failed-save-pick");
+});
+
+test("crash", async ({ openDemo }) => {
+  const { page } = await openDemo("Sam");
+  await page.route("**/fixtures/1/insights", (route) =>
+    route.fulfill({ json: {}, headers: CORS_HEADERS }),
+  );
+  await openRoute(page, "/fixtures/1");
+  await expect(getText(page, /^This screen couldn't be shown/)).toBeVisible();
+  await captureState(page, "crash");
 });

@@ -30,6 +30,7 @@ test("console-member", async ({ openDemo }) => {
   await page.getByPlaceholder("Search names and notes").fill("Grandad");
   await pressButton(page, /^Grandad.*Alive/);
   await captureState(page, "console-member-guest");
+  await captureOverlay(page, "console-member-pick-entry", /^Change pick/);
 });
 
 test("console-open", async ({ openDemo }) => {

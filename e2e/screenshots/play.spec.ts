@@ -1,4 +1,4 @@
-import { getButton, openRoute, openTab, pressButton } from "../support/screen";
+import { getButton, openTab, pressButton } from "../support/screen";
 import type { Schemas } from "../support/server-driver";
 import { captureOverlay, captureRoute, captureState, closeOverlay } from "./support/capture";
 import { demoTest as test } from "./support/demo-test";
@@ -11,37 +11,9 @@ test("home", async ({ openDemo }) => {
   })) {
     const { page } = await openDemo(loginName);
     await captureState(page, `home-${name}`);
+    await captureState(page, `home-${name}-end`, { isScrolledToEnd: true });
   }
 });
-
-const HERO_GAMES = {
-  Sam: { open: "Family Cup", through: "Office League", picked: "Sunday" },
-  Priya: { organiser: "Wigglesworth", bye: "Parkrun", void: "School Gates", finished: "Autumn" },
-  Dan: { out: "Pub Quiz", "life-lost": "Second Chance", removed: "Night Shift", cancelled: "Book" },
-};
-
-for (const [loginName, games] of Object.entries(HERO_GAMES)) {
-  test(`hero ${Object.keys(games).join(", ")}`, async ({ openDemo }) => {
-    const { page, getGameRoute } = await openDemo(loginName);
-    for (const [name, gameName] of Object.entries(games)) {
-      await captureRoute(page, `hero-${name}`, await getGameRoute(gameName));
-    }
-  });
-}
-
-for (const [name, loginName, gameName] of [
-  ["winner", "Sam", "Autumn Run"],
-  ["shared-win", "Dan", "The Neighbours"],
-] as const) {
-  test(`hero ${name}`, async ({ openDemo }) => {
-    const { page, getGameRoute } = await openDemo(loginName);
-    await openRoute(page, await getGameRoute(gameName));
-    await page.waitForURL(/\/winner/);
-    await captureState(page, `hero-${name}-screen`);
-    await pressButton(page, "Close");
-    await captureState(page, `hero-${name}`);
-  });
-}
 
 test("pick", async ({ openDemo }) => {
   const { page } = await openDemo("Sam");
@@ -65,14 +37,6 @@ test("game", async ({ openDemo }) => {
   await captureRoute(page, "game-history-empty", `${await getGameRoute("Family Cup")}/history`);
 });
 
-test("large-game", async ({ openDemo }) => {
-  const { page, getGameRoute } = await openDemo("Priya");
-  const route = await getGameRoute("Wigglesworth");
-  for (const path of ["players", "planner", "recap/20", "organiser"]) {
-    await captureRoute(page, `large-game-${path.replace("/", "-")}`, `${route}/${path}`);
-  }
-});
-
 test("member-states", async ({ openDemo }) => {
   const priya = await openDemo("Priya");
   const byeRoute = await priya.getGameRoute("Parkrun");
@@ -80,6 +44,7 @@ test("member-states", async ({ openDemo }) => {
   await captureRoute(priya.page, "member-states-bye-round", `${byeRoute}/rounds/20`);
   await captureRoute(priya.page, "member-states-void-history", `${voidRoute}/history`);
   await captureRoute(priya.page, "member-states-void-round", `${voidRoute}/rounds/20`);
+  await captureRoute(priya.page, "member-states-no-recap", `${voidRoute}/recap/20`);
   await captureRoute(
     priya.page,
     "member-states-leave",

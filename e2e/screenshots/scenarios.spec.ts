@@ -1,14 +1,18 @@
+import { expect } from "@playwright/test";
+
 import { getFeedTeam } from "../support/feed-file";
-import { getTeamOption, openTab, pressButton } from "../support/screen";
-import type { Game, Schemas, ServerDriver, User } from "../support/server-driver";
+import {
+  getButton,
+  getHeading,
+  getTeamOption,
+  openRoute,
+  openTab,
+  pressButton,
+} from "../support/screen";
 import { test } from "../support/test";
 import { TIMES } from "../support/times";
 import { captureOverlay, captureRoute, captureState } from "./support/capture";
-
-const DEVICE = { notificationPermission: "granted" } as const;
-const LONGEST_GAME_NAME = "Wigglesworth & Montgomery Warehouse 2027";
-const LONGEST_DISPLAY_NAME = "Maximiliana Featherstone";
-const HOUR_MS = 60 * 60 * 1000;
+import { DEVICE, setMemberStatus } from "./support/scenario";
 
 test("double-gameweek", async ({ server, users: { sam, priya }, openApp }) => {
   const game = await server.createActiveGame([sam, priya]);
@@ -87,40 +91,56 @@ test("plan-clash", async ({ server, users: { sam, priya }, openApp }) => {
   await captureOverlay(page, "plan-clash-editor", /^Gameweek 4: /);
 });
 
-/** Each player takes their first eligible team. With `reinstateAll`, equal picks never end a game. */
-async function playSeason(server: ServerDriver, game: Game, players: [User, ...User[]]) {
-  const [first] = players;
-  const { items } = await server.sendRequest<Schemas["GameweekList"]>(
-    "GET",
-    "/api/v1/gameweeks",
-    first,
-  );
-  for (const { number, lockAt } of items) {
-    const path = `/api/v1/games/${game.id}/picks/${number}/options`;
-    const options = await server.sendRequest<Schemas["TeamOptionList"]>("GET", path, first);
-    const team = options.items.find(({ ineligibility }) => !ineligibility);
-    if (!team || !lockAt) throw new Error(`Gameweek ${number} has no eligible team or no lock.`);
-    for (const player of players) await server.savePick(game, player, number, team.teamId);
-    server.feed.finishFixtures(number);
-    await server.runJobAt(new Date(Date.parse(lockAt) + 60 * HOUR_MS).toISOString());
-  }
-}
+test("plan-fallback", async ({ server, users: { sam, priya }, openApp }) => {
+  const game = await server.createActiveGame([sam, priya]);
+  const page = await openApp(sam, `/games/${game.id}/planner`, DEVICE);
+  await pressButton(page, "Suggest");
+  await pressButton(page, "Accept plan");
+  await expect(getHeading(page, "Use your plan if you forget to pick?")).toBeVisible();
+  await captureState(page, "plan-fallback-dialog");
+  await pressButton(page, "Use my plan");
+  await captureState(page, "plan-fallback-on");
+});
 
-test("38-rounds", async ({ server, openApp }) => {
-  const player = await server.createUser(LONGEST_DISPLAY_NAME);
-  const organiser = await server.createUser("Sam");
-  const game = await server.createActiveGame([organiser, player], { name: LONGEST_GAME_NAME });
-  await playSeason(server, game, [organiser, player]);
+test("removed-player", async ({ server, users: { sam, priya, dan }, openApp }) => {
+  const game = await server.createActiveGame([sam, priya, dan]);
+  await setMemberStatus(server, game, sam, dan, { status: "removed", reason: "Joined twice" });
+  const page = await openApp(sam, `/games/${game.id}/players`, DEVICE);
+  await captureState(page, "removed-player-players");
+  await captureRoute(page, "removed-player-history", `/games/${game.id}/history`);
+  await captureRoute(page, "removed-player-console", `/games/${game.id}/organiser`, {
+    isScrolledToEnd: true,
+  });
+});
 
-  const page = await openApp(organiser, `/games/${game.id}`, DEVICE);
-  await page.waitForURL(/\/winner/);
-  await captureState(page, "38-rounds-winner");
-  await pressButton(page, "Close");
-  await captureState(page, "38-rounds-hero");
-  await openTab(page, "History");
-  await captureState(page, "38-rounds-history");
-  await openTab(page, "Players");
-  await captureState(page, "38-rounds-players");
-  await captureOverlay(page, "38-rounds-player-sheet", new RegExp(`^${LONGEST_DISPLAY_NAME}`));
-  await captureRoute(page, "38-rounds-home", "/");
+test("rematch", async ({ server, users: { sam, priya }, openApp }) => {
+  const game = await server.createActiveGame([sam, priya]);
+  await server.pickForFirstGameweek(game, sam, "Man City");
+  await server.playFirstGameweek();
+  const joinDeadline = "2026-08-28T17:00:00Z";
+  await server.sendRequest("POST", `/api/v1/games/${game.id}/rematch`, sam, { joinDeadline });
+  const page = await openApp(priya, "/inbox", DEVICE);
+  await expect(getButton(page, "Join the new game")).toBeVisible();
+  await captureState(page, "rematch-inbox");
+  await captureRoute(page, "rematch-invite", `/games/${game.id}`);
+  await captureRoute(page, "rematch-result", `/games/${game.id}/winner`);
+});
+
+test("empty", async ({ server, users: { sam, priya }, openApp }) => {
+  const game = await server.createGame([sam], { isOrganiserPlaying: false });
+  const route = `/games/${game.id}`;
+  const page = await openApp(sam, route, DEVICE);
+  await captureState(page, "empty-game");
+  await captureRoute(page, "empty-players", `${route}/players`);
+  await captureRoute(page, "empty-invite", `${route}/invite`, { isScrolledToEnd: true });
+  await captureRoute(page, "empty-winner", `${route}/winner`);
+  await captureRoute(page, "empty-console", `${route}/organiser`);
+  await openTab(page, "Audit log");
+  await captureState(page, "empty-audit-log");
+  await openRoute(page, "/fixtures");
+  await openTab(page, "Table");
+  await captureState(page, "empty-table");
+
+  const outsiderPage = await openApp(priya, route, DEVICE);
+  await captureState(outsiderPage, "empty-not-a-member");
 });

@@ -1,9 +1,20 @@
 import { expect } from "@playwright/test";
 
-import { enterCode, openRoute, openTab, pressButton, requestCode } from "../support/screen";
+import { waitUntilLoaded } from "../support/idle";
+import {
+  enterCode,
+  getText,
+  openRoute,
+  openTab,
+  pressButton,
+  requestCode,
+} from "../support/screen";
 import { test } from "../support/test";
 import { captureOverlay, captureRoute, captureState } from "./support/capture";
 import { demoTest } from "./support/demo-test";
+import { setMemberStatus } from "./support/scenario";
+
+const MAX_PLAYER_COUNT = 100;
 
 test("sign-in", async ({ server, openApp }) => {
   const page = await openApp(null);
@@ -51,15 +62,40 @@ demoTest("join", async ({ demo, openDemo }) => {
   await captureRoute(page, "join-unknown-code", "/join/ZZZZZZ");
 });
 
+test("join-refused", async ({ server, users: { sam, priya, dan }, openApp }) => {
+  const fullGame = await server.createGame([sam], { name: "Big Sweep" });
+  for (let number = 2; number <= MAX_PLAYER_COUNT; number++) {
+    const guest = { displayName: `Guest ${number}` };
+    await server.sendRequest("POST", `/api/v1/games/${fullGame.id}/guests`, sam, guest);
+  }
+  const cancelledGame = await server.createGame([sam]);
+  const reason = "Set up by mistake";
+  await server.sendRequest("POST", `/api/v1/games/${cancelledGame.id}/cancel`, sam, { reason });
+  const formerGame = await server.createGame([priya, dan]);
+  await setMemberStatus(server, formerGame, priya, dan, { status: "removed", reason });
+
+  const page = await openApp(dan, "/join");
+  await waitUntilLoaded(page);
+  for (const [name, { joinCode }, message] of [
+    ["full", fullGame, /^This game is full/],
+    ["cancelled", cancelledGame, /^This game was cancelled/],
+    ["removed", formerGame, /^The organiser removed you/],
+  ] as const) {
+    await openRoute(page, `/join/${joinCode}`);
+    await expect(getText(page, message)).toBeVisible();
+    await captureState(page, `join-refused-${name}`);
+  }
+});
+
 demoTest("invite", async ({ openDemo }) => {
   const { page, findGame, getGameRoute } = await openDemo("Sam");
   const { id, joinCode } = await findGame("Family Cup");
   await page.context().grantPermissions(["clipboard-write"]);
+  await captureRoute(page, "invite-closed", `${await getGameRoute("Office League")}/invite`);
+  await captureRoute(page, "invite-already-member", `/join/${joinCode}`);
   await captureRoute(page, "invite-open", `/games/${id}/invite`);
   await pressButton(page, "Copy code");
   await captureState(page, "invite-toast");
-  await captureRoute(page, "invite-closed", `${await getGameRoute("Office League")}/invite`);
-  await captureRoute(page, "invite-already-member", `/join/${joinCode}`);
 });
 
 test("claim", async ({ server, users: { sam, dan }, openApp }) => {

@@ -7,7 +7,7 @@ import { listAccessibilityViolations } from "../../support/accessibility";
 import { waitUntilLoaded, waitUntilRendered } from "../../support/idle";
 import { ROOT_DIRECTORY } from "../../support/processes";
 import { openRoute, pressButton } from "../../support/screen";
-import { listLayoutFaults } from "./layout-faults";
+import { listLayoutFaults, listSmallTargets } from "./layout-faults";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -40,7 +40,11 @@ export async function captureState(
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
   }
 
-  if (!isLoading) await waitUntilLoaded(page);
+  if (!isLoading) {
+    await waitUntilLoaded(page);
+    // No request is in flight between two retries, but a button still shows its spinner.
+    await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
+  }
   await saveImage("light");
   const faults = [
     ...(await listAccessibilityViolations(page)),
@@ -54,7 +58,10 @@ export async function captureState(
   await page.emulateMedia({ colorScheme: "light" });
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveImage("small");
-  faults.push(...(await page.evaluate(listLayoutFaults)));
+  faults.push(
+    ...(await page.evaluate(listLayoutFaults)),
+    ...(await page.evaluate(listSmallTargets)),
+  );
 
   await page.setViewportSize(REGULAR_VIEWPORT);
   expect.soft(faults, name).toEqual([]);

@@ -1,9 +1,10 @@
 /**
- * Runs in the page. Returns one line for each word that is split across lines, or that extends past
+ * Runs in the page. Returns one line for each word or score that is split across lines, or that extends past
  * the side of the screen or of an element that clips it. Horizontal scrollers and ellipses pass.
  */
 export function listLayoutFaults(): string[] {
   const TOLERANCE = 1;
+  const WORD_OR_SCORE = /\d+–\u2060?\d+|[\p{L}\d']+/gu;
   const faults = new Set<string>();
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
@@ -24,7 +25,7 @@ export function listLayoutFaults(): string[] {
       [left, right] = [Math.max(left, bounds.left), Math.min(right, bounds.right)];
     }
 
-    for (const { 0: word, index } of (node.textContent ?? "").matchAll(/[\p{L}\d']+/gu)) {
+    for (const { 0: word, index } of (node.textContent ?? "").matchAll(WORD_OR_SCORE)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const rectangles = Array.from(range.getClientRects());
@@ -37,4 +38,19 @@ export function listLayoutFaults(): string[] {
     }
   }
   return [...faults];
+}
+
+/** Runs in the page. Returns one line for each control that is under 44 pt wide or high. */
+export function listSmallTargets(): string[] {
+  const MIN_SIZE = 43.5;
+  const selector = ["button", "tab", "radio", "checkbox", "switch", "link"]
+    .map((role) => `[role="${role}"]`)
+    .join();
+  return Array.from(document.querySelectorAll<HTMLElement>(`${selector}, input, textarea`))
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+    .filter((element) => {
+      const { width, height } = element.getBoundingClientRect();
+      return Math.min(width, height) < MIN_SIZE;
+    })
+    .map((element) => `small target: ${element.ariaLabel ?? element.textContent}`);
 }
