@@ -25,6 +25,7 @@ export { Header } from "./layout/header";
 export { Screen } from "./layout/screen";
 export { ScreenScroll, useContentPadding, useRefreshControl } from "./layout/screen-scroll";
 export { SectionHeading, SectionLabel, SplitRow } from "./layout/section";
+export { useCompactFontScale } from "./layout/use-compact-font-scale";
 export { useIsCompact } from "./layout/use-is-compact";
 export { ConfirmDialog } from "./overlays/confirm-dialog";
 export { ScreenFocusContext } from "./overlays/modal-layer";

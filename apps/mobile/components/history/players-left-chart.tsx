@@ -1,7 +1,7 @@
-import { Text, YStack } from "@stillin/ui";
+import { COMPACT_FONT_SCALE, Text, useCompactFontScale, YStack } from "@stillin/ui";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import type { PlayersLeftPoint } from "@/lib/game/standings";
 
@@ -12,7 +12,7 @@ const MIN_BAR_WIDTH = 40;
 /** A bar per point. Bars that do not fit scroll sideways, starting at the latest. */
 export function PlayersLeftChart({ points }: { points: PlayersLeftPoint[] }) {
   const { t } = useTranslation("history");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useCompactFontScale();
   const scrollRef = useRef<ScrollView>(null);
   const maxCount = Math.max(1, ...points.map(({ count }) => count));
 
@@ -34,7 +34,12 @@ export function PlayersLeftChart({ points }: { points: PlayersLeftPoint[] }) {
           width={MIN_BAR_WIDTH * fontScale}
           gap="$1"
         >
-          <Text variant="strong" fontSize={13} textAlign="center">
+          <Text
+            variant="strong"
+            fontSize={13}
+            textAlign="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {count}
           </Text>
           <YStack
@@ -45,7 +50,12 @@ export function PlayersLeftChart({ points }: { points: PlayersLeftPoint[] }) {
             borderBottomRightRadius={4}
             backgroundColor={index === points.length - 1 ? "$accent" : "$successTint"}
           />
-          <Text variant="caption" fontSize={11} textAlign="center">
+          <Text
+            variant="caption"
+            fontSize={11}
+            textAlign="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {gameweek === null ? t("chart.start") : t("chart.gameweek", { gameweek })}
           </Text>
         </YStack>

@@ -1,5 +1,12 @@
 import type { TeamStatistics } from "@stillin/api-client/insights";
-import { Banner, COMPACT_FONT_SCALE, ListGroup, Text, XStack } from "@stillin/ui";
+import {
+  Banner,
+  COMPACT_FONT_SCALE,
+  ListGroup,
+  Text,
+  useCompactFontScale,
+  XStack,
+} from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
 import { formatPosition } from "@/lib/football/table-text";
@@ -7,6 +14,7 @@ import { formatPosition } from "@/lib/football/table-text";
 import { TeamForm } from "./team-form";
 
 const METRICS = ["position", "form", "homeRecord", "awayRecord"] as const;
+const MIN_VALUE_WIDTH = 84;
 
 interface MetricValueProps {
   metric: (typeof METRICS)[number];
@@ -28,6 +36,7 @@ function MetricValue({ metric, statistics }: MetricValueProps) {
 
 export function StatisticsComparison({ left, right }: Record<"left" | "right", TeamStatistics>) {
   const { t } = useTranslation("insights");
+  const minValueWidth = MIN_VALUE_WIDTH * useCompactFontScale();
   if (left.played === 0 && right.played === 0) {
     return <Banner message={t("statistics.notStarted")} />;
   }
@@ -42,7 +51,7 @@ export function StatisticsComparison({ left, right }: Record<"left" | "right", T
           paddingHorizontal={14}
           paddingVertical="$1"
         >
-          <XStack flex={1} flexBasis={0}>
+          <XStack flex={1} flexBasis={0} minWidth={minValueWidth}>
             <MetricValue metric={metric} statistics={left} />
           </XStack>
           <Text
@@ -53,7 +62,7 @@ export function StatisticsComparison({ left, right }: Record<"left" | "right", T
           >
             {t(`statistics.${metric}`)}
           </Text>
-          <XStack flex={1} flexBasis={0} justifyContent="flex-end">
+          <XStack flex={1} flexBasis={0} minWidth={minValueWidth} justifyContent="flex-end">
             <MetricValue metric={metric} statistics={right} />
           </XStack>
         </XStack>

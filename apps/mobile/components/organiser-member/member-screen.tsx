@@ -6,7 +6,6 @@ import type { RulingStatus } from "@stillin/api-client/rulings";
 import {
   Avatar,
   Badge,
-  COMPACT_FONT_SCALE,
   EmptyState,
   Screen,
   ScreenScroll,
@@ -47,12 +46,7 @@ function MemberHeading({ game, member }: MemberProps) {
       <Avatar name={member.displayName} size={56} />
       <YStack flex={1} gap={2}>
         <SplitRow>
-          <Text
-            role="heading"
-            variant="headline"
-            maxWidth="100%"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text role="heading" variant="headline" maxWidth="100%">
             {member.displayName}
           </Text>
           <Badge {...getStatusBadge(member, game)} />

@@ -1,5 +1,4 @@
-import { COMPACT_FONT_SCALE } from "@stillin/ui";
-import { useWindowDimensions } from "react-native";
+import { useCompactFontScale } from "@stillin/ui";
 
 export const GRID_PADDING = 10;
 export const CELL_GAP = 4;
@@ -10,7 +9,7 @@ const WEEK_COLUMN_WIDTH = 53;
 
 /** The grid's column widths, which grow with the text scale up to the cap of their text. */
 export function useColumnWidths(): { teamWidth: number; weekWidth: number } {
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), COMPACT_FONT_SCALE);
+  const scale = useCompactFontScale();
   return {
     teamWidth: Math.round(TEAM_COLUMN_WIDTH * scale),
     weekWidth: Math.round(WEEK_COLUMN_WIDTH * scale),

@@ -11,7 +11,7 @@ const TRAIL_LENGTH = 4;
 /** On a narrower screen one shirt fewer fits between the name and the badge. */
 const FULL_TRAIL_MIN_WIDTH = 384;
 /** A longer name leaves no room for the shirts beside it, so they go below it. */
-const MAX_INLINE_NAME_LENGTH = 9;
+const MAX_INLINE_NAME_LENGTH = 8;
 const BADGE_COLUMN_WIDTH = 74;
 
 interface MemberRowProps {

@@ -1,12 +1,12 @@
 import type { Recap, RecapEntry } from "@stillin/api-client/recaps";
 import {
   AliveDots,
-  Badge,
   HeroCard,
   HeroPanel,
   HeroStatus,
   Mark,
   Shirt,
+  SplitRow,
   Text,
   XStack,
   YStack,
@@ -71,12 +71,12 @@ export function RecapCard({ recap, getTeam }: { recap: Recap; getTeam: TeamLooku
       {popularPick && (
         <HeroPanel>
           <Shirt shirt={getTeam(popularPick.teamId).shirt} size={32} />
-          <YStack flex={1}>
+          <YStack flex={1} gap={2}>
             <Text variant="label">{t("popularPick")}</Text>
-            <Text variant="strong">{getTeam(popularPick.teamId).name}</Text>
-          </YStack>
-          <YStack>
-            <Badge label={t("pickCount", { count: popularPick.pickCount })} />
+            <SplitRow>
+              <Text variant="strong">{getTeam(popularPick.teamId).name}</Text>
+              <Text variant="caption">{t("pickCount", { count: popularPick.pickCount })}</Text>
+            </SplitRow>
           </YStack>
         </HeroPanel>
       )}

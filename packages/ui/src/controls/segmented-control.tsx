@@ -59,7 +59,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
               disabled={disabled}
               onPress={() => onChange(option.value)}
               testID={option.testID}
-              style={styles.segment}
+              style={[styles.segment, !isRadio && styles.tab]}
             >
               {isSelected && (
                 <View style={[styles.indicator, { backgroundColor: colors.raised }]} />
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space[2],
     paddingVertical: space[1],
   },
+  tab: { paddingHorizontal: space[1] },
   indicator: {
     position: "absolute",
     top: 3,

@@ -4,7 +4,7 @@ import { XStack, YStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { fontFamilies } from "../theme/fonts";
-import { space } from "../theme/metrics";
+import { COMPACT_FONT_SCALE, space } from "../theme/metrics";
 import { useColors } from "../theme/scopes";
 import { FieldLabel, FieldMessage, type FieldMessageProps } from "./field-message";
 
@@ -47,6 +47,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
+          // An icon leaves too little width for a placeholder at the full text scale.
+          maxFontSizeMultiplier={icon && COMPACT_FONT_SCALE}
           cursorColor={colors.accent}
           onFocus={(event) => {
             setIsFocused(true);

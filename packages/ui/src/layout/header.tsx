@@ -6,6 +6,7 @@ import { XStack, YStack } from "tamagui";
 import { IconButton } from "../controls/button";
 import { Text } from "../primitives/text";
 import { COMPACT_FONT_SCALE } from "../theme/metrics";
+import { useCompactFontScale } from "./use-compact-font-scale";
 
 /** A longer title is set smaller, on up to two lines. */
 const MAX_TITLE_LENGTH = 22;
@@ -16,8 +17,8 @@ const TWO_LINE_CHARACTER_WIDTH = 5;
 
 /** True if `title` would take over two lines between the buttons, so it goes below them. */
 function useIsTooLong(title: string): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const { width } = useWindowDimensions();
+  const scale = useCompactFontScale();
   return title.length * TWO_LINE_CHARACTER_WIDTH * scale > width - MAX_BUTTONS_WIDTH;
 }
 

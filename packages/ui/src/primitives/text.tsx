@@ -55,7 +55,13 @@ const VARIANT_WEIGHTS: Record<TextVariant, FontWeight> = {
   micro: "bold",
 };
 
-const LARGE_VARIANTS = new Set<TextVariant>(["display", "countdown", "title"]);
+/** Type that is already large grows less with the system text size, so that its words still fit. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  countdown: 1,
+  title: COMPACT_FONT_SCALE,
+  headline: 1.3,
+};
 
 const WORD_JOINER = "\u2060";
 const ZERO_WIDTH_SPACE = "\u200b";
@@ -78,7 +84,7 @@ export function Text({
       variant={variant}
       fontFamily={`$${weight}`}
       fontVariant={["tabular-nums"]}
-      maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       aria-level={props.role === "heading" ? 2 : undefined}
       {...props}
     >

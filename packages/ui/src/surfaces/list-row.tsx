@@ -31,11 +31,23 @@ interface ListRowProps extends RowContentProps {
 
 const MIN_TITLE_WIDTH = 80;
 const TITLE_CHARACTER_WIDTH = 9.5;
+const SUBTITLE_CHARACTER_WIDTH = 7.6;
 
-/** Estimates the width at which no word of `title` breaks, at the default text scale. */
-function estimateMinWidth(title: string): number {
-  const wordWidths = title.split(" ").map((word) => word.length * TITLE_CHARACTER_WIDTH);
-  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
+/** Counts an M or a W as one and a half characters. */
+function estimateLongestWord(text: string): number {
+  const lengths = text
+    .split(/\s/)
+    .map((word) => word.length + (word.match(/[mw]/gi)?.length ?? 0) / 2);
+  return Math.max(...lengths);
+}
+
+/** Estimates the width at which no word breaks, at the default text scale. */
+function estimateMinWidth(title: string, subtitle = ""): number {
+  return Math.max(
+    MIN_TITLE_WIDTH,
+    estimateLongestWord(title) * TITLE_CHARACTER_WIDTH,
+    estimateLongestWord(subtitle) * SUBTITLE_CHARACTER_WIDTH,
+  );
 }
 
 /** `value` and `trailing` move under the title when they would squeeze it. */
@@ -51,7 +63,7 @@ function RowContent({
   children,
 }: PropsWithChildren<RowContentProps>) {
   const { fontScale } = useWindowDimensions();
-  const flexBasis = value ? "auto" : estimateMinWidth(title) * fontScale;
+  const flexBasis = value ? "auto" : estimateMinWidth(title, subtitle) * fontScale;
   const enabledColor = variant === "destructive" ? "$danger" : "$text";
   return (
     <>
