@@ -29,6 +29,8 @@ function createSwcTransform(parser, lazy = false) {
         transform: { react: { runtime: "automatic" }, useDefineForClassFields: false },
       },
       module: { type: "commonjs", lazy },
+      // The default, an inline map, would be parsed with the module in every test file.
+      sourceMaps: true,
     },
   ];
 }
