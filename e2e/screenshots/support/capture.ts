@@ -11,6 +11,8 @@ import { listLayoutFaults, listSmallTargets } from "./layout-faults";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
+/** A common Android width, and about the narrowest that gets the regular layout. */
+const MEDIUM_VIEWPORT = { width: 360, height: 780 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 interface CaptureOptions {
@@ -56,6 +58,10 @@ export async function captureState(
   faults.push(...(await listAccessibilityViolations(page, ["color-contrast"])));
 
   await page.emulateMedia({ colorScheme: "light" });
+  await page.setViewportSize(MEDIUM_VIEWPORT);
+  await waitUntilRendered(page);
+  faults.push(...(await page.evaluate(listLayoutFaults)).map((fault) => `at 360 pt, ${fault}`));
+
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveImage("small");
   faults.push(

@@ -8,12 +8,12 @@ import { Text } from "../primitives/text";
 import { COMPACT_FONT_SCALE } from "../theme/metrics";
 import { useCompactFontScale } from "./use-compact-font-scale";
 
-/** A longer title is set smaller, on up to two lines. */
+/** A longer title is set smaller. */
 const MAX_TITLE_LENGTH = 22;
 /** The back button, three actions and the margins. */
 const MAX_BUTTONS_WIDTH = 188;
 /** The width that each character needs for a long title to fit on two lines. */
-const TWO_LINE_CHARACTER_WIDTH = 5;
+const TWO_LINE_CHARACTER_WIDTH = 6.5;
 
 /** True if `title` would take over two lines between the buttons, so it goes below them. */
 function useIsTooLong(title: string): boolean {
@@ -43,7 +43,7 @@ export function Header({
       role="heading"
       variant={isLarge ? "title" : "subtitle"}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      {...(title.length > MAX_TITLE_LENGTH && { fontSize: 13, lineHeight: 17 })}
+      {...(title.length > MAX_TITLE_LENGTH && { variant: "strong" })}
     >
       {title}
     </Text>

@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_REGULAR_WIDTH = 356;
 
 /** True on a narrow phone or at a large text scale, where a dense row should stack or drop detail. */
-export function useIsCompact(): boolean {
+export function useIsCompact(minWidth = MIN_REGULAR_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }
