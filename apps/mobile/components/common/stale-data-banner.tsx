@@ -1,9 +1,11 @@
 import { useConnectionState, useIsConnected, useServerTimeStore } from "@stillin/api-client";
 import { Banner } from "@stillin/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { startOfDay } from "date-fns/startOfDay";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 
+import { useServerTime } from "@/lib/time/clock";
 import { formatRelativeDateTime } from "@/lib/time/format";
 
 interface StaleDataBannerProps {
@@ -22,10 +24,11 @@ export function StaleDataBanner({ query }: StaleDataBannerProps) {
   const { t } = useTranslation();
   const connection = useConnectionState();
   const offsetMs = useServerTimeStore((state) => state.offsetMs);
+  const today = useServerTime((now) => startOfDay(now).getTime());
   const isStale = useIsStale(query);
   if (!isStale) return null;
 
-  const time = formatRelativeDateTime(query.dataUpdatedAt + offsetMs);
+  const time = formatRelativeDateTime(query.dataUpdatedAt + offsetMs, today);
   const reason = t(`connection.${connection === "connected" ? "refreshFailed" : connection}`);
   const message = t("connection.lastUpdated", { reason, time });
 

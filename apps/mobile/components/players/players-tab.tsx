@@ -25,7 +25,7 @@ export function PlayersTab() {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const inviteButton = game.state === "open" && (
     <Button
-      variant="secondary"
+      variant={game.playerCount === 0 ? "primary" : "secondary"}
       icon={UserRoundPlus}
       label={t("invite")}
       onPress={() => router.push(`/games/${game.id}/invite`)}

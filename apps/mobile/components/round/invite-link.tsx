@@ -5,10 +5,13 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
 import { countMissingPlayers } from "@/lib/game/player-limits";
+import { useHasPassed } from "@/lib/time/clock";
 
 export function InviteLink({ game }: { game: Game }) {
   const { t } = useTranslation("game");
   const missingCount = countMissingPlayers(game);
+  const hasJoiningClosed = useHasPassed(game.joinDeadline);
+  if (hasJoiningClosed) return null;
   return (
     <ListGroup>
       <ListRow

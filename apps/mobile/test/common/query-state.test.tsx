@@ -11,6 +11,7 @@ import { renderComponent } from "../support/render-app";
 import { server } from "../support/stub-server";
 
 const RETRY_DELAY_MS = 2000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 function TeamCount() {
   const query = useQuery({ queryKey: ["team-count"], queryFn: () => api.get("/teams") });
@@ -66,6 +67,15 @@ it("shows cached data and its age on repeated cold starts offline", async () => 
 
   expect(screen.getByText("0 teams")).toBeOnTheScreen();
   expect(screen.getByText("You're offline. Last updated today, 07:17.")).toBeOnTheScreen();
+});
+
+it("dates the last update as yesterday once midnight has passed", async () => {
+  const app = await renderComponent(<TeamCount />);
+  await app.setOnline(false);
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await advanceTime(1000);
+
+  expect(screen.getByText("You're offline. Last updated yesterday, 07:17.")).toBeOnTheScreen();
 });
 
 it("refetches when the network returns", async () => {
