@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import type { Locator, Page, Route } from "@playwright/test";
 
 import { waitUntilLoaded } from "../support/idle";
-import { getButton, getText, openRoute, pressButton } from "../support/screen";
+import { getButton, getText, openRoute, openTab, pressButton } from "../support/screen";
 import { captureRoute, captureState } from "./support/capture";
 import { demoTest as test } from "./support/demo-test";
 
@@ -61,6 +61,11 @@ for (const state of ["loading", "error"]) {
       await captureState(page, `${state}-${name}`, { isLoading });
     }
 
+    await openRoute(page, "/fixtures");
+    await openTab(page, "Table");
+    await expect(getPlaceholder(page)).toBeVisible();
+    await captureState(page, `${state}-table`, { isLoading });
+
     await openRoute(page, `/games/${game.id}`);
     await pressButton(page, "Make pick");
     await expect(getPlaceholder(page.locator('[aria-modal="true"]'))).toBeVisible();
@@ -88,6 +93,15 @@ test("offline", async ({ openDemo }) => {
   await page.context().setOffline(true);
   for (const [name, route] of cachedRoutes) await captureRoute(page, `offline-${name}`, route);
   await captureRoute(page, "offline-not-cached", `${gameRoute}/rounds/17`);
+});
+
+test("offline-sign-in", async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByRole("textbox", { name: "Your e-mail address" }).fill("alex@example.com");
+  await page.context().setOffline(true);
+  await pressButton(page, "Send me a code");
+  await expect(getText(page, /^Can't reach Still In/)).toBeVisible();
+  await captureState(page, "offline-sign-in");
 });
 
 test("failed-save", async ({ openDemo }) => {

@@ -1,4 +1,4 @@
-import { AppTheme, Mark, PitchBackground, Text, YStack } from "@stillin/ui";
+import { AppTheme, COMPACT_FONT_SCALE, Mark, PitchBackground, Text, YStack } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,7 +30,13 @@ export function WelcomeScreen() {
             <Text role="heading" variant="display" marginTop={36}>
               {t("common:appName")}
             </Text>
-            <Text variant="lead" color="$muted" textAlign="center" marginTop="$4">
+            <Text
+              variant="lead"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              color="$muted"
+              textAlign="center"
+              marginTop="$4"
+            >
               {t("welcome.tagline")}
             </Text>
           </YStack>
