@@ -93,6 +93,12 @@ def test_all_out_result_follows_the_rule(status, expected_ending):
     assert body.endswith(expected_ending)
 
 
+def test_all_out_title_does_not_say_that_a_losing_pick_went_through():
+    title, _ = render_result(verdict=Verdict.ALL_OUT, absence=Absence.MISSED)
+
+    assert title.startswith("Everyone’s back in after gameweek")
+
+
 @pytest.mark.parametrize(
     ("names", "is_recipient_named", "expected"),
     [

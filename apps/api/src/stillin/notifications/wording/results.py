@@ -22,7 +22,6 @@ def describe_round_result(facts: NoticeFacts) -> NoticeText:
     result = facts.describe_result()
     next_lock = facts.describe_deadline("The next round locks at")
     survivors = _describe_alive_count(details.alive_count)
-    through_title = f"You’re through {facts.gameweek_name}"
     match details.verdict:
         case Verdict.OUT | Verdict.ALL_OUT if details.status is MemberStatus.WINNER:
             all_out = "Everyone left went out together, so you share the win."
@@ -36,9 +35,13 @@ def describe_round_result(facts: NoticeFacts) -> NoticeText:
             )
         case Verdict.ALL_OUT:
             all_out = "Everyone left went out together, so you all stay in."
-            return create_text(through_title, result, all_out, next_lock)
+            return create_text(
+                f"Everyone’s back in after {facts.gameweek_name}", result, all_out, next_lock
+            )
         case _:
-            return create_text(through_title, result, survivors, next_lock)
+            return create_text(
+                f"You’re through {facts.gameweek_name}", result, survivors, next_lock
+            )
 
 
 def describe_void_round(facts: NoticeFacts) -> NoticeText:
