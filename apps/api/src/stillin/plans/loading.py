@@ -56,7 +56,7 @@ class PlanState:
 
 
 def load_plan_state(context: Context, access: Access) -> PlanState:
-    require_playing(access)
+    require_playing(access.member.is_playing)
     game = load_game_for_member(context.db, access.game, access.member)
     rows = context.db.execute(
         select(PlanRecord.gameweek, PlanRecord.team_id, PlanRecord.fixture_id).where(

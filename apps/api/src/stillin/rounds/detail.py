@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from itertools import repeat
 from operator import itemgetter
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 
 from stillin.errors import ApiError
-from stillin.games.access import SELECT_ACCESS, Access, get_access_with
+from stillin.games.access_row import SELECT_ACCESS_ROW, AccessRow, load_access_row
 from stillin.games.loading import get_rules
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.members.names import MEMBER_NAME
@@ -18,7 +18,7 @@ from stillin.rounds.history import get_round_state
 from stillin.rounds.schemas import RoundState, RoundView
 from stillin.rules.calendar import Gameweek
 from stillin.rules.corrections import is_affected
-from stillin.rules.enums import Outcome, Verdict
+from stillin.rules.enums import Outcome, Role, Verdict
 from stillin.rules.settlement import get_fixture_outcome
 from stillin.rules.state import Member, Pick, Rules
 from stillin.rules.visibility import is_pick_visible
@@ -26,11 +26,17 @@ from stillin.runtime import Context
 from stillin.seasons.views import create_fixture_view, is_gameweek_overdue
 from stillin.users.models import UserRecord
 
-SELECT_ACCESS_AND_ROUND: Select[GameRecord, MemberRecord, int, RoundRecord | None] = (
-    SELECT_ACCESS.add_columns(RoundRecord).outerjoin(
-        RoundRecord,
-        (RoundRecord.game_id == GameRecord.id) & (RoundRecord.gameweek == bindparam("number")),
-    )
+# The round's columns are NULL before its lock.
+SELECT_ACCESS_AND_ROUND = SELECT_ACCESS_ROW.add_columns(
+    MemberRecord.role,
+    RoundRecord.locked_at,
+    RoundRecord.settled_at,
+    RoundRecord.is_void,
+    RoundRecord.is_all_out,
+    RoundRecord.has_pending_correction,
+).outerjoin(
+    RoundRecord,
+    (RoundRecord.game_id == GameRecord.id) & (RoundRecord.gameweek == bindparam("gameweek")),
 )
 GROUP_COLUMNS = (
     MemberRecord.status,
@@ -67,18 +73,15 @@ class PickGroup:
 
 
 def get_round_view(context: Context, game_id: str, user_id: str, number: int) -> RoundView:
-    parameters = {"game_id": game_id, "user_id": user_id, "number": number}
-    access, (record,) = get_access_with(context, SELECT_ACCESS_AND_ROUND, parameters)
-    calendar, now = access.calendar, context.clock.now()
+    row, calendar = load_access_row(context, SELECT_ACCESS_AND_ROUND, game_id, user_id, number)
+    now = context.clock.now()
     gameweek = calendar.gameweeks.get(number)
     if gameweek is None:
         raise ApiError(404, "round_not_found", f"The season has no gameweek {number}.")
-    has_pending_correction = record is not None and record.has_pending_correction
-    viewer_id, is_organiser = access.member.id, access.is_organiser
+    viewer_id, is_organiser = row.member_id, row.role is Role.ORGANISER
 
     entries, hidden_member_ids = [], []
-    members = _load_members(context, access, gameweek, has_pending_correction)
-    for _, member_id, name, group in members:
+    for _, member_id, name, group in _load_members(context, row, gameweek):
         pick, is_own = group.pick, member_id == viewer_id
         pick_id = format_pick_id(member_id, number)
         naming = {"id": pick_id, "member_id": member_id, "display_name": name}
@@ -91,8 +94,8 @@ def get_round_view(context: Context, game_id: str, user_id: str, number: int) ->
 
     if not hidden_member_ids:
         _mark_provisional_all_out(entries)
-    if record:
-        state = get_round_state(record)
+    if row.locked_at:
+        state = get_round_state(row.is_void, row.settled_at)
     else:
         state = RoundState.OPEN if now < gameweek.lock_at else RoundState.VOID
     return RoundView.model_validate(
@@ -100,9 +103,9 @@ def get_round_view(context: Context, game_id: str, user_id: str, number: int) ->
             "gameweek": number,
             "state": state,
             "lock_at": gameweek.lock_at,
-            "is_all_out": record is not None and record.is_all_out,
+            "is_all_out": bool(row.is_all_out),
             "is_overdue": state is RoundState.LOCKED and is_gameweek_overdue(gameweek, now),
-            "has_pending_correction": has_pending_correction,
+            "has_pending_correction": bool(row.has_pending_correction),
             "fixtures": [create_fixture_view(each, calendar, now) for each in gameweek.fixtures],
             "picks": [entry for entry in entries if entry["team_id"] is not None],
             "absences": [entry for entry in entries if entry["team_id"] is None],
@@ -120,17 +123,17 @@ def _mark_provisional_all_out(entries: list[Entry]) -> None:
 
 
 def _load_members(
-    context: Context, access: Access, gameweek: Gameweek, has_pending_correction: bool
+    context: Context, access: AccessRow, gameweek: Gameweek
 ) -> list[tuple[int, str, str, PickGroup]]:
     """Return (join sequence, id, name, group) for each member with a pick, in join order."""
-    rules, number = get_rules(access.game), gameweek.number
+    rules, number = get_rules(access), gameweek.number
     members: list[tuple[int, str, str, PickGroup]] = []
     rows = context.db.connection().execute(
-        SELECT_PICK_GROUPS, {"game_id": access.game.id, "number": number}
+        SELECT_PICK_GROUPS, {"game_id": access.id, "number": number}
     )
     for sequences, member_ids, names, status, lives_lost, is_out, *pick_values in rows.all():
         pick = Pick(*pick_values)
-        is_corrected = has_pending_correction and is_affected(
+        is_corrected = access.has_pending_correction and is_affected(
             Member(member_ids[0], status, is_out_by_organiser=is_out, picks={number: pick}),
             gameweek,
         )

@@ -1,5 +1,7 @@
 """The list of a game's rounds."""
 
+from datetime import datetime
+
 from sqlalchemy import bindparam, func, select
 
 from stillin.games.access import Access
@@ -28,10 +30,10 @@ SELECT_ROUNDS = (
 )
 
 
-def get_round_state(record: RoundRecord) -> RoundState:
-    if record.is_void:
+def get_round_state(is_void: bool, settled_at: datetime | None) -> RoundState:
+    if is_void:
         return RoundState.VOID
-    return RoundState.SETTLED if record.settled_at else RoundState.LOCKED
+    return RoundState.SETTLED if settled_at else RoundState.LOCKED
 
 
 def get_round_list(context: Context, access: Access) -> RoundList:
@@ -40,7 +42,7 @@ def get_round_list(context: Context, access: Access) -> RoundList:
     items = []
     for record, entered_count, out_count in context.db.execute(SELECT_ROUNDS, {"game_id": game.id}):
         pick = member.picks.get(record.gameweek)
-        state = get_round_state(record)
+        state = get_round_state(record.is_void, record.settled_at)
         items.append(
             RoundSummary(
                 gameweek=record.gameweek,
