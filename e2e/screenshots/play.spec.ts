@@ -1,4 +1,6 @@
-import { getButton, openTab, pressButton } from "../support/screen";
+import { expect } from "@playwright/test";
+
+import { getButton, openRoute, openTab, pressButton } from "../support/screen";
 import type { Schemas } from "../support/server-driver";
 import { captureOverlay, captureRoute, captureState, closeOverlay } from "./support/capture";
 import { demoTest as test } from "./support/demo-test";
@@ -21,6 +23,14 @@ test("pick", async ({ openDemo }) => {
   await page.getByRole("radio").first().click();
   await captureState(page, "pick-sheet");
   await captureState(page, "pick-sheet-end", { isScrolledToEnd: true });
+});
+
+test("pick-change", async ({ openDemo }) => {
+  const { page, getGameRoute } = await openDemo("Priya");
+  await openRoute(page, await getGameRoute("Office League"));
+  await pressButton(page, "Change");
+  await expect(page.getByRole("radio", { checked: true })).toBeInViewport({ ratio: 1 });
+  await captureState(page, "pick-change");
 });
 
 test("game", async ({ openDemo }) => {

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { TeamLookup } from "@/lib/football/teams";
 import type { PickInsights } from "@/lib/pick/pick-insights";
-import { listTeamChoices } from "@/lib/pick/team-choices";
+import { listTeamChoices, moveTeamsFirst } from "@/lib/pick/team-choices";
 import type { Selection, SortOrder, TeamChoice } from "@/lib/pick/team-choices";
 import { useStableCallback } from "@/lib/use-stable-callback";
 
@@ -80,6 +80,8 @@ export function TeamList({
     () => listTeamChoices(options.items, sortOrder, getTeam, insights.getWinChance),
     [options.items, sortOrder, getTeam, insights],
   );
+  // The team that starts selected has to be visible without scrolling, in every sort order.
+  const orderedChoices = moveTeamsFirst(available, [pickedTeamId, options.plannedTeamId]);
   const handleSelect = useStableCallback(onSelect);
 
   function getTag(teamId: number): string | undefined {
@@ -108,7 +110,7 @@ export function TeamList({
         <Banner message={t("noTeams")} />
       ) : (
         <ListGroup role="radiogroup" aria-label={t("available")}>
-          {available.map(renderChoice)}
+          {orderedChoices.map(renderChoice)}
         </ListGroup>
       )}
       {unavailable.length > 0 && (

@@ -34,6 +34,12 @@ function getKickoffTime({ fixture }: TeamChoice): number {
   return fixture ? Date.parse(fixture.kickoff) : 0;
 }
 
+/** Moves the choices of `teamIds` to the front, in that order. */
+export function moveTeamsFirst(choices: TeamChoice[], teamIds: (number | null | undefined)[]) {
+  const leadingChoices = teamIds.flatMap((id) => choices.filter(({ teamId }) => teamId === id));
+  return [...new Set([...leadingChoices, ...choices])];
+}
+
 /** Splits `options` into available teams in `sortOrder`, and unavailable teams by name. */
 export function listTeamChoices(
   options: TeamOption[],

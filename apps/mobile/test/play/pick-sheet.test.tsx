@@ -96,6 +96,13 @@ test("preselects the planned team", async () => {
   expect(screen.getByRole("button", { name: "Confirm Leeds" })).toBeEnabled();
 });
 
+test("lists the current pick first", async () => {
+  const myPick = buildOwnPick({ teamId: TEAM_IDS.leeds, fixtureId: EARLY_FIXTURE.id });
+  stubGame(buildGame({ nextRound: buildNextRound({ myPick }) }));
+  await renderApp(SHEET_HREF);
+  expect(listTeamNames()).toEqual(["Leeds", "Arsenal", "Hull"]);
+});
+
 test("sends the chosen fixture of a double gameweek", async () => {
   const fixtures = [
     buildFixture(),
