@@ -8,7 +8,9 @@ test("a score has a word joiner after its dash", () => {
   expect(screen.getByText("Arsenal won 10–\u20602.")).toBeOnTheScreen();
 });
 
-test("a long e-mail address has a zero-width space before its @", () => {
+test("a long e-mail address has a zero-width space between its parts", () => {
   renderUi(<Text>maximiliana.featherstone@example.com</Text>);
-  expect(screen.getByText("maximiliana.featherstone\u200b@example.com")).toBeOnTheScreen();
+  expect(
+    screen.getByText("maximiliana\u200b.featherstone\u200b@example\u200b.com"),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 import { styled, Text as TamaguiText, type GetProps } from "tamagui";
 
@@ -66,11 +66,18 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 const WORD_JOINER = "\u2060";
 const ZERO_WIDTH_SPACE = "\u200b";
 
-/** Forbids a line break inside a score, and allows one before the @ of a long e-mail address. */
-function addLineBreakHints(text: string): string {
-  return text
-    .replace(/(\d–)(\d)/g, `$1${WORD_JOINER}$2`)
-    .replace(/(\S{12})@/g, `$1${ZERO_WIDTH_SPACE}@`);
+/** A shorter address fits on one line at 320 pt and a text scale of 1.5. */
+const MIN_BREAKABLE_ADDRESS_LENGTH = 17;
+
+function addAddressBreaks(address: string): string {
+  if (address.length < MIN_BREAKABLE_ADDRESS_LENGTH) return address;
+  return address.replace(/[@._+](?=\w)/g, `${ZERO_WIDTH_SPACE}$&`);
+}
+
+/** Forbids a line break inside a score, and allows one between the parts of an e-mail address. */
+function addLineBreakHints(children: ReactNode): ReactNode {
+  if (typeof children !== "string") return children;
+  return children.replace(/(\d–)(\d)/g, `$1${WORD_JOINER}$2`).replace(/\S+@\S+/g, addAddressBreaks);
 }
 
 export function Text({
@@ -88,7 +95,7 @@ export function Text({
       aria-level={props.role === "heading" ? 2 : undefined}
       {...props}
     >
-      {typeof children === "string" ? addLineBreakHints(children) : children}
+      {addLineBreakHints(children)}
     </StyledText>
   );
 }
@@ -98,7 +105,7 @@ export function Strong({ children }: PropsWithChildren) {
   const colors = useColors();
   return (
     <NativeText style={{ fontFamily: fontFamilies.bold, color: colors.text }}>
-      {children}
+      {addLineBreakHints(children)}
     </NativeText>
   );
 }
