@@ -7,12 +7,21 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { StaleDataBanner } from "@/components/common/stale-data-banner";
 import { getDefaultSchedule, listUpcomingGameweeks } from "@/lib/game-form/schedule";
 import { DEFAULT_VALUES, getFormValues } from "@/lib/game-form/values";
 import type { GameFormValues } from "@/lib/game-form/values";
 
 import { GameForm } from "./game-form";
 import type { GameFormOptions } from "./game-form";
+
+export const GAME_FORM_SKELETON = (
+  <>
+    <Skeleton height={50} radius={14} />
+    <SkeletonRows count={3} />
+    <Skeleton height={280} radius={18} />
+  </>
+);
 
 interface GameFormScreenProps extends GameFormOptions {
   /** The open game to edit. */
@@ -33,20 +42,18 @@ export function GameFormScreen({ game, initialValues, ...options }: GameFormScre
     const defaultValues = game
       ? getFormValues(game)
       : { ...DEFAULT_VALUES, ...schedule, ...initialValues };
-    return <GameForm {...options} defaultValues={defaultValues} upcoming={upcoming} />;
+    return (
+      <GameForm
+        {...options}
+        defaultValues={defaultValues}
+        upcoming={upcoming}
+        banner={<StaleDataBanner query={query} />}
+      />
+    );
   }
   return (
     <Screen header={<BackHeader title={options.title} />} onRefresh={query.refetch}>
-      <QueryState
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={50} radius={14} />
-            <SkeletonRows count={3} />
-            <Skeleton height={280} radius={18} />
-          </>
-        }
-      >
+      <QueryState query={query} skeleton={GAME_FORM_SKELETON}>
         {() => (
           <EmptyState
             icon={CalendarOff}

@@ -35,6 +35,7 @@ export interface GameFormOptions {
 interface GameFormProps extends GameFormOptions {
   defaultValues: GameFormValues;
   upcoming: Gameweek[];
+  banner: ReactNode;
 }
 
 export function GameForm({
@@ -44,6 +45,7 @@ export function GameForm({
   fixedRules,
   defaultValues,
   upcoming,
+  banner,
   onSubmit,
   onSaved,
 }: GameFormProps) {
@@ -107,6 +109,7 @@ export function GameForm({
         </>
       }
     >
+      {banner}
       <FormTextField
         control={control}
         name="name"

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { GAME_FORM_SKELETON } from "@/components/create/game-form-screen";
 
 interface GameFormLoaderProps {
   gameId: string;
@@ -22,7 +23,7 @@ export function GameFormLoader({ gameId, title, children }: GameFormLoaderProps)
   if (query.data?.me.role === "organiser") return children(query.data);
   return (
     <Screen header={<BackHeader title={title} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={GAME_FORM_SKELETON}>
         {() => <EmptyState icon={Shield} title={t("organiser_only")} />}
       </QueryState>
     </Screen>

@@ -5,6 +5,8 @@ import {
   Screen,
   SectionLabel,
   SegmentedControl,
+  Skeleton,
+  SkeletonRows,
   SwitchRow,
   Text,
 } from "@stillin/ui";
@@ -20,6 +22,13 @@ import { NotificationSection } from "./notification-section";
 import { ProfileSection } from "./profile-section";
 
 const THEME_PREFERENCES = ["system", "light", "dark"] as const;
+const SKELETON = (
+  <>
+    <SkeletonRows count={1} />
+    <Skeleton height={14} width={110} />
+    <SkeletonRows count={4} />
+  </>
+);
 
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);
@@ -33,7 +42,7 @@ export function SettingsScreen() {
       header={<Header variant="large" title={t("common:tabs.settings")} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={SKELETON}>
         {(user) => (
           <>
             <ProfileSection user={user} />
