@@ -17,6 +17,7 @@ import { buildRecap, stubConsole } from "./support/builders/organiser";
 import { buildMemberPlan } from "./support/builders/plan";
 import { buildRound, buildRoundPick, buildRoundSummary } from "./support/builders/round";
 import { buildUser } from "./support/builders/user";
+import { advanceTime } from "./support/device";
 import { renderApp } from "./support/render-app";
 import { routeContext } from "./support/route-context";
 import { server } from "./support/stub-server";
@@ -29,6 +30,7 @@ interface ScreenCase {
   game?: GameOverrides;
 }
 
+const RETRY_DELAY_MS = 2000;
 const GAME_HREF = "/games/game-1";
 const OPEN_GAME: GameOverrides = { state: "open", joinDeadline: "2027-01-15T18:00:00Z" };
 const FINISHED_GAME: GameOverrides = {
@@ -80,6 +82,18 @@ const SCREENS: Record<string, ScreenCase> = {
   "+not-found": { href: "/no/such/route", text: "Go to my games" },
 };
 
+/** Routes whose content names teams. */
+const TEAM_ROUTES = [
+  "index",
+  "fixtures",
+  "fixtures/[fixtureId]",
+  "compare",
+  "games/[gameId]/index",
+  "games/[gameId]/rounds/[gameweek]",
+  "games/[gameId]/winner",
+  "games/[gameId]/organiser/members/[memberId]",
+];
+
 function stubServer(game?: GameOverrides) {
   const round = buildRound({ picks: [buildRoundPick({ memberId: "alex", displayName: "Alex" })] });
   stubConsole({ game, overview: { canEdit: true, canPlayAgain: true } });
@@ -110,3 +124,15 @@ it.each(Object.entries(SCREENS))("renders %s", async (_routeName, { href, text, 
 
   expect(screen.queryAllByText(text)).not.toHaveLength(0);
 });
+
+it.each(Object.entries(SCREENS).filter(([routeName]) => TEAM_ROUTES.includes(routeName)))(
+  "offers a retry on %s when the teams fail to load",
+  async (_routeName, { href, game }) => {
+    stubServer(game);
+    server.fail("get", "/teams", 500, "internal_error");
+    await renderApp(href);
+    await advanceTime(RETRY_DELAY_MS);
+
+    expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  },
+);

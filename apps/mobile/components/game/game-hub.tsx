@@ -7,11 +7,20 @@ import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
 import { StaleDataBanner } from "@/components/common/stale-data-banner";
 import { FixtureListSkeleton } from "@/components/football/fixture-list";
+import { TeamsState } from "@/components/football/teams-state";
 
 import { GameActions } from "./game-actions";
 import { GameContext } from "./game-context";
 import { GameNotFound } from "./game-not-found";
 import { GameTabs } from "./game-tabs";
+
+const SKELETON = (
+  <>
+    <Skeleton height={40} radius={14} />
+    <Skeleton height={210} radius={22} />
+    <FixtureListSkeleton />
+  </>
+);
 
 /** Loads a game and provides it to its tabs. */
 export function GameHub({ gameId }: { gameId: string }) {
@@ -37,21 +46,13 @@ export function GameHub({ gameId }: { gameId: string }) {
         />
       }
     >
-      <QueryState
-        query={query}
-        variant="fixed"
-        skeleton={
-          <>
-            <Skeleton height={40} radius={14} />
-            <Skeleton height={210} radius={22} />
-            <FixtureListSkeleton />
-          </>
-        }
-      >
+      <QueryState query={query} variant="fixed" skeleton={SKELETON}>
         {(game) => (
-          <GameContext value={game}>
-            <GameTabs game={game} banner={<StaleDataBanner query={query} />} />
-          </GameContext>
+          <TeamsState seasonId={game.seasonId} variant="fixed" skeleton={SKELETON}>
+            <GameContext value={game}>
+              <GameTabs game={game} banner={<StaleDataBanner query={query} />} />
+            </GameContext>
+          </TeamsState>
         )}
       </QueryState>
     </Screen>

@@ -8,13 +8,23 @@ import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
 import { SampleBadge } from "@/components/football/sample-badge";
+import { TeamsState } from "@/components/football/teams-state";
 import { PermissionCard } from "@/components/notifications/permission-card";
 import { applyDeadlines, useDeadlineTime } from "@/lib/game/deadlines";
-import { splitGames } from "@/lib/game/game-order";
+import { isOngoing, splitGames } from "@/lib/game/game-order";
 
 import { FinishedGames } from "./finished-games";
 import { GameCard } from "./game-card";
 import { HomeHero } from "./home-hero";
+
+const SKELETON = (
+  <>
+    <Skeleton height={44} radius={22} />
+    <Skeleton height={210} radius={22} />
+    <Skeleton height={124} radius={18} />
+    <Skeleton height={124} radius={18} />
+  </>
+);
 
 function openCreateGame() {
   router.push("/games/new");
@@ -69,6 +79,19 @@ function GameSections({ games }: { games: Game[] }) {
   );
 }
 
+/** Waits for the teams of each season with an ongoing game. A finished game's row names no team. */
+function GameList({ games }: { games: Game[] }) {
+  const seasonIds = new Set(games.filter(isOngoing).map((game) => game.seasonId));
+  return [...seasonIds].reduce(
+    (content, seasonId) => (
+      <TeamsState seasonId={seasonId} skeleton={SKELETON}>
+        {content}
+      </TeamsState>
+    ),
+    <GameSections games={games} />,
+  );
+}
+
 export function HomeScreen() {
   const { t } = useTranslation("home");
   const query = useGames();
@@ -80,18 +103,8 @@ export function HomeScreen() {
       header={<Header variant="large" title={t("title")} actions={sampleBadge} />}
       onRefresh={query.refetch}
     >
-      <QueryState
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={44} radius={22} />
-            <Skeleton height={210} radius={22} />
-            <Skeleton height={124} radius={18} />
-            <Skeleton height={124} radius={18} />
-          </>
-        }
-      >
-        {(games) => (games.length === 0 ? <NoGames /> : <GameSections games={games} />)}
+      <QueryState query={query} skeleton={SKELETON}>
+        {(games) => (games.length === 0 ? <NoGames /> : <GameList games={games} />)}
       </QueryState>
     </Screen>
   );

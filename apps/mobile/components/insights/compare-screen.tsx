@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { TeamsState } from "@/components/football/teams-state";
 import { replaceComparedTeam, selectComparedTeams, SIDES } from "@/lib/football/comparison";
 import type { Side, TeamIdPair } from "@/lib/football/comparison";
 import { useTeamLookup } from "@/lib/football/teams";
@@ -86,7 +87,11 @@ export function CompareScreen(props: CompareScreenProps) {
       <QueryState query={upcomingQuery} {...stateProps}>
         {(upcoming) => (
           <QueryState query={tableQuery} hasBanner={false} {...stateProps}>
-            {(table) => <Comparison {...props} table={table} upcoming={upcoming} />}
+            {(table) => (
+              <TeamsState seasonId={props.seasonId} {...stateProps}>
+                <Comparison {...props} table={table} upcoming={upcoming} />
+              </TeamsState>
+            )}
           </QueryState>
         )}
       </QueryState>

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { TeamsState } from "@/components/football/teams-state";
 import { useTeamLookup } from "@/lib/football/teams";
 
 import { HeadToHeadList } from "./head-to-head-list";
@@ -44,7 +45,11 @@ export function InsightsScreen({ fixtureId }: { fixtureId: number }) {
   return (
     <Screen header={<BackHeader title={t("title")} />} onRefresh={query.refetch}>
       <QueryState query={query} namespace="insights" skeleton={<InsightsSkeleton />}>
-        {(insights) => <InsightsContent insights={insights} />}
+        {(insights) => (
+          <TeamsState seasonId={insights.seasonId} skeleton={<InsightsSkeleton />}>
+            <InsightsContent insights={insights} />
+          </TeamsState>
+        )}
       </QueryState>
     </Screen>
   );

@@ -23,6 +23,7 @@ import { useTranslation } from "react-i18next";
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
 import { StaleDataBanner } from "@/components/common/stale-data-banner";
+import { TeamsState } from "@/components/football/teams-state";
 import { ConsoleData } from "@/components/organiser/console-data";
 import type { ConsoleProps } from "@/components/organiser/console-data";
 import { RulingDialog } from "@/components/organiser/ruling-dialog";
@@ -35,6 +36,7 @@ import { MemberRounds } from "./member-rounds";
 import { NoteForm } from "./note-form";
 
 const STATUSES = ["alive", "eliminated", "removed"] as const;
+const PICKS_SKELETON = <SkeletonRows count={2} />;
 
 type MemberProps = ConsoleProps & { member: Member };
 
@@ -96,9 +98,9 @@ function MemberDetails(props: MemberProps) {
       <MemberHeading {...props} />
       <StatusSwitch {...props} />
       <NoteForm gameId={game.id} member={member} />
-      <QueryState query={picksQuery} hasBanner={false} skeleton={<SkeletonRows count={2} />}>
+      <QueryState query={picksQuery} hasBanner={false} skeleton={PICKS_SKELETON}>
         {(picks) => (
-          <>
+          <TeamsState seasonId={game.seasonId} skeleton={PICKS_SKELETON}>
             <MemberPicks game={game} member={member} picks={picks} />
             <MemberRounds
               game={game}
@@ -106,7 +108,7 @@ function MemberDetails(props: MemberProps) {
               picks={picks}
               gameweeks={overview.overridableGameweeks}
             />
-          </>
+          </TeamsState>
         )}
       </QueryState>
       <MemberActions

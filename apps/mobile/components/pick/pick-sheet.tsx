@@ -7,6 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryState } from "@/components/common/query-state";
+import { TeamsState } from "@/components/football/teams-state";
 import { useAdapters } from "@/lib/adapters/context";
 import { useTeamLookup } from "@/lib/football/teams";
 import { usePickInsights } from "@/lib/pick/pick-insights";
@@ -127,23 +128,21 @@ export function PickSheet({
       }
     >
       {options?.isRepick && <Banner tone="warning" message={t("repickHint")} />}
-      <QueryState query={teamsQuery} skeleton={SKELETON} hasBanner={false}>
-        {() => (
-          <QueryState query={optionsQuery} skeleton={SKELETON} namespace="pick" hasBanner={false}>
-            {(loadedOptions) => (
-              <TeamList
-                options={loadedOptions}
-                sortOrder={sortOrder}
-                selection={selection}
-                pickedTeamId={currentPick?.teamId}
-                insights={insights}
-                getTeam={getTeam}
-                onSelect={selectTeam}
-              />
-            )}
-          </QueryState>
-        )}
-      </QueryState>
+      <TeamsState seasonId={game.seasonId} skeleton={SKELETON}>
+        <QueryState query={optionsQuery} skeleton={SKELETON} namespace="pick" hasBanner={false}>
+          {(loadedOptions) => (
+            <TeamList
+              options={loadedOptions}
+              sortOrder={sortOrder}
+              selection={selection}
+              pickedTeamId={currentPick?.teamId}
+              insights={insights}
+              getTeam={getTeam}
+              onSelect={selectTeam}
+            />
+          )}
+        </QueryState>
+      </TeamsState>
     </Sheet>
   );
 }

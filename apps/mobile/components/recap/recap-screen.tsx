@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { TeamsState } from "@/components/football/teams-state";
 import { useTeamLookup } from "@/lib/football/teams";
 import type { TeamLookup } from "@/lib/football/teams";
 import { buildRecapMessage } from "@/lib/recap/recap-text";
@@ -77,17 +78,15 @@ export function RecapScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
       <QueryState query={query} namespace="recap" skeleton={SKELETON}>
         {(recap) => (
-          <QueryState query={teamsQuery} hasBanner={false} skeleton={SKELETON}>
-            {() => (
-              <View
-                ref={cardRef}
-                collapsable={false}
-                style={[styles.frame, { backgroundColor: colors.background }]}
-              >
-                <RecapCard recap={recap} getTeam={getTeam} />
-              </View>
-            )}
-          </QueryState>
+          <TeamsState seasonId={seasonId} skeleton={SKELETON}>
+            <View
+              ref={cardRef}
+              collapsable={false}
+              style={[styles.frame, { backgroundColor: colors.background }]}
+            >
+              <RecapCard recap={recap} getTeam={getTeam} />
+            </View>
+          </TeamsState>
         )}
       </QueryState>
     </Screen>

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
 import { StaleDataBanner, useIsStale } from "@/components/common/stale-data-banner";
+import { TeamsState } from "@/components/football/teams-state";
 
 import { RoundDetail } from "./round-detail";
 
@@ -47,7 +48,11 @@ export function RoundScreen({ gameId, gameweek }: { gameId: string; gameweek: nu
       <QueryState query={gameQuery} {...STATE_PROPS}>
         {(game) => (
           <QueryState query={roundQuery} {...STATE_PROPS}>
-            {(round) => <RoundDetail round={round} game={game} />}
+            {(round) => (
+              <TeamsState seasonId={game.seasonId} {...STATE_PROPS}>
+                <RoundDetail round={round} game={game} />
+              </TeamsState>
+            )}
           </QueryState>
         )}
       </QueryState>

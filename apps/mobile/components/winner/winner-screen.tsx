@@ -1,6 +1,7 @@
 import { isGameOver, useGame } from "@stillin/api-client/games";
 import type { Game } from "@stillin/api-client/games";
 import { useRounds } from "@stillin/api-client/rounds";
+import { useTeams } from "@stillin/api-client/season";
 import { Button, EmptyState, Screen, Skeleton } from "@stillin/ui";
 import { router } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
@@ -8,6 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { BackHeader } from "@/components/common/back-header";
 import { QueryState } from "@/components/common/query-state";
+import { TeamsState } from "@/components/football/teams-state";
 
 import { WinnerView } from "./winner-view";
 
@@ -32,9 +34,10 @@ export function WinnerScreen({ gameId }: { gameId: string }) {
   const gameQuery = useGame(gameId);
   const roundsQuery = useRounds(gameId);
   const game = gameQuery.data;
+  const teamsQuery = useTeams(game?.seasonId);
   const hasWinner = game !== undefined && game.winnerNames.length > 0;
 
-  if (hasWinner && roundsQuery.data) {
+  if (hasWinner && roundsQuery.data && teamsQuery.data) {
     const roundCount = roundsQuery.data.filter(({ state }) => state === "settled").length;
     return <WinnerView game={game} roundCount={roundCount} />;
   }
@@ -42,7 +45,7 @@ export function WinnerScreen({ gameId }: { gameId: string }) {
     <Screen header={<BackHeader title={t("winner.screenTitle")} />}>
       {hasWinner ? (
         <QueryState query={roundsQuery} skeleton={SKELETON}>
-          {() => null}
+          {() => <TeamsState seasonId={game.seasonId} skeleton={SKELETON} />}
         </QueryState>
       ) : (
         <QueryState query={gameQuery} skeleton={SKELETON}>

@@ -8,7 +8,7 @@ export type TeamLookup = (teamId: number) => Team;
 
 const PLACEHOLDER_NAME = "…";
 
-/** Returns a lookup that gives a neutral placeholder until the season's teams have loaded. */
+/** Returns a lookup of the season's teams. Render its results inside a `TeamsState`. */
 export function useTeamLookup(seasonId?: number): TeamLookup {
   const teams = useTeams(seasonId).data;
   return useCallback(

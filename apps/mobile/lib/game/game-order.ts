@@ -9,7 +9,7 @@ interface HomeSections {
   finished: Game[];
 }
 
-function isOngoing(game: Game): boolean {
+export function isOngoing(game: Game): boolean {
   return !isGameOver(game) && hasGameAccess(game);
 }
 
