@@ -6,6 +6,8 @@ import { getButton, getText, openRoute, openTab, pressButton } from "../support/
 import { captureRoute, captureState } from "./support/capture";
 import { demoTest as test } from "./support/demo-test";
 
+type NamedRoute = readonly [name: string, route: string];
+
 function listGameRoutes(gameRoute: string) {
   const paths = ["players", "history", "planner", "rounds/20", "recap/20", "organiser"];
   return paths.map((path) => [path.replace("/20", ""), `${gameRoute}/${path}`] as const);
@@ -18,22 +20,18 @@ function failRequest(route: Route): Promise<void> {
 }
 
 for (const state of ["loading", "error"]) {
-  test(state, async ({ demo, openApp }) => {
-    const isLoading = state === "loading";
-    const getPlaceholder = (scope: Page | Locator) =>
-      (isLoading
-        ? scope.getByRole("progressbar", { name: "Loading" })
-        : getButton(scope, "Try again")
-      ).first();
-    const sam = await demo.signIn("Sam");
-    const game = await demo.findGame(sam, "Office League");
-    const otherGame = await demo.findGame(sam, "Sunday");
-    const page = await openApp(sam, "/unknown-route");
+  const isLoading = state === "loading";
+  const getPlaceholder = (scope: Page | Locator) =>
+    (isLoading
+      ? scope.getByRole("progressbar", { name: "Loading" })
+      : getButton(scope, "Try again")
+    ).first();
+
+  /** Restarts the app with an empty cache, and holds or fails each request that `isBlocked`. */
+  async function restartBlocked(page: Page, isBlocked: (pathname: string) => boolean) {
     await waitUntilLoaded(page);
-    // The user and one game still load, so that each of the game's tabs shows its own state.
     await page.route(
-      ({ pathname }) =>
-        pathname.startsWith("/api/") && !pathname.endsWith("/me") && !pathname.endsWith(game.id),
+      ({ pathname }) => pathname.startsWith("/api/") && isBlocked(pathname),
       (route) => (isLoading ? undefined : failRequest(route)),
     );
     await page.addInitScript(() => {
@@ -42,8 +40,27 @@ for (const state of ["loading", "error"]) {
       Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set() {} });
     });
     await page.goto("/");
+    await expect(getPlaceholder(page)).toBeVisible();
+  }
 
-    for (const [name, route] of [
+  async function capturePlaceholders(page: Page, routes: NamedRoute[]) {
+    for (const [name, route] of routes) {
+      if (route !== "/") await openRoute(page, route);
+      await expect(getPlaceholder(page)).toBeVisible();
+      await captureState(page, `${state}-${name}`, { isLoading });
+    }
+  }
+
+  test(state, async ({ demo, openApp }) => {
+    const sam = await demo.signIn("Sam");
+    const game = await demo.findGame(sam, "Office League");
+    const otherGame = await demo.findGame(sam, "Sunday");
+    const page = await openApp(sam, "/unknown-route");
+    // The user, the teams and one game still load, so that each of its tabs shows its own state.
+    const loadedPaths = ["/me", "/teams", game.id];
+    await restartBlocked(page, (pathname) => !loadedPaths.some((path) => pathname.endsWith(path)));
+
+    await capturePlaceholders(page, [
       ["home", "/"],
       ["fixtures", "/fixtures"],
       ["inbox", "/inbox"],
@@ -53,13 +70,11 @@ for (const state of ["loading", "error"]) {
       ["join", `/join/${game.joinCode}`],
       ["claim", "/claim/token"],
       ["game", `/games/${otherGame.id}`],
-      ...["invite", "rules", "winner"].map((path) => [path, `/games/${otherGame.id}/${path}`]),
+      ...["invite", "rules", "winner"].map(
+        (path) => [path, `/games/${otherGame.id}/${path}`] as const,
+      ),
       ...listGameRoutes(`/games/${game.id}`),
-    ]) {
-      if (name !== "home") await openRoute(page, route);
-      await expect(getPlaceholder(page)).toBeVisible();
-      await captureState(page, `${state}-${name}`, { isLoading });
-    }
+    ]);
 
     await openRoute(page, "/fixtures");
     await openTab(page, "Table");
@@ -71,6 +86,41 @@ for (const state of ["loading", "error"]) {
     await expect(getPlaceholder(page.locator('[aria-modal="true"]'))).toBeVisible();
     await captureState(page, `${state}-pick-sheet`, { isLoading });
   });
+
+  test(`${state}-forms`, async ({ demo, openApp }) => {
+    const sam = await demo.signIn("Sam");
+    const game = await demo.findGame(sam, "Office League");
+    const page = await openApp(sam, "/unknown-route");
+    await restartBlocked(page, () => true);
+    await capturePlaceholders(page, [
+      ["forms-settings", "/settings"],
+      ["forms-member", `/games/${game.id}/organiser/members/${game.me.memberId}`],
+      ["forms-edit", `/games/${game.id}/organiser/edit`],
+      ["forms-play-again", `/games/${game.id}/organiser/play-again`],
+    ]);
+  });
+
+  test(`${state}-teams`, async ({ demo, openApp }) => {
+    const sam = await demo.signIn("Sam");
+    const game = await demo.findGame(sam, "Office League");
+    const page = await openApp(sam, "/unknown-route");
+    await restartBlocked(page, (pathname) => pathname.endsWith("/teams"));
+    await capturePlaceholders(page, [
+      ["teams-home", "/"],
+      ["teams-fixtures", "/fixtures"],
+      ["teams-game", `/games/${game.id}`],
+    ]);
+  });
+}
+
+/** Caches each of `routes`, then goes offline and captures it. */
+async function captureOffline(page: Page, routes: NamedRoute[]) {
+  for (const [, route] of routes) {
+    await openRoute(page, route);
+    await waitUntilLoaded(page);
+  }
+  await page.context().setOffline(true);
+  for (const [name, route] of routes) await captureRoute(page, `offline-${name}`, route);
 }
 
 test("offline", async ({ openDemo }) => {
@@ -86,13 +136,39 @@ test("offline", async ({ openDemo }) => {
     rules: `${gameRoute}/rules`,
     ...Object.fromEntries(listGameRoutes(gameRoute)),
   });
-  for (const [, route] of cachedRoutes) {
-    await openRoute(page, route);
-    await waitUntilLoaded(page);
-  }
-  await page.context().setOffline(true);
-  for (const [name, route] of cachedRoutes) await captureRoute(page, `offline-${name}`, route);
+  await captureOffline(page, cachedRoutes);
   await captureRoute(page, "offline-not-cached", `${gameRoute}/rounds/17`);
+});
+
+test("offline-organiser", async ({ openDemo }) => {
+  const sam = await openDemo("Sam");
+  const { id, me } = await sam.findGame("Office League");
+  const openGameRoute = await sam.getGameRoute("Family Cup");
+  await captureOffline(sam.page, [
+    ["organiser-member", `/games/${id}/organiser/members/${me.memberId}`],
+    ["organiser-edit", `${openGameRoute}/organiser/edit`],
+    ["organiser-invite", `${openGameRoute}/invite`],
+    ["organiser-create", "/games/new"],
+  ]);
+
+  const priya = await openDemo("Priya");
+  const finishedGameRoute = await priya.getGameRoute("Autumn Run");
+  await captureOffline(priya.page, [
+    ["organiser-play-again", `${finishedGameRoute}/organiser/play-again`],
+  ]);
+});
+
+test("offline-newcomer", async ({ demo, openDemo }) => {
+  const { joinCode } = await demo.findGame(await demo.signIn("Sam"), "Family Cup");
+  const { page } = await openDemo("Alex");
+  await captureOffline(page, [
+    ["newcomer-join", `/join/${joinCode}`],
+    ["newcomer-compare", "/compare"],
+  ]);
+  await captureRoute(page, "offline-newcomer-claim", "/claim/token");
+  await openRoute(page, "/fixtures");
+  await openTab(page, "Table");
+  await captureState(page, "offline-newcomer-table");
 });
 
 test("offline-sign-in", async ({ openApp }) => {
