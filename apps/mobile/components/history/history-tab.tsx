@@ -1,5 +1,6 @@
 import { invalidateGame } from "@stillin/api-client";
 import type { Game } from "@stillin/api-client/games";
+import { useMembers } from "@stillin/api-client/members";
 import { useRounds } from "@stillin/api-client/rounds";
 import { EmptyState, Skeleton, SkeletonRows } from "@stillin/ui";
 import { router } from "expo-router";
@@ -28,6 +29,7 @@ export function HistoryTab() {
   const { t } = useTranslation("history");
   const game = useCurrentGame();
   const query = useRounds(game.id);
+  const membersQuery = useMembers(game.id);
   const getTeam = useTeamLookup(game.seasonId);
 
   return (
@@ -47,7 +49,7 @@ export function HistoryTab() {
             rounds.length === 0 ? (
               <NoRounds game={game} />
             ) : (
-              <PlayersLeftCard gameId={game.id} rounds={rounds} />
+              <PlayersLeftCard gameId={game.id} rounds={rounds} membersQuery={membersQuery} />
             )
           }
           sections={[

@@ -1,4 +1,4 @@
-import { useMembers } from "@stillin/api-client/members";
+import type { useMembers } from "@stillin/api-client/members";
 import type { RoundSummary } from "@stillin/api-client/rounds";
 import { Card, SectionHeading, Skeleton } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
@@ -9,10 +9,16 @@ import { countPlayersLeft } from "@/lib/game/standings";
 import { PlayersLeftChart } from "./players-left-chart";
 import { ShareRecapLink } from "./share-recap-link";
 
-/** Shown once a round has settled. `rounds` is newest first. */
-export function PlayersLeftCard({ gameId, rounds }: { gameId: string; rounds: RoundSummary[] }) {
+interface PlayersLeftCardProps {
+  gameId: string;
+  /** Newest first. */
+  rounds: RoundSummary[];
+  membersQuery: ReturnType<typeof useMembers>;
+}
+
+/** Shown once a round has settled. */
+export function PlayersLeftCard({ gameId, rounds, membersQuery }: PlayersLeftCardProps) {
   const { t } = useTranslation("history");
-  const query = useMembers(gameId);
   const latest = rounds.find(({ state }) => state === "settled");
   if (!latest) return null;
 
@@ -22,7 +28,7 @@ export function PlayersLeftCard({ gameId, rounds }: { gameId: string; rounds: Ro
         title={t("chart.title")}
         trailing={<ShareRecapLink gameId={gameId} gameweek={latest.gameweek} />}
       />
-      <QueryState query={query} hasBanner={false} skeleton={<Skeleton height={126} />}>
+      <QueryState query={membersQuery} hasBanner={false} skeleton={<Skeleton height={126} />}>
         {(members) => <PlayersLeftChart points={countPlayersLeft(members, rounds)} />}
       </QueryState>
     </Card>
