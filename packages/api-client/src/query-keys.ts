@@ -9,5 +9,7 @@ export const queryKeys = {
   games: ["games"] as const,
   gameList: ["games", "list"] as const,
   game: (gameId: string) => ["games", gameId] as const,
+  /** The queries of a game that the server refuses to anyone but its organiser. */
+  organiserOnly: (gameId: string) => ["games", gameId, "organiser"] as const,
   season: ["season"] as const,
 };

@@ -50,9 +50,13 @@ export function useGame(gameId: string, polling?: PollingOptions) {
 
 /** Caches a game that the server has confirmed, and refetches the queries that depend on it. */
 export function storeGame(game: Game): void {
+  setCachedGame(game);
+  void invalidateGame(game.id);
+}
+
+export function setCachedGame(game: Game): void {
   queryClient.setQueryData(gameKeys.detail(game.id), game);
   queryClient.setQueryData<Game[]>(queryKeys.gameList, (games) =>
     games?.map((each) => (each.id === game.id ? game : each)),
   );
-  void invalidateGame(game.id);
 }

@@ -1,11 +1,11 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { partialMatchKey, useMutation, useQuery } from "@tanstack/react-query";
 
 import { api } from "../client";
 import type { Schemas } from "../operations";
 import { invalidateGame, queryClient } from "../query-client";
 import type { PollingOptions } from "../query-client";
 import { queryKeys } from "../query-keys";
-import { storeGame } from "./games";
+import { setCachedGame, storeGame } from "./games";
 import { storeMember } from "./members";
 
 export type ConsoleOverview = Schemas["ConsoleView"];
@@ -13,7 +13,7 @@ export type PickProgress = Schemas["PickProgress"];
 
 const BYTE_ORDER_MARK = "\uFEFF";
 
-const getOverviewKey = (gameId: string) => [...queryKeys.game(gameId), "console"];
+const getOverviewKey = (gameId: string) => [...queryKeys.organiserOnly(gameId), "console"];
 
 /** What the organiser can do now, and who has not picked. */
 export function useConsoleOverview(gameId: string, polling?: PollingOptions) {
@@ -57,7 +57,14 @@ export function useHandOverGame(gameId: string) {
   return useMutation({
     mutationFn: (memberId: string) =>
       api.put("/games/{game_id}/organiser", { path: { game_id: gameId }, body: { memberId } }),
-    onSuccess: storeGame,
+    onSuccess: (game) => {
+      setCachedGame(game);
+      // The organiser's screens are still mounted, and a refetch of their queries would get a 403.
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.game(gameId),
+        predicate: ({ queryKey }) => !partialMatchKey(queryKey, queryKeys.organiserOnly(gameId)),
+      });
+    },
   });
 }
 

@@ -59,7 +59,7 @@ export function usePickOptions(target: PickTarget, { enabled = true } = {}) {
 export function useMemberPicks(gameId: string, memberId: string) {
   const path = { game_id: gameId, member_id: memberId };
   return useQuery({
-    queryKey: [...queryKeys.game(gameId), "member-picks", memberId],
+    queryKey: [...queryKeys.organiserOnly(gameId), "member-picks", memberId],
     queryFn: async () =>
       (await api.get("/games/{game_id}/members/{member_id}/picks", { path })).items,
     refetchOnMount: "always",
