@@ -58,11 +58,16 @@ export async function clearSession(tokenStorage: TokenStorage): Promise<void> {
   await Promise.all([tokenStorage.deleteToken(), clearCache()]);
 }
 
+/** Signs out without a request, and saves no route to open after the next sign-in. */
+export async function signOutLocally(tokenStorage: TokenStorage): Promise<void> {
+  useSessionStore.setState({ isSigningOut: getSessionStatus() === "signedIn" });
+  await clearSession(tokenStorage);
+}
+
 /** Signs out at once. Revoking the session on the server is best effort, so this works offline. */
 export async function signOut(tokenStorage: TokenStorage): Promise<void> {
   const revocation = deleteCurrentSession();
-  useSessionStore.setState({ isSigningOut: getSessionStatus() === "signedIn" });
-  await Promise.all([clearSession(tokenStorage), Promise.allSettled([revocation])]);
+  await Promise.all([signOutLocally(tokenStorage), Promise.allSettled([revocation])]);
 }
 
 /** Records `href` as the route to open after sign-in, unless the user signed out from it. */

@@ -15,7 +15,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/lib/adapters/context";
 import { getErrorMessage } from "@/lib/error-messages";
-import { signOut } from "@/lib/session";
+import { signOut, signOutLocally } from "@/lib/session";
 
 export function AccountSection() {
   const { t } = useTranslation(["settings", "common"]);
@@ -24,7 +24,7 @@ export function AccountSection() {
   const [openDialog, setOpenDialog] = useState<"signOut" | "delete" | null>(null);
   const deleteMe = useDeleteMe(async () => {
     showToast(t("delete.done"));
-    await signOut(tokenStorage);
+    await signOutLocally(tokenStorage);
   });
 
   function closeDialog(): void {

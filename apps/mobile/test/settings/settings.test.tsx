@@ -208,6 +208,7 @@ describe("account", () => {
     await pressButton("Delete my account");
 
     expect(server.getRequests("delete", "/me")).toHaveLength(1);
+    expect(server.getRequests("delete", "/auth/sessions/current")).toEqual([]);
     expect(screen.getByRole("heading", { name: "Still In" })).toBeOnTheScreen();
   });
 
