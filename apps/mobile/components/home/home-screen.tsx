@@ -70,7 +70,7 @@ function GameSections({ games }: { games: Game[] }) {
         />
       </XStack>
       {hero && <HomeHero game={hero} now={now} />}
-      <PermissionCard />
+      <PermissionCard games={games} />
       {ongoing.map((game) => (
         <GameCard key={game.id} game={game} />
       ))}

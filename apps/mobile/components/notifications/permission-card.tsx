@@ -1,19 +1,19 @@
-import { useGames } from "@stillin/api-client/games";
+import type { Game } from "@stillin/api-client/games";
 import { Button } from "@stillin/ui";
 import { useTranslation } from "react-i18next";
 
+import { canPlay } from "@/lib/game/pick-window";
 import { dismissExplanation, useNotificationPermission } from "@/lib/notifications/permission";
 import { useNotificationStore } from "@/lib/notifications/store";
 
 import { PermissionExplanation } from "./permission-explanation";
 
-/** Shown from the user's first game until it is answered. Inline, so it blocks no other task. */
-export function PermissionCard() {
+/** Shown until it is answered, if the user picks in one of `games`. It blocks no other task. */
+export function PermissionCard({ games }: { games: Game[] }) {
   const { t } = useTranslation("settings");
-  const hasGame = Boolean(useGames().data?.length);
   const permission = useNotificationPermission();
   const isAnswered = useNotificationStore((state) => state.explanationAnswer !== null);
-  if (!hasGame || isAnswered || permission !== "undetermined") return null;
+  if (!games.some(canPlay) || isAnswered || permission !== "undetermined") return null;
 
   return (
     <PermissionExplanation>

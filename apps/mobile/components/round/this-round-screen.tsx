@@ -39,7 +39,7 @@ function RoundDetails({ game, hero, onPick }: RoundHeroProps) {
       {game.state === "open" && <InviteLink game={game} />}
       <RematchCard game={game} />
       <RoundNotices game={game} />
-      <PermissionCard />
+      <PermissionCard games={[game]} />
       {isHeroLocked && nextWindow && (
         <NextRoundCard game={game} pickWindow={nextWindow} onPick={onPick} />
       )}

@@ -216,6 +216,14 @@ describe("permission", () => {
     expect(screen.queryByText("Never miss a pick")).toBeNull();
   });
 
+  it("is not asked for in a game that the user is out of", async () => {
+    stubGame(buildGame({ me: { status: "eliminated", eliminatedGameweek: 20 } }));
+    await renderApp("/games/game-1", { prepareAdapters: resetPermission });
+
+    expect(screen.getByText("You're out")).toBeOnTheScreen();
+    expect(screen.queryByText("Never miss a pick")).toBeNull();
+  });
+
   it("is requested only after the explanation, and then starts the reminders", async () => {
     const { notifications } = (
       await renderApp("/games/game-1", { prepareAdapters: resetPermission })
