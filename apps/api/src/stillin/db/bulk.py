@@ -37,7 +37,8 @@ def delete_rows(db: Session, model: type[Base], rows: Rows) -> None:
 def _execute(db: Session, template: str, model: type[Base], rows: Rows) -> None:
     if rows:
         statement = _build_statement(template, model, tuple(rows[0]))
-        db.execute(statement, {"rows": to_json(rows).decode()})
+        db.flush()
+        db.connection().execute(statement, {"rows": to_json(rows).decode()})
 
 
 @cache

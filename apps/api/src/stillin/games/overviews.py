@@ -1,9 +1,8 @@
 """Reads what Home and This round show, for any number of games, in one query."""
 
-from dataclasses import dataclass
-from itertools import starmap
+from collections.abc import Sequence
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import Row, bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
 from stillin.games.models import GameRecord, MemberRecord
@@ -18,7 +17,6 @@ from stillin.games.queries import (
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
 from stillin.picks.store import select_member_picks
-from stillin.rules.state import Pick
 from stillin.runtime import Context
 from stillin.seasons.models import SeasonRecord
 
@@ -36,46 +34,36 @@ OWN_PICKS = select_member_picks(
     ),
 )
 
+# A row of `SELECT_OVERVIEWS`. It is cheaper to load than ORM objects.
+GameOverview = Row[*tuple[object, ...]]
 
-@dataclass(frozen=True)
-class GameOverview:
-    """One row of `SELECT_OVERVIEWS`. An array is None where it would be empty."""
-
-    game: GameRecord
-    member: MemberRecord
-    season_revision: int
-    is_sample_season: bool
-    player_count: int
-    alive_count: int
-    organiser_id: str | None
-    organiser_name: str
-    is_organiser_playing: bool
-    played_count: int
-    first_unsettled_gameweek: int | None
-    latest_gameweek: int | None
-    latest_void_gameweek: int | None
-    unsettled_gameweeks: list[int] | None
-    pending_correction_gameweeks: list[int] | None
-    picked_count: int
-    winner_ids: list[str] | None
-    winner_names: list[str] | None
-    # The caller's picks that the view can show, by gameweek.
-    picks: dict[int, Pick]
-
-
+# A column is named after the field of `GameView` or `MembershipView` that it fills, if any.
+# An array is NULL where it would be empty.
 SELECT_OVERVIEWS = (
     select(
-        GameRecord,
-        OwnMember,
+        *GameRecord.__table__.c,
+        OwnMember.id.label("member_id"),
+        OwnMember.role,
+        OwnMember.is_playing,
+        OwnMember.status,
+        OwnMember.status_reason,
+        OwnMember.is_out_by_organiser,
+        OwnMember.eliminated_gameweek,
+        OwnMember.lives_lost,
+        OwnMember.uses_plan_fallback,
+        OwnMember.allows_organiser_picks,
+        OwnMember.has_access.label("has_access"),
         SeasonRecord.revision,
-        SeasonRecord.is_sample,
+        SeasonRecord.is_sample.label("is_sample_season"),
         *MEMBER_COUNTS.c,
-        *ORGANISER.c,
+        ORGANISER.c.user_id.label("organiser_id"),
+        ORGANISER.c.name.label("organiser_name"),
+        ORGANISER.c.is_playing.label("is_organiser_playing"),
         *ROUND_TOTALS.c,
-        PICKED_COUNT,
-        select_winners(MemberRecord.id),
-        select_winners(MEMBER_NAME),
-        OWN_PICKS,
+        PICKED_COUNT.label("picked_count"),
+        select_winners(MemberRecord.id).label("winner_ids"),
+        select_winners(MEMBER_NAME).label("winner_names"),
+        OWN_PICKS.label("picks"),
     )
     .select_from(GameRecord)
     .join(OwnMember, OwnMember.game_id == GameRecord.id)
@@ -85,15 +73,14 @@ SELECT_OVERVIEWS = (
     .join(ROUND_TOTALS, true())
     .where(OwnMember.user_id == bindparam("user_id"))
     .order_by(GameRecord.created_at.desc(), GameRecord.id)
-    .execution_options(populate_existing=True)
 )
 SELECT_ONE_OVERVIEW = SELECT_OVERVIEWS.where(GameRecord.id == bindparam("game_id"))
 
 
-def load_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:
+def load_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameOverview]:
     """Load the user's games, or only `game_id`, after advancing any that are due."""
     overviews = _query_overviews(context, user_id, game_id)
-    due_ids = [each.game.id for each in overviews if is_due(context, each.game)]
+    due_ids = [each.id for each in overviews if is_due(context, each)]
     if not due_ids:
         return overviews
     records = context.db.scalars(select_locked_games().where(GameRecord.id.in_(due_ids))).all()
@@ -101,7 +88,9 @@ def load_overviews(context: Context, user_id: str, game_id: str | None) -> list[
     return _query_overviews(context, user_id, game_id)
 
 
-def _query_overviews(context: Context, user_id: str, game_id: str | None) -> list[GameOverview]:
+def _query_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameOverview]:
     statement = SELECT_OVERVIEWS if game_id is None else SELECT_ONE_OVERVIEW
-    rows = context.db.execute(statement, {"user_id": user_id, "game_id": game_id})
-    return list(starmap(GameOverview, rows))
+    context.db.flush()
+    return (
+        context.db.connection().execute(statement, {"user_id": user_id, "game_id": game_id}).all()
+    )

@@ -62,7 +62,7 @@ ROUND_TOTALS = (
 PICKED_COUNT: ScalarSelect[int] = (
     select(func.count())
     .where(PickRecord.game_id == GameRecord.id, PickRecord.gameweek == GameRecord.pick_gameweek)
-    .where(PickRecord.outcome != inline_enum(Outcome.VOID))
+    .where(PickRecord.outcome == inline_enum(Outcome.PENDING))
     .correlate(GameRecord)
     .scalar_subquery()
 )

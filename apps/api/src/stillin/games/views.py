@@ -20,12 +20,22 @@ from stillin.rules.calendar import Calendar
 from stillin.runtime import Context
 from stillin.seasons.views import is_gameweek_overdue
 
+FIELDS_HIDDEN_WHEN_REMOVED = (
+    "join_code",
+    "end_note",
+    "announcement",
+    "announced_at",
+    "rematch_game_id",
+    "next_round",
+    "latest_round",
+)
+
 
 def list_game_views(context: Context, user_id: str, game_id: str | None = None) -> list[GameView]:
     return [
         GameViewBuilder(
             each,
-            context.calendars.get_calendar(context.db, each.game.season_id, each.season_revision),
+            context.calendars.get_calendar(context.db, each.season_id, each.revision),
             context.clock.now(),
         ).build_game()
         for each in load_overviews(context, user_id, game_id)
@@ -46,62 +56,32 @@ class GameViewBuilder:
     now: datetime
 
     def build_game(self) -> GameView:
-        overview, game = self.overview, self.overview.game
-        has_access = overview.member.has_access
-        return GameView(
-            id=game.id,
-            name=game.name,
-            state=game.state,
-            season_id=game.season_id,
-            is_sample_season=overview.is_sample_season,
-            join_code=game.join_code if has_access else None,
-            join_deadline=game.join_deadline,
-            created_at=game.created_at,
-            start_gameweek=game.start_gameweek,
-            draw_rule=game.draw_rule,
-            no_pick_rule=game.no_pick_rule,
-            postpone_rule=game.postpone_rule,
-            all_out_rule=game.all_out_rule,
-            extra_lives=game.extra_lives,
-            organiser_id=overview.organiser_id,
-            organiser_name=overview.organiser_name,
-            is_organiser_playing=overview.is_organiser_playing,
-            player_count=overview.player_count,
-            alive_count=overview.alive_count,
-            end_reason=game.end_reason,
-            end_note=game.end_note if has_access else None,
-            winner_ids=overview.winner_ids or [],
-            winner_names=overview.winner_names or [],
-            announcement=game.announcement if has_access else None,
-            announced_at=game.announced_at if has_access else None,
-            rematch_game_id=game.rematch_game_id if has_access else None,
-            me=self._build_membership(),
-            next_round=self._build_next_round() if has_access else None,
-            latest_round=self._build_latest_round() if has_access else None,
-            repick=self._build_repick(),
-            unsettled_gameweeks=sorted(overview.unsettled_gameweeks or []),
-            pending_correction_gameweeks=sorted(overview.pending_correction_gameweeks or []),
-        )
+        overview, columns = self.overview, self.overview._asdict()
+        values = columns | {
+            "winner_ids": overview.winner_ids or [],
+            "winner_names": overview.winner_names or [],
+            "me": self._build_membership(columns),
+            "next_round": self._build_next_round(),
+            "latest_round": self._build_latest_round(),
+            "repick": self._build_repick(),
+            "unsettled_gameweeks": sorted(overview.unsettled_gameweeks or []),
+            "pending_correction_gameweeks": sorted(overview.pending_correction_gameweeks or []),
+        }
+        if not overview.has_access:
+            values |= dict.fromkeys(FIELDS_HIDDEN_WHEN_REMOVED)
+        return GameView.model_validate(values)
 
-    def _build_membership(self) -> MembershipView:
-        member = self.overview.member
-        elimination_gameweek = None if member.is_out_by_organiser else member.eliminated_gameweek
-        return MembershipView(
-            member_id=member.id,
-            role=member.role,
-            is_playing=member.is_playing,
-            status=member.status,
-            status_reason=member.status_reason,
-            is_out_by_organiser=member.is_out_by_organiser,
-            eliminated_gameweek=member.eliminated_gameweek,
-            elimination_pick=self._build_pick(elimination_gameweek),
-            lives_left=self.overview.game.extra_lives - member.lives_lost,
-            uses_plan_fallback=member.uses_plan_fallback,
-            allows_organiser_picks=member.allows_organiser_picks,
-        )
+    def _build_membership(self, columns: dict[str, object]) -> MembershipView:
+        overview = self.overview
+        gameweek = None if overview.is_out_by_organiser else overview.eliminated_gameweek
+        values = columns | {
+            "elimination_pick": self._build_pick(gameweek),
+            "lives_left": overview.extra_lives - overview.lives_lost,
+        }
+        return MembershipView.model_validate(values)
 
     def _build_next_round(self) -> NextRoundView | None:
-        number = self.overview.game.pick_gameweek
+        number = self.overview.pick_gameweek
         if number is None:
             return None
         gameweek = self.calendar.gameweeks[number]
@@ -149,12 +129,12 @@ class GameViewBuilder:
     def _build_pick(self, number: int | None) -> OwnPickView | None:
         if number not in self.overview.picks:
             return None
-        member, rules = self.overview.member, get_rules(self.overview.game)
+        overview = self.overview
         return create_own_pick_view(
-            self.overview.picks[number],
-            member.id,
-            member.lives_lost,
-            rules,
+            overview.picks[number],
+            overview.member_id,
+            overview.lives_lost,
+            get_rules(overview),
             self.calendar,
             self.now,
         )

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from pydantic import TypeAdapter
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stillin.db.base import Base, Id
@@ -16,6 +16,10 @@ class PickRecord(Base):
     __tablename__ = "picks"
     __table_args__ = (
         Index(None, "game_id", "gameweek"),
+        # Counts who has picked without reading their rows, which lie far apart.
+        Index(
+            "ix_picks_pending", "game_id", "gameweek", postgresql_where=text("outcome = 'pending'")
+        ),
         CheckConstraint("(team_id IS NULL) <> (absence IS NULL)", name="team_or_absence"),
     )
 
