@@ -125,8 +125,9 @@ def test_season_that_runs_into_july_is_the_same_season(feed, import_calendar):
     assert after.gameweeks[47].lock_at.date() == date(2027, 7, 24)
 
 
-def test_later_season_supersedes_the_current_one(runtime, import_calendar, get_calendar):
+def test_later_season_supersedes_the_current_one(runtime, clock, import_calendar, get_calendar):
     old = import_calendar()
+    clock.advance(YEAR)
     runtime.fixture_source = create_feed(FIRST_KICKOFF + YEAR, first_code=2000)
 
     new = import_calendar()
@@ -142,8 +143,17 @@ def test_earlier_season_is_refused(runtime, import_calendar):
     assert "earlier season: 2025-26, not 2026-27" in import_fixtures(runtime).error
 
 
-def test_refused_later_season_leaves_the_current_one(runtime, import_calendar, get_calendar):
+def test_later_season_is_refused_while_a_kickoff_is_ahead(runtime, import_calendar, get_calendar):
     before = import_calendar()
+    runtime.fixture_source = create_feed(FIRST_KICKOFF + YEAR, first_code=2000)
+
+    assert "2027-28 is too early" in import_fixtures(runtime).error
+    assert get_calendar() == before
+
+
+def test_refused_later_season_leaves_the_current_one(runtime, clock, import_calendar, get_calendar):
+    before = import_calendar()
+    clock.advance(YEAR)
     runtime.fixture_source = create_feed(FIRST_KICKOFF + YEAR, first_code=2000)
     runtime.fixture_source.fixtures[0].is_finished = True
 

@@ -1,8 +1,9 @@
 """Checks a `Feed` against the stored seasons and applies it."""
 
 from collections.abc import Mapping
+from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from stillin.feed.parser import Feed
@@ -38,7 +39,7 @@ def apply_feed(context: Context, feed: Feed) -> bool:
             f"The sample season cannot replace season {format_season(current.start_year)}: "
             "point FEED_FIXTURES_URL and FEED_TEAMS_URL at the real feed."
         )
-    target = _find_feed_season(db, feed)
+    target = _find_feed_season(db, feed, context.clock.now())
     if current is not None and current is not target:
         previous = lock_season(db, current)
         update_season(context, previous, previous.matches, is_superseded=True)
@@ -55,17 +56,17 @@ def apply_feed(context: Context, feed: Feed) -> bool:
     return update_season(context, season, matches, changed_teams=list_changed_teams(db, feed.teams))
 
 
-def _find_feed_season(db: Session, feed: Feed) -> SeasonRecord | None:
+def _find_feed_season(db: Session, feed: Feed, now: datetime) -> SeasonRecord | None:
     """Return the stored season that `feed` describes, or None if it starts a new one."""
     seasons = db.scalars(select(SeasonRecord).where(SeasonRecord.is_sample == feed.is_sample))
     seasons_by_year = {season.start_year: season for season in seasons}
     # The sample season has the same fixtures in whichever year it is generated.
     if seasons_by_year and not feed.is_sample:
-        _check_season_order(db, seasons_by_year[max(seasons_by_year)], feed)
+        _check_season_order(db, seasons_by_year[max(seasons_by_year)], feed, now)
     return seasons_by_year.get(feed.start_year)
 
 
-def _check_season_order(db: Session, latest: SeasonRecord, feed: Feed) -> None:
+def _check_season_order(db: Session, latest: SeasonRecord, feed: Feed, now: datetime) -> None:
     if feed.start_year == latest.start_year:
         return
     feed_name, latest_name = format_season(feed.start_year), format_season(latest.start_year)
@@ -80,6 +81,10 @@ def _check_season_order(db: Session, latest: SeasonRecord, feed: Feed) -> None:
         )
     if feed.start_year < latest.start_year:
         raise FeedError(f"The feed is of an earlier season: {feed_name}, not {latest_name}.")
+    # A new season ends every game of the old one, which cannot be undone.
+    is_ahead = exists().where(FixtureRecord.season_id == latest.id, FixtureRecord.kickoff > now)
+    if db.scalar(select(is_ahead)):
+        raise FeedError(f"Season {feed_name} is too early: {latest_name} has kickoffs ahead.")
 
 
 def _create_season(context: Context, feed: Feed) -> None:
