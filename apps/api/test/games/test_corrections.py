@@ -12,6 +12,7 @@ from stillin.games.progress import change_game
 from stillin.jobs.import_fixtures import import_fixtures
 from stillin.rules.enums import MemberStatus, Outcome
 from stillin.rules.organiser import apply_correction, override_outcome, set_member_status
+from test.support.console_driver import ConsoleDriver
 from test.support.season_driver import A, B, C, D, E, F
 
 
@@ -146,6 +147,15 @@ def test_5_6_second_late_correction_that_changes_an_outcome_gives_its_own_score(
     assert expected_score in second_body
 
 
+def withdraw_result(app, season, fixture):
+    """Have the operator enter 1-0 for the fixture, run the job, and then clear that result."""
+    team_ids = (fixture.home_team_id, fixture.away_team_id)
+    names = [f"TM{chr(ord('A') + team_id - A)}" for team_id in team_ids]
+    for arguments in (["correct", *names, "1-0"], ["clear", *names]):
+        assert app.test_cli_runner().invoke(args=["feed", *arguments]).exit_code == 0
+        season.run_job()
+
+
 @pytest.fixture
 def withdrawn_result(app, create_game, season):
     """The game whose round 1 settled on the operator's 1-0 for A, which they then cleared."""
@@ -156,9 +166,7 @@ def withdrawn_result(app, create_game, season):
     season.set_result(1, C, 1, 0)
     season.feed.get_fixture(1, A).score = (0, 0)
     season.advance_to(season.get_lock_time(1) + timedelta(hours=12))
-    for arguments in (["correct", "TMA", "TMF", "1-0"], ["clear", "TMA", "TMF"]):
-        assert app.test_cli_runner().invoke(args=["feed", *arguments]).exit_code == 0
-        season.run_job()
+    withdraw_result(app, season, season.feed.get_fixture(1, A))
     return game
 
 
@@ -173,6 +181,32 @@ def test_5_6_result_that_replaces_a_withdrawn_one_is_a_correction(withdrawn_resu
 
     statuses = withdrawn_result.get_statuses()
     assert list(statuses.values()) == ["eliminated", "alive", "alive", "alive"]
+
+
+@pytest.mark.parametrize(("score", "expected_status"), [((0, 1), "eliminated"), ((1, 0), "alive")])
+def test_5_6_member_who_returns_while_a_result_is_withdrawn_is_judged_on_the_next_one(
+    app, create_game, season, score, expected_status
+):
+    game = create_game("Ann", "Bob", "Cat", "Dan")
+    game.save_picks(1, Ann=A, Bob=A, Cat=A, Dan=F)
+    season.lock(1)
+    game.save_picks(2, Ann=C, Bob=C, Cat=C, Dan=D)
+    season.lock(2)
+    season.play(1)
+    withheld = season.feed.get_fixture(2, D)
+    for fixture in season.feed.list_fixtures(2):
+        if fixture is not withheld:
+            fixture.finish(1, 1)
+    season.set_result(2, C, 1, 0)
+    season.advance_to(season.get_lock_time(2) + timedelta(hours=12))
+    withdraw_result(app, season, withheld)
+    ConsoleDriver(game).override_outcome("Dan", 1, "win")
+
+    season.set_result(2, D, *score)
+    season.run_job()
+
+    assert game.get_statuses()["Dan"] == expected_status
+    assert game.find_pick("Dan", 2)["teamId"] == D
 
 
 def test_5_6_correction_returns_a_life(create_game, season):

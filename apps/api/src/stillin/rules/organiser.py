@@ -74,7 +74,7 @@ def override_outcome(
         member = undo_verdicts(replace(member, is_out_by_organiser=False), gameweek)
         for later in revised.rounds:
             if member.is_alive and later.has_result and later.gameweek >= gameweek:
-                member = judge_member(member, later, calendar.gameweeks[later.gameweek], game.rules)
+                member = judge_member(member, later, calendar, game.rules)
                 member = apply_verdict(member, later)
         return _replace_member(revised, member, calendar)
 

@@ -31,10 +31,9 @@ def settle_due_rounds(game: Game, calendar: Calendar, now: datetime) -> Game:
 
 def settle_round(game: Game, calendar: Calendar, current: Round) -> Game:
     """Judge every alive member in `current`, whose `settled_at` is set, and apply the end rules."""
-    gameweek = calendar.gameweeks[current.gameweek]
     game = game.map_members(
         lambda member: (
-            judge_member(member, current, gameweek, game.rules) if member.is_alive else member
+            judge_member(member, current, calendar, game.rules) if member.is_alive else member
         )
     )
     picks = [member.picks[current.gameweek] for member in game.members if member.is_alive]
@@ -49,15 +48,16 @@ def settle_round(game: Game, calendar: Calendar, current: Round) -> Game:
     return reconcile_picks(end_if_one_is_left(game), calendar)
 
 
-def judge_member(member: Member, current: Round, gameweek: Gameweek, rules: Rules) -> Member:
+def judge_member(member: Member, current: Round, calendar: Calendar, rules: Rules) -> Member:
     """Set the outcome and verdict of the member's pick. Their status does not change yet."""
     member = enter_round(member, current)
-    pick = member.picks[current.gameweek]
-    if pick.outcome is Outcome.PENDING and is_awaiting_result(pick, gameweek):
-        pick = create_bye(current, pick)
-    outcome = (
-        get_fixture_outcome(pick, gameweek) if pick.outcome is Outcome.PENDING else pick.outcome
-    )
+    pick, gameweek = member.picks[current.gameweek], calendar.gameweeks[current.gameweek]
+    outcome = pick.outcome
+    # While its result is withdrawn, a pick stays pending, and the next result corrects it.
+    if outcome is Outcome.PENDING and not is_awaiting_result(pick, gameweek):
+        outcome = get_fixture_outcome(pick, gameweek)
+    elif outcome is Outcome.PENDING and calendar.is_superseded:
+        pick, outcome = create_bye(current, pick), None
     verdict = get_verdict(outcome, pick.absence, member.lives_lost, rules)
     member = member.with_pick(replace(pick, outcome=outcome, verdict=verdict))
     if verdict is Verdict.LIFE_LOST:
