@@ -1,16 +1,14 @@
 """`get_access` for the busiest reads: one statement with the read's own columns, and no ORM."""
 
-from sqlalchemy import Executable, Row
+from sqlalchemy import Executable
 
 from stillin.games.access import SELECT_ACCESS, create_game_not_found_error, get_access
-from stillin.games.loading import GAME_COLUMNS
+from stillin.games.loading import GAME_COLUMNS, GameRow
 from stillin.games.models import GameRecord, MemberRecord
 from stillin.games.progress import is_due
 from stillin.rules.calendar import Calendar
 from stillin.runtime import Context
 from stillin.seasons.models import SeasonRecord
-
-AccessRow = Row[*tuple[object, ...]]
 
 SELECT_ACCESS_ROW = SELECT_ACCESS.with_only_columns(
     *GAME_COLUMNS, GameRecord.season_id, SeasonRecord.revision, MemberRecord.id.label("member_id")
@@ -19,7 +17,7 @@ SELECT_ACCESS_ROW = SELECT_ACCESS.with_only_columns(
 
 def load_access_row(
     context: Context, statement: Executable, game_id: str, user_id: str, gameweek: int
-) -> tuple[AccessRow, Calendar]:
+) -> tuple[GameRow, Calendar]:
     """Run `statement`, which adds columns to `SELECT_ACCESS_ROW`. Raise as `get_access` does."""
     connection = context.db.connection()
     parameters = {"game_id": game_id, "user_id": user_id, "gameweek": gameweek}

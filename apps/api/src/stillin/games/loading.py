@@ -16,10 +16,11 @@ from stillin.rules.calendar import Calendar
 from stillin.rules.enums import GameState
 from stillin.rules.state import Game, Member, Pick, Plan, Round, Rules
 
-GAME_FIELDS = {field.name for field in (*fields(Game), *fields(Rules))}
-GAME_COLUMNS = [column for column in GameRecord.__table__.c if column.name in GAME_FIELDS]
-# A record, or a row that has `GAME_COLUMNS`.
-StoredGame = GameRecord | Row[*tuple[object, ...]]
+STATE_FIELD_NAMES = {field.name for field in (*fields(Game), *fields(Rules))}
+GAME_COLUMNS = [column for column in GameRecord.__table__.c if column.name in STATE_FIELD_NAMES]
+# A result row that has `GAME_COLUMNS`, and any further columns of its statement.
+GameRow = Row[*tuple[object, ...]]
+StoredGame = GameRecord | GameRow
 
 IS_SETTLED_TEAM = PickRecord.verdict.is_not(None) & PickRecord.team_id.is_not(None)
 GAME_IDS = any_(bindparam("game_ids", type_=ARRAY(Text)))
@@ -37,7 +38,7 @@ SELECT_EARLIER_TEAM_IDS: Select[str, Sequence[int]] = (
     .where(IS_SETTLED_TEAM)
     .group_by(PickRecord.member_id)
 )
-# After the game, in the order of `Member`'s fields.
+# The columns after `game_id` are in the order of `Member`'s fields.
 SELECT_MEMBERS = (
     select(
         MemberRecord.game_id,

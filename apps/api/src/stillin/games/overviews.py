@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Row, bindparam, func, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.orm import aliased
 
+from stillin.games.loading import GameRow
 from stillin.games.models import GameRecord, MemberRecord
 from stillin.games.progress import advance_locked_games, is_due, select_locked_games
 from stillin.games.queries import (
@@ -33,9 +34,6 @@ OWN_PICKS = select_member_picks(
         GameRecord.pick_gameweek,
     ),
 )
-
-# A row of `SELECT_OVERVIEWS`. It is cheaper to load than ORM objects.
-GameOverview = Row[*tuple[object, ...]]
 
 # A column is named after the field of `GameView` or `MembershipView` that it fills, if any.
 # An array is NULL where it would be empty.
@@ -77,7 +75,7 @@ SELECT_OVERVIEWS = (
 SELECT_ONE_OVERVIEW = SELECT_OVERVIEWS.where(GameRecord.id == bindparam("game_id"))
 
 
-def load_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameOverview]:
+def load_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameRow]:
     """Load the user's games, or only `game_id`, after advancing any that are due."""
     overviews = _query_overviews(context, user_id, game_id)
     due_ids = [each.id for each in overviews if is_due(context, each)]
@@ -88,7 +86,7 @@ def load_overviews(context: Context, user_id: str, game_id: str | None) -> Seque
     return _query_overviews(context, user_id, game_id)
 
 
-def _query_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameOverview]:
+def _query_overviews(context: Context, user_id: str, game_id: str | None) -> Sequence[GameRow]:
     statement = SELECT_OVERVIEWS if game_id is None else SELECT_ONE_OVERVIEW
     context.db.flush()
     return (

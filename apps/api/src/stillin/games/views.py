@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from stillin.games.access import create_game_not_found_error
-from stillin.games.loading import get_rules
-from stillin.games.overviews import GameOverview, load_overviews
+from stillin.games.loading import GameRow, get_rules
+from stillin.games.overviews import load_overviews
 from stillin.games.schemas import (
     GameView,
     LatestRoundView,
@@ -51,7 +51,8 @@ def get_game_view(context: Context, user_id: str, game_id: str) -> GameView:
 
 @dataclass(frozen=True)
 class GameViewBuilder:
-    overview: GameOverview
+    # A row of `SELECT_OVERVIEWS`.
+    overview: GameRow
     calendar: Calendar
     now: datetime
 

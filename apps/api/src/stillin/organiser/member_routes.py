@@ -46,7 +46,7 @@ def add_guest(game_id: str, json_data: GuestInput) -> MemberView:
 
 
 @blueprint.get(f"{MEMBER_PATH}/picks")
-@blueprint.output(MemberPickList)
+@blueprint.output_model(MemberPickList)
 def list_member_picks(game_id: str, member_id: str) -> MemberPickList:
     context = get_context()
     access = get_organiser_access(context, game_id, get_user_id())

@@ -90,7 +90,7 @@ def hand_over_game(game_id: str, json_data: HandoverInput) -> GameView:
 
 
 @blueprint.get("/games/<id:game_id>/rematch")
-@blueprint.output(RematchView)
+@blueprint.output_model(RematchView)
 def get_rematch(game_id: str) -> RematchView:
     context, user_id = get_context(), get_user_id()
     return rematch.get_rematch_view(context, get_access(context, game_id, user_id), user_id)

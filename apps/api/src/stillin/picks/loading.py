@@ -20,7 +20,7 @@ IS_OWN_PICK = PickRecord.member_id == MemberRecord.id
 EARLIER_TEAM_IDS = select(
     func.array_agg(aggregate_order_by(PickRecord.team_id, PickRecord.gameweek))
 ).where(IS_OWN_PICK, IS_SETTLED_TEAM)
-SELECT_PICKER = SELECT_ACCESS_ROW.add_columns(
+SELECT_PICK_STATE = SELECT_ACCESS_ROW.add_columns(
     MemberRecord.is_playing,
     MemberRecord.status,
     MemberRecord.lives_lost,
@@ -35,7 +35,7 @@ SELECT_PICKER = SELECT_ACCESS_ROW.add_columns(
 
 
 @dataclass(frozen=True)
-class Picker:
+class PickState:
     # Has no rounds, and no member but `member`, whose `picks` are the unsettled ones.
     game: Game
     member: Member
@@ -43,9 +43,9 @@ class Picker:
     plan: Plan | None
 
 
-def load_picker(context: Context, game_id: str, user_id: str, gameweek: int) -> Picker:
+def load_pick_state(context: Context, game_id: str, user_id: str, gameweek: int) -> PickState:
     """Load the user's part of the game as of now, with their plan for `gameweek`."""
-    row, calendar = load_access_row(context, SELECT_PICKER, game_id, user_id, gameweek)
+    row, calendar = load_access_row(context, SELECT_PICK_STATE, game_id, user_id, gameweek)
     require_playing(row.is_playing)
     member = Member(
         row.member_id,
@@ -55,4 +55,4 @@ def load_picker(context: Context, game_id: str, user_id: str, gameweek: int) -> 
         picks=row.picks,
     )
     plan = Plan(row.planned_team_id, row.planned_fixture_id) if row.planned_team_id else None
-    return Picker(build_game(row, [member], []), member, calendar, plan)
+    return PickState(build_game(row, [member], []), member, calendar, plan)

@@ -1,5 +1,5 @@
 from stillin.games.saving import save_games
-from stillin.picks.loading import load_picker
+from stillin.picks.loading import load_pick_state
 from stillin.picks.schemas import OwnPickView, PickInput, TeamOptionList
 from stillin.picks.views import create_option_list, create_own_pick_view
 from stillin.rules.errors import RuleViolationError
@@ -11,12 +11,12 @@ def save_own_pick(
     context: Context, game_id: str, user_id: str, gameweek: int, choice: PickInput
 ) -> OwnPickView:
     """Save the user's pick. The caller holds the game's lock, so the lock time cannot be raced."""
-    picker = load_picker(context, game_id, user_id, gameweek)
-    member, now = picker.member, context.clock.now()
+    state = load_pick_state(context, game_id, user_id, gameweek)
+    member, now = state.member, context.clock.now()
     try:
         after = place_pick(
-            picker.game,
-            picker.calendar,
+            state.game,
+            state.calendar,
             now,
             member_id=member.id,
             gameweek=gameweek,
@@ -24,19 +24,19 @@ def save_own_pick(
             fixture_id=choice.fixture_id,
         )
     except RuleViolationError:
-        # Keeps the round that `load_picker` may have locked. Otherwise every late pick would
+        # Keeps the round that `load_pick_state` may have locked. Otherwise every late pick would
         # repeat that work, and their row locks would make the worker skip the game.
         context.db.commit()
         raise
-    save_games(context, [(picker.game, after)])
+    save_games(context, [(state.game, after)])
     pick = after.get_member(member.id).picks[gameweek]
     return create_own_pick_view(
-        pick, member.id, member.lives_lost, after.rules, picker.calendar, now
+        pick, member.id, member.lives_lost, after.rules, state.calendar, now
     )
 
 
 def list_own_options(context: Context, game_id: str, user_id: str, gameweek: int) -> TeamOptionList:
-    picker = load_picker(context, game_id, user_id, gameweek)
+    state = load_pick_state(context, game_id, user_id, gameweek)
     return create_option_list(
-        picker.game, picker.member, picker.calendar, gameweek, context.clock.now(), picker.plan
+        state.game, state.member, state.calendar, gameweek, context.clock.now(), state.plan
     )

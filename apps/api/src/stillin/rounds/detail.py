@@ -7,8 +7,8 @@ from operator import itemgetter
 from sqlalchemy import bindparam, func, select
 
 from stillin.errors import ApiError
-from stillin.games.access_row import SELECT_ACCESS_ROW, AccessRow, load_access_row
-from stillin.games.loading import get_rules
+from stillin.games.access_row import SELECT_ACCESS_ROW, load_access_row
+from stillin.games.loading import GameRow, get_rules
 from stillin.games.models import GameRecord, MemberRecord, RoundRecord
 from stillin.members.names import MEMBER_NAME
 from stillin.picks.models import PickRecord
@@ -123,7 +123,7 @@ def _mark_provisional_all_out(entries: list[Entry]) -> None:
 
 
 def _load_members(
-    context: Context, access: AccessRow, gameweek: Gameweek
+    context: Context, access: GameRow, gameweek: Gameweek
 ) -> list[tuple[int, str, str, PickGroup]]:
     """Return (join sequence, id, name, group) for each member with a pick, in join order."""
     rules, number = get_rules(access), gameweek.number

@@ -61,6 +61,7 @@ def list_eligible_options(
 def clear_illegal_picks(member: Member, calendar: Calendar) -> Member:
     """Clear each unlocked pick whose team an earlier round now uses."""
     team_ids = [*member.earlier_team_ids, *(pick.team_id for pick in member.picks.values())]
+    # A pick can be illegal only if its team is repeated, which is rare and cheaper to check.
     if len(set(team_ids)) == len(team_ids):
         return member
     for number, pick in sorted(member.picks.items()):
